@@ -1,0 +1,91 @@
+import type { ChangeSet, RecordChange } from './changeSet';
+import { createDraft, type Inventory } from './inventory';
+import { addToGroup, type LayeredMap, removeFromGroup } from './LayeredMap';
+import { getNameKey, listPorts } from './lookups';
+import { normalizeName } from './names';
+import {
+  getParentId,
+  HIERARCHY_TABLES,
+  type HierarchyRecord,
+  type InventoryRecord,
+  listCablePortIds,
+  parsePortId,
+  type PatchCable,
+  TABLE_NAMES,
+} from './records';
+import { updateReferenceIndexes } from './referenceIndexes';
+import { forEachInBatches, type Task } from './task';
+
+/** A unique key stays with its first holder, which is how validation detects the second. */
+function claimUniqueKey(index: LayeredMap<string>, key: string, id: string): void {
+  if (index.get(key) === undefined) index.set(key, id);
+}
+
+function indexHierarchyRecord(target: Inventory, record: HierarchyRecord, isAdded: boolean): void {
+  const parentId = getParentId(record);
+  const nameKey = getNameKey(parentId, record.name);
+  if (isAdded) {
+    addToGroup(target.childIdsByParentId, parentId, record.id);
+    claimUniqueKey(target.childIdByNameKey, nameKey, record.id);
+  } else {
+    removeFromGroup(target.childIdsByParentId, parentId, record.id);
+    target.childIdByNameKey.set(nameKey, undefined);
+  }
+}
+
+export function getCableIndex(inventory: Inventory, cable: PatchCable): LayeredMap<string> {
+  const { plannedCableIdByPortId, presentCableIdByPortId } = inventory;
+  return cable.status === 'planned' ? plannedCableIdByPortId : presentCableIdByPortId;
+}
+
+function indexPatchCable(target: Inventory, cable: PatchCable, isAdded: boolean): void {
+  if (cable.status !== 'installed') target.pendingCables.set(cable.id, isAdded ? cable : undefined);
+  for (const portId of listCablePortIds(cable)) {
+    if (isAdded) claimUniqueKey(getCableIndex(target, cable), portId, cable.id);
+    else getCableIndex(target, cable).set(portId, undefined);
+    if (cable.status === 'planned') continue;
+    const { panelId } = parsePortId(portId);
+    const patchedCount = (target.patchedCountByPanelId.get(panelId) ?? 0) + (isAdded ? 1 : -1);
+    target.patchedCountByPanelId.set(panelId, patchedCount || undefined);
+  }
+}
+
+/** Removes all old index entries before adding any new one, so that records can swap keys. */
+function* reindexRecords<Stored>(
+  target: Inventory,
+  changes: readonly RecordChange<Stored>[],
+  indexRecord: (target: Inventory, record: Stored, isAdded: boolean) => void,
+): Task {
+  yield* forEachInBatches(changes, ({ before }) => before && indexRecord(target, before, false));
+  yield* forEachInBatches(changes, ({ after }) => after && indexRecord(target, after, true));
+}
+
+function* reindexPortLabels(target: Inventory, changeSet: ChangeSet): Task {
+  const panelIds = new Set<string>();
+  yield* forEachInBatches(changeSet.ports, ({ id, before, after }) => {
+    if (before?.label !== after?.label) panelIds.add(parsePortId(id).panelId);
+  });
+  for (const panelId of panelIds) {
+    const labelKeys = listPorts(target, panelId).map(({ label }) => normalizeName(label ?? ''));
+    target.labelKeysByPanelId.set(panelId, labelKeys.some(Boolean) ? labelKeys : undefined);
+    yield;
+  }
+}
+
+/** Returns a draft over `base` with `changeSet` applied to its tables and indexes. */
+export function* applyChangeSet(base: Inventory, changeSet: ChangeSet): Task<Inventory> {
+  const draft = createDraft(base);
+  for (const table of TABLE_NAMES) {
+    const records: LayeredMap<InventoryRecord> = draft[table];
+    yield* forEachInBatches<RecordChange<InventoryRecord>>(changeSet[table], ({ id, after }) =>
+      records.set(id, after),
+    );
+  }
+  for (const table of HIERARCHY_TABLES) {
+    yield* reindexRecords<HierarchyRecord>(draft, changeSet[table], indexHierarchyRecord);
+  }
+  yield* reindexRecords(draft, changeSet.patchCables, indexPatchCable);
+  yield* reindexPortLabels(draft, changeSet);
+  yield* updateReferenceIndexes(base, draft, changeSet);
+  return draft;
+}

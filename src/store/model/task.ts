@@ -1,0 +1,63 @@
+/**
+ * A long computation, written once and run either synchronously or in time slices. Each `yield`
+ * is a point where the runner may return to the event loop; a yielded number is progress from 0
+ * to 1.
+ */
+export type Task<Result = void> = Generator<number | undefined, Result, undefined>;
+
+export interface TaskOptions {
+  readonly signal?: AbortSignal;
+  readonly onProgress?: (fraction: number) => void;
+}
+
+export class TaskCancelledError extends Error {
+  constructor() {
+    super('The task was cancelled through options.signal');
+    this.name = 'TaskCancelledError';
+  }
+}
+
+const BATCH_SIZE = 128;
+const TIME_SLICE_MS = 24;
+
+export function* forEachInBatches<Item>(
+  items: Iterable<Item>,
+  processItem: (item: Item) => void,
+  batchSize: number = BATCH_SIZE,
+): Task {
+  let itemCount = 0;
+  for (const item of items) {
+    processItem(item);
+    if (++itemCount % batchSize === 0) yield;
+  }
+}
+
+export function throwIfCancelled({ signal }: TaskOptions): void {
+  if (signal?.aborted) throw new TaskCancelledError();
+}
+
+export function runTask<Result>(task: Task<Result>): Result {
+  for (;;) {
+    const step = task.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Runs `task` in time slices. Rejects with `TaskCancelledError` once `options.signal` aborts. */
+export async function runTaskInSlices<Result>(
+  task: Task<Result>,
+  options: TaskOptions = {},
+): Promise<Result> {
+  let progress: number | undefined;
+  for (;;) {
+    throwIfCancelled(options);
+    const deadline = Date.now() + TIME_SLICE_MS;
+    do {
+      const step = task.next();
+      if (step.done) return step.value;
+      progress = step.value ?? progress;
+    } while (Date.now() < deadline);
+    if (progress !== undefined) options.onProgress?.(progress);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+  }
+}
