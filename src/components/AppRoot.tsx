@@ -1,0 +1,44 @@
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Services } from '../store/services/Services';
+import { ServicesContext } from '../store/services/useServices';
+import { LanguageProvider } from './i18n/LanguageProvider';
+import { StoreProvider } from './shell/StoreProvider';
+import { DialogHost } from './ui/Dialog';
+import { ThemeNameContext } from './ui/theme';
+import { ToastHost } from './ui/Toast';
+
+const routeContext = require.context('../app');
+
+// StoreProvider hides the splash screen once it has something to show.
+void preventAutoHideAsync();
+
+export function AppRoot({ services }: { readonly services: Services }): ReactElement {
+  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <ServicesContext value={services}>
+      <ThemeNameContext value={themeName}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <LanguageProvider>
+                <StoreProvider>
+                  <ExpoRoot context={routeContext} />
+                </StoreProvider>
+                <ToastHost />
+                <DialogHost />
+              </LanguageProvider>
+              <StatusBar style="auto" />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ThemeNameContext>
+    </ServicesContext>
+  );
+}

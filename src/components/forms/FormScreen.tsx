@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, type ScreenProps } from '../navigation/Screen';
+import { Banner } from '../ui/Banner';
+import { Button, ButtonRow } from '../ui/Button';
+import { ScrollContent } from '../ui/ScreenContent';
+import { Column } from '../ui/Stacks';
+
+interface FormScreenProps extends Pick<
+  ScreenProps,
+  'title' | 'subtitle' | 'headerActions' | 'children'
+> {
+  /** The result of `useCommandForm`. */
+  readonly form: {
+    readonly closeForm: () => void;
+    readonly formState: { readonly errors: { readonly root?: { readonly message?: string } } };
+  };
+  readonly onSave: () => unknown;
+  readonly saveLabel?: string;
+  /** A secondary button beside Save. */
+  readonly secondaryAction?: ReactNode;
+}
+
+export function FormScreen({
+  form,
+  onSave,
+  saveLabel,
+  secondaryAction,
+  children,
+  ...screenProps
+}: FormScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const formError = form.formState.errors.root?.message;
+  const bottomBar = (
+    <>
+      {!!formError && <Banner tone="error" title={formError} />}
+      <ButtonRow>
+        {secondaryAction}
+        <Button label={saveLabel ?? t('common.save')} onPress={onSave} />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <Screen {...screenProps} onClose={form.closeForm} bottomBar={bottomBar}>
+      <ScrollContent>
+        <Column gap={16}>{children}</Column>
+      </ScrollContent>
+    </Screen>
+  );
+}

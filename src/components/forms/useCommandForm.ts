@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Href, useNavigation } from 'expo-router';
+import { useRef } from 'react';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ZodMiniType } from 'zod/mini';
+import type { Command } from '../../store/commands/planCommand';
+import type { RuleViolation } from '../../store/model/validationErrors';
+import { useInventoryStore } from '../../store/state/hooks';
+import { submitCommand } from '../changes/changeFeedback';
+import { formatValidationError } from '../i18n/formatters';
+import { navigateBack } from '../navigation/navigate';
+import { type FormStatus, useLeaveGuard } from './useLeaveGuard';
+
+interface CommandFormOptions<Values extends FieldValues, Parsed> {
+  /** Converts field text to typed values. The rules themselves are in the store. */
+  readonly schema: ZodMiniType<Parsed, Values>;
+  readonly defaultValues: DefaultValues<Values>;
+  /** Where closing the form leads after a deep link. */
+  readonly parentHref: Href;
+}
+
+export interface CommandForm<Values extends FieldValues, Parsed> extends UseFormReturn<
+  Values,
+  unknown,
+  Parsed
+> {
+  readonly closeForm: () => void;
+  /**
+   * Executes the command for the current values, unless a save is in progress. A violation appears
+   * at the field of the same name, or else above Save. `createCommand` may ask a question
+   * first, and returns undefined to cancel. On success the form closes, unless `onSaved` is given.
+   */
+  readonly submitForm: (
+    createCommand: (values: Parsed) => Command | undefined | Promise<Command | undefined>,
+    onSaved?: (values: Parsed) => void,
+  ) => Promise<boolean>;
+}
+
+export function useCommandForm<Values extends FieldValues, Parsed extends FieldValues>({
+  schema,
+  defaultValues,
+  parentHref,
+}: CommandFormOptions<Values, Parsed>): CommandForm<Values, Parsed> {
+  const { t } = useTranslation();
+  const store = useInventoryStore();
+  const navigation = useNavigation();
+  const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
+  const statusRef = useRef<FormStatus>('editing');
+  useLeaveGuard(form.formState.isDirty || form.formState.isSubmitting, () => statusRef.current);
+
+  function closeForm(): void {
+    if (navigation.isFocused()) navigateBack(parentHref);
+  }
+
+  function showViolations(violations: readonly RuleViolation[]): void {
+    // In reverse, so that the first violation of a field wins and the first field gets the focus.
+    for (const { field, error } of [...violations].reverse()) {
+      const name = field in form.getValues() ? (field as Path<Values>) : 'root';
+      form.setError(
+        name,
+        { type: error.code, message: formatValidationError(t, error) },
+        { shouldFocus: true },
+      );
+    }
+  }
+
+  const submitForm: CommandForm<Values, Parsed>['submitForm'] = async (createCommand, onSaved) => {
+    if (statusRef.current !== 'editing') return false;
+    statusRef.current = 'saving';
+    let savedValues: Parsed | undefined;
+    try {
+      await form.handleSubmit(async (values) => {
+        const command = await createCommand(values);
+        if (command && (await submitCommand(store, command, showViolations))) savedValues = values;
+      })();
+    } finally {
+      statusRef.current = savedValues && !onSaved ? 'saved' : 'editing';
+    }
+    if (savedValues) (onSaved ?? closeForm)(savedValues);
+    return savedValues !== undefined;
+  };
+
+  return { ...form, closeForm, submitForm };
+}

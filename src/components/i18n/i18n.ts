@@ -1,0 +1,32 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import de from './locales/de';
+import en from './locales/en';
+import es from './locales/es';
+import fr from './locales/fr';
+import it from './locales/it';
+import ja from './locales/ja';
+import zh from './locales/zh';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const LOCALES = { en, fr, de, it, es, zh, ja };
+
+/** Imports neither React nor Expo, so the CLI and print templates can use it. */
+export const i18n = createInstance();
+
+void i18n.init({
+  resources: Object.fromEntries(
+    Object.entries(LOCALES).map(([language, translation]) => [language, { translation }]),
+  ),
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React Native renders text literally, and print templates escape whole strings.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,61 @@
+import type { Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CHILD_TABLES, getParentId, type RecordTypes } from '../../store/model/records';
+import { countChildren, countGrandchildren } from '../../store/queries/childCounts';
+import { getPortUsage } from '../../store/queries/portUsage';
+import { useInventoryQuery, useInventoryState } from '../../store/state/hooks';
+import { formatPortUsage, joinDetails } from '../i18n/formatters';
+import { openScreen } from '../navigation/navigate';
+import { getCanvasHref } from '../navigation/routes';
+import { Caption } from '../ui/AppText';
+import { IconTile } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { MenuButton } from '../ui/Menu';
+import { ProgressBar } from '../ui/ProgressBar';
+import { getListHref, LOCATION_ICONS, type LocationTable } from './locations';
+import { useRecordMenuItems } from './useRecordMenuItems';
+
+interface LocationRowProps {
+  readonly table: LocationTable;
+  readonly record: RecordTypes[LocationTable];
+}
+
+function getContentsHref({ table, record }: LocationRowProps): Href {
+  return table === 'racks'
+    ? getCanvasHref(getParentId(record), record.id)
+    : getListHref(CHILD_TABLES[table], record.id);
+}
+
+export function LocationRow({ table, record }: LocationRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isLoaded = useInventoryState((state) => state.isLoaded);
+  const usage = useInventoryQuery(getPortUsage, record.id);
+  const childCount = useInventoryQuery(countChildren, record.id);
+  const grandchildCount = useInventoryQuery(countGrandchildren, record.id);
+  const menuItems = useRecordMenuItems(table, record);
+  return (
+    <ListRow
+      title={record.name}
+      subtitle={joinDetails(
+        'heightRU' in record && t('common.ruCount', { value: record.heightRU }),
+        t(`common.counts.${CHILD_TABLES[table]}`, { count: childCount }),
+        table === 'buildings' && t('common.counts.racks', { count: grandchildCount }),
+      )}
+      leading={<IconTile icon={LOCATION_ICONS[table]} />}
+      action={<MenuButton title={record.name} items={menuItems} color="secondaryText" />}
+      onPress={() => openScreen(getContentsHref({ table, record }))}
+    >
+      {usage.portCount > 0 && (
+        <>
+          <Caption>
+            {isLoaded
+              ? formatPortUsage(t, usage)
+              : t('common.counts.ports', { count: usage.portCount })}
+          </Caption>
+          <ProgressBar fraction={isLoaded ? usage.patchedCount / usage.portCount : 0} />
+        </>
+      )}
+    </ListRow>
+  );
+}

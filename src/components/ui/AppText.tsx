@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { type FontStyle, useFontFamilies } from './fonts';
+import type { ColorName } from './palette';
+import { useThemeColors } from './theme';
+
+const sizeStyles = StyleSheet.create({
+  title: { fontSize: 24, lineHeight: 32 },
+  heading: { fontSize: 18, lineHeight: 24 },
+  body: { fontSize: 16, lineHeight: 22 },
+  small: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 13, lineHeight: 18 },
+});
+
+export interface AppTextProps extends TextProps {
+  readonly size?: keyof typeof sizeStyles;
+  /** `mono` is for identifiers. */
+  readonly font?: FontStyle;
+  readonly color?: ColorName;
+}
+
+export function AppText({
+  size = 'body',
+  font = 'regular',
+  color = 'text',
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const themedStyle = { fontFamily: useFontFamilies()[font], color: useThemeColors()[color] };
+  return <Text {...textProps} style={[sizeStyles[size], themedStyle, style]} />;
+}
+
+export function Caption(props: AppTextProps): ReactElement {
+  return <AppText size="caption" color="secondaryText" {...props} />;
+}
+
+export function SectionHeading(props: AppTextProps): ReactElement {
+  return <Caption role="heading" aria-level={2} font="semibold" {...props} />;
+}

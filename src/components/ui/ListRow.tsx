@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Caption } from './AppText';
+import { CARD_PADDING } from './Card';
+import type { FontStyle } from './fonts';
+import { Icon } from './Icon';
+import type { ColorName } from './palette';
+import { Column, Row } from './Stacks';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'disabled' | 'role' | 'aria-label' | 'aria-checked'
+> {
+  readonly title: string;
+  readonly titleFont?: FontStyle;
+  readonly titleColor?: ColorName;
+  readonly subtitle?: string;
+  readonly leading?: ReactNode;
+  /** Passive content at the end of the tappable area, such as a badge. */
+  readonly trailing?: ReactNode;
+  readonly hasChevron?: boolean;
+  /** A separate control beside the tappable area, such as a menu button. */
+  readonly action?: ReactNode;
+  /** Content below the subtitle. */
+  readonly children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleFont = 'semibold',
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  hasChevron,
+  action,
+  children,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const Container = touchableProps.onPress ? Touchable : View;
+  return (
+    <Row gap={0}>
+      <Container {...touchableProps} style={[styles.content, !!action && styles.beforeAction]}>
+        {leading}
+        <Column isFlexible>
+          <AppText font={titleFont} color={titleColor}>
+            {title}
+          </AppText>
+          {!!subtitle && <Caption>{subtitle}</Caption>}
+          {children}
+        </Column>
+        {trailing}
+        {hasChevron && <Icon icon={ChevronRight} />}
+      </Container>
+      {!!action && <View style={styles.action}>{action}</View>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 48,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 12,
+  },
+  beforeAction: { paddingRight: 0 },
+  action: { paddingRight: 2 },
+});

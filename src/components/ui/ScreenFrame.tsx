@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, Caption } from './AppText';
+import { Column } from './Stacks';
+import { createThemedStyles, GUTTER, MAX_CONTENT_WIDTH } from './theme';
+
+/** The header is fixed, so its text grows less than content does at large text sizes. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
+interface HeaderTitleProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  readonly size?: 'title' | 'heading';
+}
+
+export function HeaderTitle({ title, subtitle, size = 'heading' }: HeaderTitleProps): ReactElement {
+  const styles = useStyles();
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
+  return (
+    <Column isFlexible style={styles.title}>
+      <AppText {...lineProps} role="heading" size={size} font="semibold" ellipsizeMode="middle">
+        {title}
+      </AppText>
+      {!!subtitle && (
+        <Caption {...lineProps} ellipsizeMode="head">
+          {subtitle}
+        </Caption>
+      )}
+    </Column>
+  );
+}
+
+export interface ScreenFrameProps {
+  readonly header: ReactNode;
+  /** The primary action. It stays above the keyboard and the safe area. */
+  readonly bottomBar?: ReactNode;
+  readonly children?: ReactNode;
+}
+
+export function ScreenFrame({ header, bottomBar, children }: ScreenFrameProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    // The keyboard covers the bottom inset, so that much of its height needs no padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
+        <View style={styles.headerRow}>{header}</View>
+      </View>
+      <View style={[styles.screen, sideInsets]}>{children}</View>
+      <View style={[!!bottomBar && styles.bottomBar, sideInsets, { paddingBottom: insets.bottom }]}>
+        {!!bottomBar && <View style={styles.bottomBarContent}>{bottomBar}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
+  headerRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: 60,
+    paddingHorizontal: 8,
+  },
+  title: { paddingVertical: 4 },
+  bottomBar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
+  bottomBarContent: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+  },
+}));
