@@ -1,0 +1,72 @@
+import type { ChangeSetBuilder } from '../model/ChangeSetBuilder';
+import type { ChangeDescription } from '../model/history';
+import { getFarPortId, type PatchCable } from '../model/records';
+import { listWorkItems } from '../queries/work/workItems';
+import { describePortChange } from './describeChange';
+import { installPlannedCable } from './installPlannedCable';
+
+/** Returns the cables of the work item that contains `patchCableId`; none if it is installed. */
+function listItemCables(builder: ChangeSetBuilder, patchCableId: string): PatchCable[] {
+  const item = listWorkItems(builder.inventory).find(({ pendingCables }) =>
+    pendingCables.some(({ cable }) => cable.id === patchCableId),
+  );
+  return item?.pendingCables.map(({ cable }) => cable) ?? [];
+}
+
+/** Rejects the command with `recordMissing` if no cable is plugged into `portId`. */
+function getRequiredCable(builder: ChangeSetBuilder, portId: string): PatchCable {
+  const patchCableId = builder.inventory.presentCableIdByPortId.get(portId);
+  return builder.getRequired('patchCables', patchCableId ?? '');
+}
+
+/** Marks the cable in `portId` for removal. It stays physically present until completed. */
+export function planRemoval(builder: ChangeSetBuilder, portId: string): ChangeDescription {
+  builder.save('patchCables', { ...getRequiredCable(builder, portId), status: 'plannedRemoval' });
+  return describePortChange(builder, 'planRemoval', portId);
+}
+
+function planMoveToFarEnd(builder: ChangeSetBuilder, portId: string, otherPortId: string): void {
+  const otherCable = getRequiredCable(builder, otherPortId);
+  builder.save('patchCables', {
+    ...getRequiredCable(builder, portId),
+    id: builder.generateId(),
+    status: 'planned',
+    fromPortId: portId,
+    toPortId: getFarPortId(otherCable, otherPortId),
+    externalLabel: otherCable.externalLabel,
+  });
+}
+
+/** Plans to exchange the far ends of the cables in two ports. Each cable keeps its details. */
+export function planSwap(
+  builder: ChangeSetBuilder,
+  portId: string,
+  otherPortId: string,
+): ChangeDescription {
+  planMoveToFarEnd(builder, portId, otherPortId);
+  planMoveToFarEnd(builder, otherPortId, portId);
+  return describePortChange(builder, 'planSwap', portId);
+}
+
+/** Completes the whole work item that contains `patchCableId`. */
+export function completeWorkItem(
+  builder: ChangeSetBuilder,
+  patchCableId: string,
+): ChangeDescription {
+  const { fromPortId } = builder.getRequired('patchCables', patchCableId);
+  for (const cable of listItemCables(builder, patchCableId)) {
+    if (cable.status === 'planned') installPlannedCable(builder, cable);
+    else builder.remove('patchCables', cable.id);
+  }
+  return describePortChange(builder, 'completeWorkItem', fromPortId);
+}
+
+/** Cancels the whole work item that contains `patchCableId`. No present cable is removed. */
+export function cancelWorkItem(builder: ChangeSetBuilder, patchCableId: string): ChangeDescription {
+  const { fromPortId } = builder.getRequired('patchCables', patchCableId);
+  for (const cable of listItemCables(builder, patchCableId)) {
+    if (cable.status === 'planned') builder.remove('patchCables', cable.id);
+    else builder.save('patchCables', { ...cable, status: 'installed' });
+  }
+  return describePortChange(builder, 'cancelWorkItem', fromPortId);
+}
