@@ -1,8 +1,12 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, type ScaledSize, useWindowDimensions } from 'react-native';
 
 export const SIDE_PANE_WIDTH = 390;
 const MIN_SIDE_PANE_WINDOW_WIDTH = 768;
 
+export function hasSidePane(windowSize: ScaledSize = Dimensions.get('window')): boolean {
+  return windowSize.width >= MIN_SIDE_PANE_WINDOW_WIDTH;
+}
+
 export function useHasSidePane(): boolean {
-  return useWindowDimensions().width >= MIN_SIDE_PANE_WINDOW_WIDTH;
+  return hasSidePane(useWindowDimensions());
 }
