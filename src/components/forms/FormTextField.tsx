@@ -7,10 +7,13 @@ import {
 } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 
-export interface FormTextFieldProps<Values extends FieldValues, Parsed> extends TextFieldProps {
+export interface FormFieldProps<Values extends FieldValues, Parsed> {
   readonly control: Control<Values, unknown, Parsed>;
   readonly name: FieldPathByValue<Values, string>;
 }
+
+export type FormTextFieldProps<Values extends FieldValues, Parsed> = TextFieldProps &
+  FormFieldProps<Values, Parsed>;
 
 export function FormTextField<Values extends FieldValues, Parsed>({
   control,

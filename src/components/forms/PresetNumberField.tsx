@@ -11,21 +11,34 @@ import type { FormTextFieldProps } from './FormTextField';
 
 const INPUT_WIDTH = 88;
 
+interface PresetNumberFieldProps {
+  readonly presets: readonly number[];
+  /** Called after the form has the new text. */
+  readonly onValueChange?: (text: string) => void;
+}
+
 /** A short number input, followed by its common values as one-tap chips. */
 export function PresetNumberField<Values extends FieldValues, Parsed>({
   control,
   name,
   presets,
+  onValueChange,
   hint,
   error,
   ...boxProps
-}: FormTextFieldProps<Values, Parsed> & { readonly presets: readonly number[] }): ReactElement {
+}: FormTextFieldProps<Values, Parsed> & PresetNumberFieldProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+
+  function changeText(text: string): void {
+    onChange(text);
+    onValueChange?.(text);
+  }
+
   return (
     <Field label={boxProps.label} hint={hint} error={error ?? fieldState.error?.message}>
       <Row isWrapping>
@@ -34,7 +47,7 @@ export function PresetNumberField<Values extends FieldValues, Parsed>({
             kind="integer"
             ref={ref}
             value={value}
-            onChangeText={onChange}
+            onChangeText={changeText}
             isInvalid={fieldState.invalid}
             {...boxProps}
           />
@@ -46,7 +59,7 @@ export function PresetNumberField<Values extends FieldValues, Parsed>({
               key={preset}
               label={text}
               isSelected={parseDecimal(value) === preset}
-              onPress={() => onChange(text)}
+              onPress={() => changeText(text)}
             />
           );
         })}
