@@ -35,6 +35,12 @@ interface MutableLink {
 /** One physical connection, as seen from one port. Several records can describe it. */
 export type PortLink = Readonly<MutableLink>;
 
+/** Returns whether two links are one connection, seen from the same port or from both its ends. */
+export function isSameLink(left: PortLink, right: PortLink | undefined): boolean {
+  if (left.cable) return left.cable === right?.cable;
+  return left.terminations.some((termination) => right?.terminations.includes(termination));
+}
+
 function appendLink(
   links: MutableLink[],
   kind: LinkKind,
@@ -60,7 +66,7 @@ function isEquipmentPort(inventory: Inventory, portId: string): boolean {
 }
 
 /** Returns whether a termination between `link.portId` and `farPortId` describes `link`. */
-function isSameConnection(inventory: Inventory, link: PortLink, farPortId: string): boolean {
+function canMergeTermination(inventory: Inventory, link: PortLink, farPortId: string): boolean {
   if (link.farPortId !== farPortId) return false;
   return (
     !link.cable || isEquipmentPort(inventory, farPortId) || isEquipmentPort(inventory, link.portId)
@@ -78,7 +84,7 @@ function addOwnTermination(
   let link: MutableLink;
   if (farPortId && farPortId !== portId) {
     link =
-      links.find((other) => isSameConnection(inventory, other, farPortId)) ??
+      links.find((other) => canMergeTermination(inventory, other, farPortId)) ??
       appendLink(links, 'port', portId, farPortId);
   } else if (device || (!farPortId && (rack || panel || port))) {
     link = appendLink(links, device ? 'device' : 'text', portId);
@@ -108,7 +114,7 @@ function addInboundTerminations(inventory: Inventory, links: MutableLink[], port
     const farPortId = termination.portId;
     // The two terminations of one far port are adjacent after the sort.
     if (link?.farPortId !== farPortId) {
-      link = ownLinks.find((other) => isSameConnection(inventory, other, farPortId));
+      link = ownLinks.find((other) => canMergeTermination(inventory, other, farPortId));
     }
     if (!link) {
       link = appendLink(links, 'port', portId, farPortId);

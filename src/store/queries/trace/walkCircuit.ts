@@ -2,7 +2,7 @@ import type { Inventory } from '../../model/inventory';
 import type { Termination } from '../../model/records';
 import { resolveTermination } from '../../model/resolveTermination';
 import { createDeviceHop, createFarHop, type TraceHop } from './hops';
-import { listPortLinks, type PortLink } from './listPortLinks';
+import { isSameLink, listPortLinks, type PortLink } from './listPortLinks';
 
 export const MAX_HOP_COUNT = 64;
 
@@ -57,16 +57,6 @@ function getTerminalStopReason(inventory: Inventory, { kind, termination }: Trac
   return status === 'ambiguous' ? status : 'unmatched';
 }
 
-/** Returns the element of `farPortLinks` that is `link` seen from its far port. */
-export function findReverseLink(
-  farPortLinks: readonly PortLink[],
-  link: PortLink,
-): PortLink | undefined {
-  return farPortLinks.find(
-    ({ farPortId, cable }) => farPortId === link.portId && cable === link.cable,
-  );
-}
-
 function findOwnDeviceTermination(link: PortLink): Termination | undefined {
   return link.terminations.find(({ portId, device }) => device && portId === link.portId);
 }
@@ -104,7 +94,7 @@ export function walkCircuit(
     }
     deviceTermination = findOwnDeviceTermination(link) ?? deviceTermination;
     portLinks = listPortLinks(inventory, hop.portId);
-    arrivalLink = findReverseLink(portLinks, link);
+    arrivalLink = portLinks.find((portLink) => isSameLink(portLink, link));
   }
   return { hops, links, stopReason: 'hopLimit' };
 }

@@ -1,0 +1,60 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getPlannedCable, getPresentCable } from '../../store/model/lookups';
+import { getPortPath, type PortPath } from '../../store/model/paths';
+import { useInventoryQuery } from '../../store/state/hooks';
+import { formatPortHeading, formatRackPath, joinDetails } from '../i18n/formatters';
+import { createLinkItem } from '../navigation/createLinkItem';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { getPanelHref } from '../navigation/routes';
+import { DetailScreen } from '../room/DetailScreen';
+import { showPortOnCanvas } from '../room/showPortOnCanvas';
+import { useCanvasSelection } from '../room/useCanvasSelection';
+import { MenuButton } from '../ui/Menu';
+import { ScrollContent } from '../ui/ScreenContent';
+import { usePlanningMenuItems } from '../work/usePlanningMenuItems';
+import { CircuitSummary } from './CircuitSummary';
+import { PatchCableSection, PlannedCableSection } from './PatchCableSection';
+import { PortActionBar } from './PortActionBar';
+import { PortLabelSection } from './PortLabelSection';
+import { TerminationSection } from './TerminationSection';
+
+function PortDetail({ path }: { readonly path: PortPath }): ReactElement {
+  const { t } = useTranslation();
+  const { room, panel, port } = path;
+  const presentCable = useInventoryQuery(getPresentCable, port.id);
+  const plannedCable = useInventoryQuery(getPlannedCable, port.id);
+  useCanvasSelection({ panelId: panel.id, portId: port.id });
+  const title = formatPortHeading(t, path);
+  const menuItems = [
+    { label: t('port.showOnCanvas'), icon: MapPin, onSelect: () => showPortOnCanvas(path) },
+    createLinkItem({ label: t('port.openPanel'), icon: LayoutGrid, href: getPanelHref(path) }),
+    ...usePlanningMenuItems(port.id, presentCable),
+  ];
+  return (
+    <DetailScreen
+      roomId={room.id}
+      title={title}
+      subtitle={joinDetails(port.label, formatRackPath(path))}
+      parentHref={getPanelHref(path)}
+      headerActions={<MenuButton title={title} items={menuItems} />}
+      bottomBar={<PortActionBar path={path} />}
+    >
+      <ScrollContent>
+        <CircuitSummary portId={port.id} />
+        <TerminationSection path={path} side="source" />
+        <TerminationSection path={path} side="destination" />
+        <PatchCableSection path={path} cable={presentCable} />
+        {plannedCable && <PlannedCableSection path={path} cable={plannedCable} />}
+        <PortLabelSection port={port} />
+      </ScrollContent>
+    </DetailScreen>
+  );
+}
+
+export function PortDetailScreen({ portId }: { readonly portId: string }): ReactElement {
+  const path = useInventoryQuery(getPortPath, portId);
+  return path ? <PortDetail path={path} /> : <NotFoundScreen />;
+}

@@ -1,0 +1,13 @@
+import Cable from 'lucide-react-native/icons/cable';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Unplug from 'lucide-react-native/icons/unplug';
+
+export const PORT_ICONS = {
+  source: LogIn,
+  destination: LogOut,
+  patch: Cable,
+  reserved: CalendarClock,
+  plannedRemoval: Unplug,
+};

@@ -1,0 +1,60 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getPortPath, type PortPath } from '../../store/model/paths';
+import { useServices } from '../../store/services/useServices';
+import { useInventoryQuery, useInventoryState } from '../../store/state/hooks';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { getPortHref } from '../navigation/routes';
+import { DetailScreen } from '../room/DetailScreen';
+import { showPortOnCanvas } from '../room/showPortOnCanvas';
+import { useCanvasSelection } from '../room/useCanvasSelection';
+import { IconButton } from '../ui/Button';
+import { showToast } from '../ui/Toast';
+import { describeTrace } from './describeTrace';
+import { formatTraceText } from './formatTraceText';
+import { TraceChain } from './TraceChain';
+
+function PortTrace({ path }: { readonly path: PortPath }): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const lengthUnit = useInventoryState(({ settings }) => settings.lengthUnit);
+  const trace = useInventoryQuery(describeTrace, t, path.port.id, lengthUnit);
+  useCanvasSelection({ panelId: path.panel.id, portId: path.port.id });
+
+  async function shareTrace(): Promise<void> {
+    try {
+      await services.shareText(formatTraceText(t, trace));
+    } catch (error) {
+      console.warn(error);
+      showToast({ message: t('common.couldNotShare'), isError: true });
+    }
+  }
+
+  return (
+    <DetailScreen
+      roomId={path.room.id}
+      title={t('trace.title')}
+      subtitle={trace.summary}
+      parentHref={getPortHref(path)}
+      headerActions={
+        <>
+          <IconButton
+            icon={MapPin}
+            label={t('port.showOnCanvas')}
+            onPress={() => showPortOnCanvas(path)}
+          />
+          <IconButton icon={Share} label={t('trace.share')} onPress={shareTrace} />
+        </>
+      }
+    >
+      <TraceChain trace={trace} />
+    </DetailScreen>
+  );
+}
+
+export function TraceScreen({ portId }: { readonly portId: string }): ReactElement {
+  const path = useInventoryQuery(getPortPath, portId);
+  return path ? <PortTrace path={path} /> : <NotFoundScreen />;
+}
