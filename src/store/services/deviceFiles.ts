@@ -1,23 +1,21 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { forEachInBatches, runTaskInSlices } from '../model/task';
+import { prepareSharedFile } from './prepareSharedFile';
 import type { CsvFile, PdfDocument, PickedFile } from './Services';
 
-/** Returns a cache path for `name`, after deleting the files that were shared earlier. */
-function prepareSharedFile(name: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
-  directory.create();
-  return new File(directory, name);
-}
-
 export async function pickFile(): Promise<PickedFile | undefined> {
-  // Android providers list CSV files under many MIME types, so a filter would hide some.
-  const { assets } = await getDocumentAsync({ type: '*/*' });
+  const { assets } = await getDocumentAsync({
+    // Android providers list CSV files under many MIME types, so a filter would hide some.
+    type: '*/*',
+    // Both platforms would copy on the UI thread, before the size can be checked, and keep the copy.
+    copyToCacheDirectory: false,
+  });
   const asset = assets?.[0];
   if (!asset) return undefined;
+  // This is the user's own document on Android, and the system's temporary copy on iOS.
   const file = new File(asset.uri);
   return { name: asset.name, size: file.size, readBytes: () => file.bytes() };
 }
@@ -25,7 +23,17 @@ export async function pickFile(): Promise<PickedFile | undefined> {
 export async function shareFile({ name, chunks }: CsvFile): Promise<void> {
   const file = prepareSharedFile(name);
   file.create();
-  await runTaskInSlices(forEachInBatches(chunks, (text) => file.write(text, { append: true }), 1));
+  // A handle reports a full disk as an error. On iOS, `File.write` with `append` raises an
+  // Objective-C exception instead.
+  const handle = file.open();
+  try {
+    const encoder = new TextEncoder();
+    await runTaskInSlices(
+      forEachInBatches(chunks, (text) => handle.writeBytes(encoder.encode(text)), 1),
+    );
+  } finally {
+    handle.close();
+  }
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 
