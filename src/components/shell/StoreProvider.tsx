@@ -1,30 +1,22 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
 import { useServices } from '../../store/services/useServices';
+import { connectionState, openStore } from '../../store/state/connectionState';
 import { InventoryStoreContext } from '../../store/state/hooks';
-import { InventoryStore } from '../../store/state/InventoryStore';
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
-
-type OpenResult = { readonly store: InventoryStore } | { readonly error: Error };
 
 /** Opens the database, and renders `children` or the reason why it cannot be used. */
 export function StoreProvider({ children }: { readonly children: ReactNode }): ReactElement | null {
   const services = useServices();
-  const [result, setResult] = useState<OpenResult>();
-  const isOpening = result === undefined;
+  const { store, error } = useStore(connectionState);
 
+  useEffect(() => void openStore(services), [services]);
   useEffect(() => {
-    if (!isOpening) return hideSplashScreen();
-    InventoryStore.open(services)
-      .then((store) => {
-        setResult({ store });
-        return store.loadCompletion;
-      })
-      .catch((error: Error) => setResult({ error }));
-  }, [isOpening, services]);
+    if (store || error) hideSplashScreen();
+  }, [store, error]);
 
-  if (!result) return null;
-  if ('error' in result)
-    return <DatabaseErrorScreen error={result.error} onRetry={() => setResult(undefined)} />;
-  return <InventoryStoreContext value={result.store}>{children}</InventoryStoreContext>;
+  if (error) return <DatabaseErrorScreen error={error} onRetry={() => openStore(services)} />;
+  if (!store) return null;
+  return <InventoryStoreContext value={store}>{children}</InventoryStoreContext>;
 }
