@@ -1,0 +1,59 @@
+import { i18n, LOCALES } from '../../../src/components/i18n/i18n';
+import { LANGUAGES } from '../../../src/components/i18n/languages';
+
+const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
+
+function flattenMessages(messages, prefix = ''): [string, string][] {
+  return Object.entries(messages).flatMap(([key, value]) =>
+    typeof value === 'string'
+      ? [[prefix + key, value]]
+      : flattenMessages(value, `${prefix}${key}.`),
+  );
+}
+
+const listPlaceholders = (text) => [...new Set(text.match(/{{.*?}}|\$t\(.*?\)/g))].sort();
+const englishMessages = new Map(flattenMessages(LOCALES.en));
+
+test('every language has a locale', () => {
+  expect(Object.keys(LOCALES)).toEqual(LANGUAGES);
+});
+
+describe.each(LANGUAGES)('locale %s', (language) => {
+  const messages = new Map(flattenMessages(LOCALES[language]));
+
+  test('has the English keys, in its own plural forms', () => {
+    // French, Italian and Spanish use `many` only for exact millions, which fall back to English.
+    const categories = new Intl.PluralRules(language)
+      .resolvedOptions()
+      .pluralCategories.filter((category) => category !== 'many');
+    const expectedKeys = [...englishMessages.keys()].flatMap((key) =>
+      categories.map((category) => key.replace(PLURAL_SUFFIX, `_${category}`)),
+    );
+    expect([...messages.keys()].sort()).toEqual([...new Set(expectedKeys)].sort());
+  });
+
+  test('has the English placeholders and formats, and no empty text', () => {
+    for (const [key, text] of messages) {
+      expect([key, listPlaceholders(text)]).toEqual([
+        key,
+        listPlaceholders(englishMessages.get(key) ?? ''),
+      ]);
+      expect([key, text.trim()]).not.toEqual([key, '']);
+    }
+  });
+
+  test.each([0, 1, 2, 500_000])('translates a count of %d', (count) => {
+    const details = i18n.t('common.counts.ports', { lng: language, count, returnDetails: true });
+    expect(details.usedLng).toBe(language);
+    expect(details.res).toContain(count.toLocaleString(language));
+  });
+});
+
+test('a missing string falls back to English', () => {
+  const partialI18n = i18n.cloneInstance({ forkResourceStore: true, lng: 'de' });
+  partialI18n.removeResourceBundle('de', 'translation');
+  partialI18n.addResource('de', 'translation', 'common.save', 'Speichern');
+  expect(partialI18n.t('common.save')).toBe('Speichern');
+  expect(partialI18n.t('common.cancel')).toBe('Cancel');
+  expect(partialI18n.t('common.counts.rooms', { count: 2 })).toBe('2 rooms');
+});
