@@ -42,6 +42,7 @@ export const browserServices: Services = {
   sharePdf: async ({ name, html }) => downloadFile(`${name}.html`, [html], 'text/html'),
   shareText: async (text) => downloadFile('patchline.txt', [text], 'text/plain'),
   triggerHaptic: () => void navigator.vibrate?.(10),
+  restartApp: async () => location.assign('/'),
   generateId: randomUUID,
   getCurrentTime: Date.now,
 };

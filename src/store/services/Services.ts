@@ -2,7 +2,7 @@ import type { StoreDependencies } from '../state/InventoryStore';
 
 export interface PickedFile {
   readonly name: string;
-  /** In bytes; known before the file is read. */
+  /** In bytes; known before the file is read, or 0 if an Android provider does not report it. */
   readonly size: number;
   readonly readBytes: () => Promise<Uint8Array>;
 }
@@ -30,4 +30,6 @@ export interface Services extends StoreDependencies {
   readonly sharePdf: (document: PdfDocument) => Promise<void>;
   readonly shareText: (text: string) => Promise<void>;
   readonly triggerHaptic: () => void;
+  /** Discards all state in memory and starts the app again. */
+  readonly restartApp: () => Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Share } from 'react-native';
@@ -15,6 +16,7 @@ export const deviceServices: Services = {
   },
   // A device without a vibrator rejects; the gesture works without the feedback.
   triggerHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined),
+  restartApp: () => reloadAppAsync(),
   generateId: randomUUID,
   getCurrentTime: Date.now,
 };
