@@ -1,15 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Screen, type ScreenProps } from '../navigation/Screen';
 import { Banner } from '../ui/Banner';
-import { Button, ButtonRow } from '../ui/Button';
+import { Button, ButtonRow, IconButton } from '../ui/Button';
 import { ScrollContent } from '../ui/ScreenContent';
 import { Column } from '../ui/Stacks';
 
-interface FormScreenProps extends Pick<
-  ScreenProps,
-  'title' | 'subtitle' | 'headerActions' | 'children'
-> {
+interface FormScreenProps extends Pick<ScreenProps, 'title' | 'subtitle' | 'children'> {
   /** The result of `useCommandForm`. */
   readonly form: {
     readonly closeForm: () => void;
@@ -19,6 +18,9 @@ interface FormScreenProps extends Pick<
   readonly saveLabel?: string;
   /** A secondary button beside Save. */
   readonly secondaryAction?: ReactNode;
+  /** When given, the header has a Delete button. */
+  readonly onDelete?: () => unknown;
+  readonly scrollRef?: Ref<ScrollView>;
 }
 
 export function FormScreen({
@@ -26,6 +28,8 @@ export function FormScreen({
   onSave,
   saveLabel,
   secondaryAction,
+  onDelete,
+  scrollRef,
   children,
   ...screenProps
 }: FormScreenProps): ReactElement {
@@ -41,8 +45,17 @@ export function FormScreen({
     </>
   );
   return (
-    <Screen {...screenProps} onClose={form.closeForm} bottomBar={bottomBar}>
-      <ScrollContent>
+    <Screen
+      {...screenProps}
+      onClose={form.closeForm}
+      bottomBar={bottomBar}
+      headerActions={
+        onDelete && (
+          <IconButton icon={Trash} color="error" label={t('common.delete')} onPress={onDelete} />
+        )
+      }
+    >
+      <ScrollContent ref={scrollRef}>
         <Column gap={16}>{children}</Column>
       </ScrollContent>
     </Screen>

@@ -32,6 +32,8 @@ export interface CommandForm<Values extends FieldValues, Parsed> extends UseForm
   Parsed
 > {
   readonly closeForm: () => void;
+  /** Closes the form from `onSaved`, without asking about its input. */
+  readonly closeSavedForm: () => void;
   /**
    * Executes the command for the current values, unless a save is in progress. A violation appears
    * at the field of the same name, or else above Save. `createCommand` may ask a question
@@ -59,6 +61,11 @@ export function useCommandForm<Values extends FieldValues, Parsed extends FieldV
     if (navigation.isFocused()) navigateBack(parentHref);
   }
 
+  function closeSavedForm(): void {
+    statusRef.current = 'saved';
+    closeForm();
+  }
+
   function showViolations(violations: readonly RuleViolation[]): void {
     // In reverse, so that the first violation of a field wins and the first field gets the focus.
     for (const { field, error } of [...violations].reverse()) {
@@ -81,11 +88,11 @@ export function useCommandForm<Values extends FieldValues, Parsed extends FieldV
         if (command && (await submitCommand(store, command, showViolations))) savedValues = values;
       })();
     } finally {
-      statusRef.current = savedValues && !onSaved ? 'saved' : 'editing';
+      statusRef.current = 'editing';
     }
-    if (savedValues) (onSaved ?? closeForm)(savedValues);
+    if (savedValues) (onSaved ?? closeSavedForm)(savedValues);
     return savedValues !== undefined;
   };
 
-  return { ...form, closeForm, submitForm };
+  return { ...form, closeForm, closeSavedForm, submitForm };
 }

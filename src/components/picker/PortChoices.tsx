@@ -83,11 +83,17 @@ function PortLegend({ choices }: { readonly choices: readonly PortChoice[] }): R
 
 interface PortChoicesProps {
   readonly choices: readonly PortChoice[];
+  readonly isUsageHidden?: boolean;
   readonly value: string | undefined;
   readonly onChange: (portId: string) => void;
 }
 
-export function PortChoices({ choices, value, onChange }: PortChoicesProps): ReactElement {
+export function PortChoices({
+  choices,
+  isUsageHidden,
+  value,
+  onChange,
+}: PortChoicesProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -124,7 +130,7 @@ export function PortChoices({ choices, value, onChange }: PortChoicesProps): Rea
                 style={[styles.slot, { width: `${99.99 / columnCount}%` }]}
               >
                 <PortCell
-                  choice={choice}
+                  choice={isUsageHidden ? { port: choice.port } : choice}
                   isSelected={choice.port.id === value}
                   onPress={() => onChange(choice.port.id)}
                 />
@@ -132,7 +138,7 @@ export function PortChoices({ choices, value, onChange }: PortChoicesProps): Rea
             ))}
         </View>
       </ScrollView>
-      <PortLegend choices={choices} />
+      {isUsageHidden ? <View style={styles.spacer} /> : <PortLegend choices={choices} />}
     </>
   );
 }
@@ -157,5 +163,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { borderStyle: 'solid', borderColor: colors.accent, backgroundColor: colors.accent },
   legend: { columnGap: 12, rowGap: 2, padding: CARD_PADDING, paddingTop: 6 },
+  spacer: { height: CARD_PADDING - CELL_GAP / 2 },
   swatch: { width: 14, height: 14, borderRadius: 4, borderWidth: 1 },
 }));

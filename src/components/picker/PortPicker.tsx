@@ -19,6 +19,8 @@ export interface PortPickerProps {
   readonly isSelectable?: (choice: PortChoice) => boolean;
   /** A patch cable whose ports count as free, because it is the one being edited. */
   readonly ignoredCableId?: string;
+  /** Omits the marks for patched and reserved ports, where patch cables do not matter. */
+  readonly isUsageHidden?: boolean;
 }
 
 export function PortPicker({
@@ -27,6 +29,7 @@ export function PortPicker({
   initialLocationId,
   isSelectable = () => true,
   ignoredCableId,
+  isUsageHidden,
 }: PortPickerProps): ReactElement {
   const initialPanel = useInventorySnapshot((inventory) => {
     const locationId = value ? parsePortId(value).panelId : initialLocationId;
@@ -45,7 +48,12 @@ export function PortPicker({
         if (value) onChange(undefined);
       }}
     >
-      <PortChoices choices={choices.filter(isSelectable)} value={value} onChange={onChange} />
+      <PortChoices
+        choices={choices.filter(isSelectable)}
+        isUsageHidden={isUsageHidden}
+        value={value}
+        onChange={onChange}
+      />
     </LocationPicker>
   );
 }

@@ -1,5 +1,6 @@
 import type { ChangeSetBuilder, RecordFields } from '../model/ChangeSetBuilder';
 import type { ChangeAction, ChangeDescription } from '../model/history';
+import { getRecord } from '../model/inventory';
 import { listCablePortIds, type PatchCable } from '../model/records';
 import { describePortChange } from './describeChange';
 
@@ -20,6 +21,33 @@ export function savePatchCable(
   const stored = input.id === undefined ? undefined : builder.getRequired('patchCables', input.id);
   const cable = builder.save('patchCables', { ...input, id: stored?.id ?? builder.generateId() });
   return describePortChange(builder, getSaveAction(stored, cable), cable.fromPortId);
+}
+
+/**
+ * Saves a cable that `input` describes from its end in `viewedPortId`, so `input.fromPortId` is
+ * that end or its replacement. A stored cable between two ports keeps its direction.
+ */
+export function savePatchCableFromPort(
+  builder: ChangeSetBuilder,
+  viewedPortId: string,
+  input: PatchCableInput,
+): ChangeDescription {
+  const { id, fromPortId, toPortId } = input;
+  const isReversed = getRecord(builder.inventory, 'patchCables', id)?.toPortId === viewedPortId;
+  return savePatchCable(
+    builder,
+    isReversed && toPortId ? { ...input, fromPortId: toPortId, toPortId: fromPortId } : input,
+  );
+}
+
+/** Plans a new far end for the cable `input.id`, which stays as it is until the work is done. */
+export function planCableMove(
+  builder: ChangeSetBuilder,
+  input: PatchCableInput & { readonly id: string },
+): ChangeDescription {
+  builder.getRequired('patchCables', input.id);
+  const description = savePatchCable(builder, { ...input, id: undefined, status: 'planned' });
+  return { ...description, action: 'planMove' };
 }
 
 export function deletePatchCable(builder: ChangeSetBuilder, id: string): ChangeDescription {

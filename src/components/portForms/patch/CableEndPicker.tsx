@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { listDisplacedCables } from '../../../store/commands/installPlannedCable';
+import { getRecord } from '../../../store/model/inventory';
+import { getFarPortId } from '../../../store/model/records';
+import type { PortChoice } from '../../../store/queries/pickerChoices';
+import { useInventorySnapshot, useInventoryState } from '../../../store/state/hooks';
+import { PortPicker } from '../../picker/PortPicker';
+import type { PatchCommandForm, PatchTarget } from './patchFormValues';
+
+export interface PatchFieldProps {
+  readonly form: PatchCommandForm;
+  readonly target: PatchTarget;
+}
+
+interface CableEndPickerProps extends PatchFieldProps {
+  readonly name: 'fromPortId' | 'toPortId';
+  readonly label: string;
+}
+
+/** Returns the panel of the cable's far end, or else the panel used last, or else the rack. */
+function useInitialLocationId({ path, cable }: PatchTarget): string {
+  const lastPanelId = useInventoryState(({ settings }) => settings.lastPatchPanelId);
+  return useInventorySnapshot((inventory) => {
+    const farPort = getRecord(inventory, 'ports', cable && getFarPortId(cable, path.port.id));
+    const lastPanel = getRecord(inventory, 'panels', lastPanelId);
+    if (farPort) return farPort.panelId;
+    // A cable rarely returns to its own panel.
+    return lastPanel && lastPanel.id !== path.panel.id ? lastPanel.id : path.rack.id;
+  });
+}
+
+/** Lists the free ports for one end of the cable. A planned move may also take a patched port. */
+export function CableEndPicker({ form, target, name, label }: CableEndPickerProps): ReactElement {
+  const { control } = form;
+  const { cable, intent } = target;
+  const { value, onChange } = useController({ control, name }).field;
+  const [status, otherEndId] = useWatch({
+    control,
+    name: ['status', name === 'toPortId' ? 'fromPortId' : 'toPortId'],
+  });
+  const isPlannedMove = useInventorySnapshot(
+    (inventory) =>
+      intent === 'planMove' ||
+      (cable?.status === 'planned' && listDisplacedCables(inventory, cable).length > 0),
+  );
+
+  function isSelectable({ port, presentCable, plannedCable }: PortChoice): boolean {
+    if (port.id === value) return true;
+    if (port.id === otherEndId || (status === 'planned' && plannedCable)) return false;
+    return !presentCable || (isPlannedMove && presentCable.id !== cable?.id);
+  }
+
+  return (
+    <View role="group" aria-label={label}>
+      <PortPicker
+        value={value || undefined}
+        onChange={(portId) => onChange(portId ?? '')}
+        initialLocationId={useInitialLocationId(target)}
+        isSelectable={isSelectable}
+        ignoredCableId={intent === 'planMove' ? undefined : cable?.id}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { type ReactElement, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+import { getFarPortId } from '../../../store/model/records';
+import { findNextFreePortId } from '../../../store/queries/nextPortValues';
+import { useInventoryQuery, useInventoryStore } from '../../../store/state/hooks';
+import { FormScreen } from '../../forms/FormScreen';
+import { formatPortHeading } from '../../i18n/formatters';
+import { NotFoundScreen } from '../../navigation/NotFoundScreen';
+import type { PatchFormParameters } from '../../navigation/routes';
+import { Banner } from '../../ui/Banner';
+import { SaveAndNextButton } from '../SaveAndNextButton';
+import { usePortName } from '../usePortName';
+import { FarEndField } from './FarEndField';
+import { NearEndField } from './NearEndField';
+import { PatchDetailFields } from './PatchDetailFields';
+import {
+  findNextPatchTarget,
+  findPatchTarget,
+  type PatchTarget,
+  type PatchValues,
+} from './patchFormValues';
+import { usePatchForm } from './usePatchForm';
+
+function PlannedMoveNotice({ path, cable }: PatchTarget): ReactElement {
+  const { t } = useTranslation();
+  const farEnd = usePortName(cable && getFarPortId(cable, path.port.id)) ?? cable?.externalLabel;
+  return (
+    <Banner
+      tone="accent"
+      icon={CalendarClock}
+      title={t('portForms.patch.currentFarEnd', { farEnd })}
+      message={t('portForms.patch.moveHint')}
+    />
+  );
+}
+
+interface PatchFormProps {
+  readonly target: PatchTarget;
+  readonly onContinue: (nextTarget: PatchTarget) => void;
+}
+
+function PatchForm({ target, onContinue }: PatchFormProps): ReactElement {
+  const { t } = useTranslation();
+  const store = useInventoryStore();
+  const scrollRef = useRef<ScrollView>(null);
+  const { path, cable, intent } = target;
+  const { form, saveCable, deleteCable } = usePatchForm(target);
+  const [status, toPortId] = useWatch({ control: form.control, name: ['status', 'toPortId'] });
+  const nextPortId = useInventoryQuery(findNextFreePortId, path.port.id, toPortId);
+  const editedCable = intent === 'planMove' ? undefined : cable;
+  const cableTitle = t(status === 'planned' ? 'portForms.patch.plannedTitle' : 'common.patchCable');
+
+  async function submitCable(onSaved: (values: PatchValues) => void): Promise<void> {
+    if (await saveCable(onSaved)) return;
+    // The cable ends are not text inputs, so an error there moves no focus.
+    if (form.getFieldState('toPortId').invalid || form.getFieldState('fromPortId').invalid) {
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }
+
+  function openNextPort(values: PatchValues): void {
+    const nextTarget = findNextPatchTarget(store.inventory, values);
+    if (nextTarget) onContinue(nextTarget);
+    else form.closeSavedForm();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      scrollRef={scrollRef}
+      title={intent === 'planMove' ? t('work.planMove') : cableTitle}
+      subtitle={t('portForms.patch.fromPort', { port: formatPortHeading(t, path) })}
+      onSave={() => submitCable(form.closeSavedForm)}
+      onDelete={editedCable && (() => deleteCable(editedCable.id))}
+      secondaryAction={
+        !cable && (
+          <SaveAndNextButton
+            hasNextPort={!!nextPortId}
+            isContinuation={!!target.continuedValues}
+            onPress={() => submitCable(openNextPort)}
+          />
+        )
+      }
+    >
+      {intent === 'planMove' && <PlannedMoveNotice {...target} />}
+      {editedCable && <NearEndField form={form} target={target} />}
+      <FarEndField form={form} target={target} />
+      <PatchDetailFields form={form} target={target} />
+    </FormScreen>
+  );
+}
+
+/** Adds or edits a patch cable, or plans its move. */
+export function PatchFormScreen(parameters: PatchFormParameters): ReactElement {
+  const store = useInventoryStore();
+  const [target, setTarget] = useState(() => findPatchTarget(store.inventory, parameters));
+  if (!target) return <NotFoundScreen />;
+  return <PatchForm key={target.path.port.id} target={target} onContinue={setTarget} />;
+}

@@ -1,0 +1,123 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Termination } from '../../../store/model/records';
+import { useInventoryStore } from '../../../store/state/hooks';
+import { FormScreen } from '../../forms/FormScreen';
+import { FormTextField } from '../../forms/FormTextField';
+import { useCommandForm } from '../../forms/useCommandForm';
+import { formatPortHeading } from '../../i18n/formatters';
+import { NotFoundScreen } from '../../navigation/NotFoundScreen';
+import { getPortHref } from '../../navigation/routes';
+import { Banner } from '../../ui/Banner';
+import { SaveAndNextButton } from '../SaveAndNextButton';
+import { SuggestionField } from '../SuggestionField';
+import { FarEndTextFields } from './FarEndTextFields';
+import { IdentifierRow } from './IdentifierRow';
+import {
+  findNextTerminationTarget,
+  findTerminationTarget,
+  getTerminationDefaults,
+  type TerminationFieldProps,
+  terminationSchema,
+  type TerminationTarget,
+  type TerminationValues,
+} from './terminationFormValues';
+import { chooseDeleteCommand, chooseSaveCommand } from './terminationPrompts';
+
+function TerminationFields({ form, target }: TerminationFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { control } = form;
+  const suggestionProps = { control, panelId: target.path.panel.id };
+  return (
+    <>
+      <SuggestionField
+        {...suggestionProps}
+        name="device"
+        source="device"
+        kind="identifier"
+        placeholder={t('portForms.termination.devicePlaceholder')}
+        autoFocus={!target.termination && !target.continuedValues}
+      />
+      <IdentifierRow form={form} names={['devicePort']} />
+      <IdentifierRow form={form} names={['cableId', 'strandPair']} />
+      <SuggestionField {...suggestionProps} name="cableType" source="terminationCableType" />
+      <SuggestionField {...suggestionProps} name="service" source="service" />
+      <FarEndTextFields form={form} target={target} />
+      <FormTextField
+        control={control}
+        name="comment"
+        kind="multiline"
+        label={t('common.fields.comment')}
+      />
+    </>
+  );
+}
+
+interface TerminationFormProps {
+  readonly target: TerminationTarget;
+  readonly onContinue: (nextTarget: TerminationTarget) => void;
+}
+
+function TerminationForm({ target, onContinue }: TerminationFormProps): ReactElement {
+  const { t } = useTranslation();
+  const store = useInventoryStore();
+  const { path, side, termination, continuedValues } = target;
+  const portId = path.port.id;
+  const form = useCommandForm({
+    schema: terminationSchema,
+    parentHref: getPortHref(path),
+    defaultValues: getTerminationDefaults(target),
+  });
+
+  function submitTermination(onSaved?: (values: TerminationValues) => void): void {
+    void form.submitForm(
+      (values) => chooseSaveCommand(t, store.inventory, { ...values, portId, side }),
+      onSaved,
+    );
+  }
+
+  function submitDeletion(): void {
+    void form.submitForm(() => chooseDeleteCommand(t, store.inventory, portId, side));
+  }
+
+  function openNextPort(values: TerminationValues): void {
+    const nextTarget = findNextTerminationTarget(store.inventory, target, values);
+    if (nextTarget) onContinue(nextTarget);
+    else form.closeSavedForm();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(`common.terminations.${side}`)}
+      subtitle={formatPortHeading(t, path)}
+      onSave={() => submitTermination()}
+      onDelete={termination && submitDeletion}
+      secondaryAction={
+        <SaveAndNextButton
+          hasNextPort={path.port.number < path.panel.portCount}
+          isContinuation={!!continuedValues}
+          onPress={() => submitTermination(openNextPort)}
+        />
+      }
+    >
+      {termination && continuedValues && (
+        <Banner
+          tone="warning"
+          title={t('portForms.termination.existingTitle', { number: path.port.number })}
+          message={t('portForms.termination.existingMessage')}
+        />
+      )}
+      <TerminationFields form={form} target={target} />
+    </FormScreen>
+  );
+}
+
+export type TerminationFormParameters = Pick<Termination, 'portId' | 'side'>;
+
+export function TerminationFormScreen({ portId, side }: TerminationFormParameters): ReactElement {
+  const store = useInventoryStore();
+  const [target, setTarget] = useState(() => findTerminationTarget(store.inventory, portId, side));
+  if (!target) return <NotFoundScreen />;
+  return <TerminationForm key={target.path.port.id} target={target} onContinue={setTarget} />;
+}
