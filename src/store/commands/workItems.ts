@@ -1,13 +1,13 @@
 import type { ChangeSetBuilder } from '../model/ChangeSetBuilder';
 import type { ChangeDescription } from '../model/history';
 import { getFarPortId, type PatchCable } from '../model/records';
-import { listWorkItems } from '../queries/work/workItems';
+import { listWorkItems, type WorkItem } from '../queries/work/workItems';
 import { describePortChange } from './describeChange';
 import { installPlannedCable } from './installPlannedCable';
 
 /** Returns the cables of the work item that contains `patchCableId`; none if it is installed. */
-function listItemCables(builder: ChangeSetBuilder, patchCableId: string): PatchCable[] {
-  const item = listWorkItems(builder.inventory).find(({ pendingCables }) =>
+function listItemCables(items: readonly WorkItem[], patchCableId: string): PatchCable[] {
+  const item = items.find(({ pendingCables }) =>
     pendingCables.some(({ cable }) => cable.id === patchCableId),
   );
   return item?.pendingCables.map(({ cable }) => cable) ?? [];
@@ -54,9 +54,16 @@ export function completeWorkItem(
   patchCableId: string,
 ): ChangeDescription {
   const { fromPortId } = builder.getRequired('patchCables', patchCableId);
-  for (const cable of listItemCables(builder, patchCableId)) {
+  const items = listWorkItems(builder.inventory);
+  for (const cable of listItemCables(items, patchCableId)) {
     if (cable.status === 'planned') installPlannedCable(builder, cable);
     else builder.remove('patchCables', cable.id);
+  }
+  // A displaced cable that has a move of its own leaves its details in that plan.
+  for (const { cable, move } of items.flatMap(({ pendingCables }) => pendingCables)) {
+    const isDisplaced = move && !builder.get('patchCables', move.installedCable.id);
+    const isPlanned = builder.get('patchCables', cable.id)?.status === 'planned';
+    if (isDisplaced && isPlanned) builder.save('patchCables', cable);
   }
   return describePortChange(builder, 'completeWorkItem', fromPortId);
 }
@@ -64,7 +71,7 @@ export function completeWorkItem(
 /** Cancels the whole work item that contains `patchCableId`. No present cable is removed. */
 export function cancelWorkItem(builder: ChangeSetBuilder, patchCableId: string): ChangeDescription {
   const { fromPortId } = builder.getRequired('patchCables', patchCableId);
-  for (const cable of listItemCables(builder, patchCableId)) {
+  for (const cable of listItemCables(listWorkItems(builder.inventory), patchCableId)) {
     if (cable.status === 'planned') builder.remove('patchCables', cable.id);
     else builder.save('patchCables', { ...cable, status: 'installed' });
   }

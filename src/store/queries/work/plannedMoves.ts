@@ -6,6 +6,7 @@ import { getFarPortId, type PatchCable } from '../../model/records';
 export interface PlannedMove {
   readonly plannedCable: PatchCable;
   readonly installedCable: PatchCable;
+  readonly keptPortId: string;
   /** Both keys come from `getFarEndKey`. */
   readonly oldEndKey: string;
   readonly newEndKey: string;
@@ -36,6 +37,7 @@ export function findPlannedMoves(
       moves.set(plannedCable.id, {
         plannedCable,
         installedCable,
+        keptPortId: portId,
         oldEndKey: getFarEndKey(installedCable, portId),
         newEndKey: getFarEndKey(plannedCable, portId),
       });

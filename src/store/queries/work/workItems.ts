@@ -8,9 +8,8 @@ export type WorkItemKind = 'install' | 'move' | 'swap' | 'removal';
 export interface PendingCable {
   /** For a planned cable, the record with the details that it will be installed with. */
   readonly cable: PatchCable;
-  /** The installed cable whose connection a move changes. */
-  readonly replacedCable?: PatchCable;
-  /** Whether `replacedCable` itself is plugged in again, so that no new cable is needed. */
+  readonly move?: PlannedMove;
+  /** Whether `move.installedCable` itself is plugged in again, so that no new cable is needed. */
   readonly isReused: boolean;
 }
 
@@ -23,7 +22,8 @@ export interface WorkItem {
 
 const PHYSICAL_FIELDS = ['cableType', 'lengthM', 'colour', 'cableId'] as const;
 
-function resolveMovedCable({ plannedCable, installedCable }: PlannedMove): PendingCable {
+function resolveMovedCable(move: PlannedMove): PendingCable {
+  const { plannedCable, installedCable } = move;
   const isReused = PHYSICAL_FIELDS.every(
     (field) => plannedCable[field] === undefined || plannedCable[field] === installedCable[field],
   );
@@ -32,7 +32,7 @@ function resolveMovedCable({ plannedCable, installedCable }: PlannedMove): Pendi
   const cable = keepsDetails
     ? { ...installedCable, toPortId: undefined, externalLabel: undefined, ...plannedCable }
     : plannedCable;
-  return { cable, replacedCable: installedCable, isReused };
+  return { cable, move, isReused };
 }
 
 function createSingleItem(cable: PatchCable, move: PlannedMove | undefined): WorkItem {
