@@ -22,6 +22,14 @@ export function formatRackPath({ building, room, rack }: RackPath): string {
   return [building.name, room.name, rack.name].join(PATH_SEPARATOR);
 }
 
+/** Formats the levels of `path` that differ from `origin`; empty for the same rack. */
+export function formatRelativeRackPath(path: RackPath, origin: RackPath): string {
+  return (['building', 'room', 'rack'] as const)
+    .filter((level) => path[level].id !== origin[level].id)
+    .map((level) => path[level].name)
+    .join(PATH_SEPARATOR);
+}
+
 /** Formats a port for a heading, as in `PP-A · Port 3`. */
 export function formatPortHeading(t: TFunction, { panel, port }: PortPath): string {
   return joinDetails(panel.name, t('common.portNumber', { number: port.number }));
