@@ -1,3 +1,4 @@
+import type { LabelOptions, PaperSize } from './printOptions';
 import type { PatchCable } from './records';
 
 export const LENGTH_UNITS = ['m', 'ft'] as const;
@@ -9,6 +10,10 @@ export const METRES_PER_UNIT: Record<LengthUnit, number> = { m: 1, ft: 0.3048 };
 export interface Settings {
   /** The unit for entry and display. `PatchCable.lengthM` is always in metres. */
   readonly lengthUnit: LengthUnit;
+
+  /** Absent until the user chooses; the default depends on the device's region. */
+  readonly paperSize?: PaperSize;
+  readonly labelOptions?: LabelOptions;
 
   /** The panel at the far end of the patch cable that was saved last. */
   readonly lastPatchPanelId?: string;

@@ -16,9 +16,10 @@ export interface CsvFile {
 export interface PdfDocument {
   readonly name: string;
   readonly html: string;
-  /** The page size in points of 1/72 inch. */
+  /** The page size and the margin of each edge, in whole points of 1/72 inch. */
   readonly width: number;
   readonly height: number;
+  readonly margin: number;
 }
 
 /** All platform access. The entry point hands an implementation to `AppRoot`. */

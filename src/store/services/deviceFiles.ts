@@ -37,8 +37,16 @@ export async function shareFile({ name, chunks }: CsvFile): Promise<void> {
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 
-export async function sharePdf({ name, html, width, height }: PdfDocument): Promise<void> {
-  const { uri } = await printToFileAsync({ html, width, height });
+export async function sharePdf({ name, html, width, height, margin }: PdfDocument): Promise<void> {
+  const { uri } = await printToFileAsync({
+    html,
+    width,
+    height,
+    // iOS takes its margins from here, and Android from the document's `@page` rule.
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
+    // Without a value, Android's WebView scales text by the system font size.
+    textZoom: 100,
+  });
   const file = prepareSharedFile(name);
   await new File(uri).move(file);
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
