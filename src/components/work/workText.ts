@@ -1,0 +1,56 @@
+import type { TFunction } from 'i18next';
+import { formatPortName, type RackPath } from '../../store/model/paths';
+import type { LengthUnit } from '../../store/model/settings';
+import type { CableTotal } from '../../store/queries/work/cableTotals';
+import type { WorkStep } from '../../store/queries/work/workList';
+import {
+  formatColour,
+  formatLength,
+  formatRelativeRackPath,
+  joinDetails,
+} from '../i18n/formatters';
+
+export interface StepText {
+  /** The ports to touch. */
+  readonly ports: string;
+  readonly instruction: string;
+  /** The details of the cable; empty if it has none. */
+  readonly details: string;
+}
+
+/** Formats what is needed to pick a cable from stock, as in `Cat6A · 2 m · Blue`. */
+export function formatCableSpecification(
+  t: TFunction,
+  { cableType, lengthM, colour }: Pick<CableTotal, 'cableType' | 'lengthM' | 'colour'>,
+  lengthUnit: LengthUnit,
+): string {
+  return joinDetails(
+    cableType,
+    lengthM !== undefined && formatLength(t, lengthM, lengthUnit),
+    colour && formatColour(t, colour),
+  );
+}
+
+function formatCableEnd(step: WorkStep, end: 'path' | 'farPath', origin: RackPath): string {
+  const path = step[end];
+  if (!path) return step.cable.externalLabel ?? '';
+  const location = formatRelativeRackPath(path, origin);
+  return location ? `${formatPortName(path)} (${location})` : formatPortName(path);
+}
+
+/** Describes `step` to someone who stands at the rack `origin`. */
+export function formatWorkStep(
+  t: TFunction,
+  step: WorkStep,
+  origin: RackPath,
+  lengthUnit: LengthUnit,
+): StepText {
+  const { action, cable } = step;
+  const nearEnd = formatCableEnd(step, 'path', origin);
+  const farEnd = formatCableEnd(step, 'farPath', origin);
+  const instruction = t(`work.actions.${action}`, { port: nearEnd });
+  if (action === 'unplugFarEnd') return { ports: farEnd, instruction, details: '' };
+  const specification = formatCableSpecification(t, cable, lengthUnit);
+  const details = joinDetails(cable.cableId, specification, cable.service, cable.comment);
+  return { ports: `${nearEnd} → ${farEnd}`, instruction, details };
+}
