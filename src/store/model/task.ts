@@ -8,6 +8,9 @@ export type Task<Result = void> = Generator<number | undefined, Result, undefine
 export interface TaskOptions {
   readonly signal?: AbortSignal;
   readonly onProgress?: (fraction: number) => void;
+  readonly timeSliceMs?: number;
+  /** Awaited between slices, so that a background task can pause for more urgent work. */
+  readonly waitUntilRunnable?: () => Promise<void>;
 }
 
 export class TaskCancelledError extends Error {
@@ -51,7 +54,7 @@ export async function runTaskInSlices<Result>(
   let progress: number | undefined;
   for (;;) {
     throwIfCancelled(options);
-    const deadline = Date.now() + TIME_SLICE_MS;
+    const deadline = Date.now() + (options.timeSliceMs ?? TIME_SLICE_MS);
     do {
       const step = task.next();
       if (step.done) return step.value;
@@ -59,5 +62,6 @@ export async function runTaskInSlices<Result>(
     } while (Date.now() < deadline);
     if (progress !== undefined) options.onProgress?.(progress);
     await new Promise((resolve) => setTimeout(resolve, 0));
+    await options.waitUntilRunnable?.();
   }
 }

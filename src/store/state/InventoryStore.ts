@@ -102,6 +102,13 @@ export class InventoryStore {
     await this.repository.close();
   }
 
+  /** Resolves once no operation is queued or running. */
+  async waitUntilIdle(): Promise<void> {
+    const awaitedTail = this.queueTail;
+    await awaitedTail;
+    if (awaitedTail !== this.queueTail) await this.waitUntilIdle();
+  }
+
   executeCommand(command: Command): Promise<SavedResult | InvalidPlan> {
     return this.enqueueOperation(async () => {
       const plan = await runTaskInSlices(planCommand(this.inventory, this.context, command));
