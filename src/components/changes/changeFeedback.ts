@@ -27,6 +27,14 @@ export async function undoChange(store: InventoryStore, entry: HistoryEntry): Pr
   }
 }
 
+export async function redoChange(store: InventoryStore, entry: HistoryEntry): Promise<void> {
+  if (await reportWriteFailure(store.redoEntry(entry.id))) {
+    showToast({
+      message: i18n.t('history.redone', { change: formatChange(i18n.t, entry.description) }),
+    });
+  }
+}
+
 /** Confirms a committed change with a toast that offers Undo until the next commit. */
 export function showChangeToast(store: InventoryStore, entry: HistoryEntry): void {
   const toast: Toast = {
