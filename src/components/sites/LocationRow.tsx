@@ -1,30 +1,22 @@
-import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CHILD_TABLES, getParentId, type RecordTypes } from '../../store/model/records';
+import { CHILD_TABLES, type RecordTypes } from '../../store/model/records';
 import { countChildren, countGrandchildren } from '../../store/queries/childCounts';
 import { getPortUsage } from '../../store/queries/portUsage';
 import { useInventoryQuery, useInventoryState } from '../../store/state/hooks';
 import { formatPortUsage, joinDetails } from '../i18n/formatters';
 import { openScreen } from '../navigation/navigate';
-import { getCanvasHref } from '../navigation/routes';
 import { Caption } from '../ui/AppText';
 import { IconTile } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { MenuButton } from '../ui/Menu';
 import { ProgressBar } from '../ui/ProgressBar';
-import { getListHref, LOCATION_ICONS, type LocationTable } from './locations';
+import { getContentsHref, LOCATION_ICONS, type LocationTable } from './locations';
 import { useRecordMenuItems } from './useRecordMenuItems';
 
 interface LocationRowProps {
   readonly table: LocationTable;
   readonly record: RecordTypes[LocationTable];
-}
-
-function getContentsHref({ table, record }: LocationRowProps): Href {
-  return table === 'racks'
-    ? getCanvasHref(getParentId(record), record.id)
-    : getListHref(CHILD_TABLES[table], record.id);
 }
 
 export function LocationRow({ table, record }: LocationRowProps): ReactElement {
@@ -44,7 +36,7 @@ export function LocationRow({ table, record }: LocationRowProps): ReactElement {
       )}
       leading={<IconTile icon={LOCATION_ICONS[table]} />}
       action={<MenuButton title={record.name} items={menuItems} color="secondaryText" />}
-      onPress={() => openScreen(getContentsHref({ table, record }))}
+      onPress={() => openScreen(getContentsHref(table, record))}
     >
       {usage.portCount > 0 && (
         <>

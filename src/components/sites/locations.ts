@@ -2,7 +2,8 @@ import type { Href } from 'expo-router';
 import BuildingComplex from 'lucide-react-native/icons/building-complex';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Server from 'lucide-react-native/icons/server';
-import { getRacksHref, getRoomsHref } from '../navigation/routes';
+import { CHILD_TABLES, getParentId, type HierarchyRecord } from '../../store/model/records';
+import { getCanvasHref, getRacksHref, getRoomsHref } from '../navigation/routes';
 
 export const LOCATION_ICONS = { buildings: BuildingComplex, rooms: DoorClosed, racks: Server };
 
@@ -13,4 +14,11 @@ export type LocationTable = keyof typeof LOCATION_ICONS;
 export function getListHref(table: LocationTable, parentId: string): Href {
   if (table === 'buildings') return '/';
   return table === 'rooms' ? getRoomsHref(parentId) : getRacksHref(parentId);
+}
+
+/** Returns the screen that shows what `record` contains. */
+export function getContentsHref(table: LocationTable, record: HierarchyRecord): Href {
+  return table === 'racks'
+    ? getCanvasHref(getParentId(record), record.id)
+    : getListHref(CHILD_TABLES[table], record.id);
 }

@@ -4,6 +4,9 @@ import type { Task } from './task';
 
 type Tables = { readonly [Table in TableName]: LayeredMap<RecordTypes[Table]> };
 
+/** An empty object whose identity is a cache key: it is replaced when its records change. */
+export type Revision = Readonly<Record<string, never>>;
+
 interface Indexes {
   readonly childIdsByParentId: GroupIndex;
   /** Keyed by `getNameKey`. */
@@ -20,6 +23,8 @@ interface Indexes {
   readonly terminationIdsByReferenceKey: GroupIndex;
   readonly farPortIdByTerminationId: LayeredMap<string>;
   readonly terminationIdsByFarPortId: GroupIndex;
+  /** A panel ID covers its ports with their terminations and cables; `ROOT_ID`, the hierarchy. */
+  readonly revisionById: LayeredMap<Revision>;
 }
 
 /**
@@ -41,6 +46,7 @@ const MAP_NAMES = [
   'terminationIdsByReferenceKey',
   'farPortIdByTerminationId',
   'terminationIdsByFarPortId',
+  'revisionById',
 ] as const satisfies readonly (keyof Inventory)[];
 
 /** Above this many written keys, a draft is published as new maps instead of merged in place. */
