@@ -7,7 +7,7 @@ import { forEachInBatches, type Task } from '../model/task';
 import { validateChangeSet } from '../model/validateChangeSet';
 import { RejectedCommandError, type RuleViolation } from '../model/validationErrors';
 import { cascadeDeletions, synchronizePorts, validatePortLimit } from './cascade';
-import { preserveLinks } from './preserveLinks';
+import { type LinkFilter, preserveLinks } from './preserveLinks';
 
 /** Writes the user's intent to `builder`. Cascades, ports and rules are left to `planChanges`. */
 export type Command = (builder: ChangeSetBuilder) => ChangeDescription;
@@ -36,7 +36,10 @@ function* applyEdits(builder: ChangeSetBuilder): Task<ValidPlan> {
 }
 
 /** Completes the edits in `builder` and validates their final state. It writes nothing. */
-export function* planChanges(builder: ChangeSetBuilder): Task<Plan> {
+export function* planChanges(
+  builder: ChangeSetBuilder,
+  shouldPreserveLink?: LinkFilter,
+): Task<Plan> {
   yield* cascadeDeletions(builder);
   const limitViolation = validatePortLimit(builder);
   if (limitViolation) return { status: 'invalid', violations: [limitViolation] };
@@ -45,7 +48,7 @@ export function* planChanges(builder: ChangeSetBuilder): Task<Plan> {
   const plan = yield* applyEdits(builder);
   const violations = yield* validateChangeSet(plan.draft, plan.changeSet);
   if (violations.length > 0) return { status: 'invalid', violations };
-  const rewriteCount = yield* preserveLinks(builder, plan.draft);
+  const rewriteCount = yield* preserveLinks(builder, plan.draft, shouldPreserveLink);
   return rewriteCount > 0 ? yield* applyEdits(builder) : plan;
 }
 
