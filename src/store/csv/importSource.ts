@@ -23,3 +23,8 @@ export interface ImportSource {
 export function createRejectedSource(error: FileError): ImportSource {
   return { rows: [], errors: [{ error }] };
 }
+
+/** Returns whether any `to…` cell is filled, in which case they replace the whole far end. */
+export function hasFarEndCells({ cells }: ImportRow): boolean {
+  return !!(cells.toPanel || cells.toPort || cells.toRack || cells.toRoom || cells.toBuilding);
+}

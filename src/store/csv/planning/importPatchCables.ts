@@ -1,0 +1,60 @@
+import { listCablePortIds, parsePortId, type PatchCable } from '../../model/records';
+import { forEachInBatches, type Task } from '../../model/task';
+import type { ImportRow } from '../importSource';
+import { forEachWithProgress, scaleProgress } from '../progress';
+import { CableMatcher } from './CableMatcher';
+import type { ImportContext } from './ImportContext';
+import { type PatchRow, readCableFields, readPatchRows } from './readPatchRows';
+
+export interface ImportedCables {
+  /** The cables in the file; two rows for the ends of one cable count once. */
+  readonly cableCount: number;
+  /** Stored cables that the file lacks, although it has complete exported rows for their panels. */
+  readonly missingCables: readonly PatchCable[];
+}
+
+function writeCable(
+  { builder, reader, writer }: ImportContext,
+  matcher: CableMatcher,
+  patchRow: PatchRow,
+): void {
+  const stored = matcher.cablesByRow.get(patchRow);
+  const fields = readCableFields(reader, patchRow, stored?.id ?? builder.generateId(), stored);
+  const displacedCables = matcher.displacedCablesByRow.get(patchRow);
+  const displacedUpdatedAt =
+    displacedCables && Math.max(...displacedCables.map(({ updatedAt }) => updatedAt));
+  if (writer.writeRecord('patchCables', patchRow.row, stored, fields, displacedUpdatedAt)) {
+    displacedCables?.forEach(({ id }) => builder.remove('patchCables', id));
+  }
+}
+
+/** Both ends must be on exported panels: a building's export omits the cables that leave it. */
+function* listMissingCables(
+  { builder, writer }: ImportContext,
+  matcher: CableMatcher,
+): Task<PatchCable[]> {
+  const isOnExportedPanel = (portId: string): boolean =>
+    !!writer.rowsByRecordId.get(parsePortId(portId).panelId)?.cells.updatedAt;
+  const missingCables: PatchCable[] = [];
+  yield* forEachInBatches(builder.inventory.patchCables.listValues(), (cable) => {
+    if (matcher.matchedCableIds.has(cable.id)) return;
+    if (listCablePortIds(cable).every(isOnExportedPanel)) missingCables.push(cable);
+  });
+  return missingCables;
+}
+
+/** Call this after `importHierarchy`. */
+export function* importPatchCables(
+  context: ImportContext,
+  rows: readonly ImportRow[],
+): Task<ImportedCables> {
+  const patchRows = yield* scaleProgress(readPatchRows(context, rows), 0, 0.5);
+  const matcher = new CableMatcher(context.builder.inventory);
+  yield* matcher.matchRows(patchRows);
+  const writeTask = forEachWithProgress(patchRows, (row) => writeCable(context, matcher, row));
+  yield* scaleProgress(writeTask, 0.5, 1);
+  return {
+    cableCount: patchRows.length,
+    missingCables: yield* listMissingCables(context, matcher),
+  };
+}
