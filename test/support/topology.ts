@@ -33,3 +33,14 @@ export function buildTopology(topology: string, site = new TestSite()) {
   }
   return site;
 }
+
+/** Builds `L-1 d:L-2, L-2 d:L-3, …` up to the port `portCount`. */
+export function buildPortChain(portCount: number) {
+  const site = new TestSite();
+  site.addPanel('L', { portCount });
+  const records = Array.from(
+    { length: portCount - 1 },
+    (_, index) => `L-${index + 1} d:L-${index + 2}`,
+  );
+  return buildTopology(records.join(', '), site);
+}
