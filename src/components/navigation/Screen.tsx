@@ -8,13 +8,16 @@ import { IconButton } from '../ui/Button';
 import { HeaderTitle, ScreenFrame, type ScreenFrameProps } from '../ui/ScreenFrame';
 import { navigateBack, openScreen } from './navigate';
 
-export function BackButton({ parentHref }: { readonly parentHref?: Href }): ReactElement {
+export function BackButton({
+  parentHref,
+  onBack,
+}: Pick<ScreenProps, 'parentHref' | 'onBack'>): ReactElement {
   const { t } = useTranslation();
   return (
     <IconButton
       icon={ChevronLeft}
       label={t('common.back')}
-      onPress={() => navigateBack(parentHref)}
+      onPress={onBack ?? (() => navigateBack(parentHref))}
     />
   );
 }
@@ -32,6 +35,8 @@ export interface ScreenProps extends Omit<ScreenFrameProps, 'header'> {
   readonly subtitle?: string;
   /** Where Back leads after a deep link. The default is Sites. */
   readonly parentHref?: Href;
+  /** Replaces the default action of Back, which is to return to the previous screen. */
+  readonly onBack?: () => void;
   /** When given, the header has a Close button instead of Back. */
   readonly onClose?: () => void;
   readonly headerActions?: ReactNode;
@@ -41,6 +46,7 @@ export function Screen({
   title,
   subtitle,
   parentHref,
+  onBack,
   onClose,
   headerActions,
   ...frameProps
@@ -51,7 +57,7 @@ export function Screen({
       {onClose ? (
         <IconButton icon={X} label={t('common.close')} onPress={onClose} />
       ) : (
-        <BackButton parentHref={parentHref} />
+        <BackButton parentHref={parentHref} onBack={onBack} />
       )}
       <HeaderTitle title={title} subtitle={subtitle} />
       {headerActions}

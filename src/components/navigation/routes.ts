@@ -15,6 +15,11 @@ export function getCanvasHref(roomId: string, rackId?: string): Href {
   return { pathname: '/canvas/[roomId]', params: { roomId, rackId } };
 }
 
+/** With `rackId`, that rack's panels are listed first. */
+export function getPanelListHref(roomId: string, rackId?: string): Href {
+  return { pathname: '/canvas/[roomId]/panels', params: { roomId, rackId } };
+}
+
 export function getPanelHref({ room, panel }: PanelPath): Href {
   return `/canvas/${room.id}/panel/${panel.id}`;
 }

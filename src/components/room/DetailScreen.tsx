@@ -1,12 +1,22 @@
-import { router, useRoute } from 'expo-router';
-import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactElement } from 'react';
+import { useNavigation, useRoute } from 'expo-router';
+import { type NavigationProp, useNavigationState } from 'expo-router/react-navigation';
+import { type ReactElement, useEffect } from 'react';
 import { getCanvasHref } from '../navigation/routes';
 import { Screen, type ScreenProps, SearchButton } from '../navigation/Screen';
+import { closeDetailRoutes, countDetailRoutes } from './roomStack';
 import { useHasSidePane } from './sidePane';
 
 interface DetailScreenProps extends Omit<ScreenProps, 'onClose'> {
   readonly roomId: string;
+}
+
+/** Corrects the route after its record has moved to `roomId`, so that the canvas follows it. */
+function useRoomParameter(roomId: string): void {
+  const navigation = useNavigation<NavigationProp<Record<string, { roomId: string }>>>();
+  const isCurrent = (useRoute().params as { roomId: string }).roomId === roomId;
+  useEffect(() => {
+    if (!isCurrent) navigation.setParams({ roomId });
+  }, [navigation, isCurrent, roomId]);
 }
 
 /** The frame of Panel Detail, Port Detail and Trace, on a phone and in the side pane. */
@@ -17,14 +27,21 @@ export function DetailScreen({
 }: DetailScreenProps): ReactElement {
   const hasSidePane = useHasSidePane();
   const routeKey = useRoute().key;
-  const isAboveCanvas = useNavigationState(
-    ({ routes }) => routes[routes.findIndex(({ key }) => key === routeKey) - 1]?.name === 'index',
+  const isFirstDetail = useNavigationState(
+    ({ routes }) =>
+      countDetailRoutes(
+        routes.slice(
+          0,
+          routes.findIndex(({ key }) => key === routeKey),
+        ),
+      ) === 0,
   );
+  useRoomParameter(roomId);
   return (
     <Screen
       parentHref={getCanvasHref(roomId)}
       {...screenProps}
-      onClose={hasSidePane && isAboveCanvas ? () => router.back() : undefined}
+      onClose={hasSidePane && isFirstDetail ? () => closeDetailRoutes(1, roomId) : undefined}
       headerActions={
         <>
           {!hasSidePane && <SearchButton />}

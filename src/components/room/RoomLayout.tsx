@@ -1,37 +1,105 @@
-import { Stack } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type Href, router, Stack, useIsFocused, useNavigation } from 'expo-router';
+import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getRecord } from '../../store/model/inventory';
+import { setCanvasSelection } from '../../store/state/canvasSelection';
+import { useInventoryQuery } from '../../store/state/hooks';
+import { CanvasScreen } from '../canvas/CanvasScreen';
+import type { Viewport } from '../canvas/viewport/viewport';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { getRacksHref } from '../navigation/routes';
 import { useStackOptions } from '../navigation/useStackOptions';
 import { createThemedStyles } from '../ui/theme';
+import {
+  closeDetailRoutes,
+  countDetailRoutes,
+  replaceDetailRoutes,
+  type RoomRoutes,
+} from './roomStack';
 import { SIDE_PANE_WIDTH, useHasSidePane } from './sidePane';
+
+interface RoomPanesProps {
+  readonly routes: RoomRoutes;
+  readonly detailStack: ReactNode;
+  readonly onLeaveRoom: (roomId: string) => void;
+}
+
+function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactElement {
+  const styles = useStyles();
+  // A hop into another room stays in this stack, so the canvas follows the top route.
+  const { roomId, rackId } = routes[routes.length - 1]?.params as {
+    roomId: string;
+    rackId?: string;
+  };
+  const room = useInventoryQuery(getRecord<'rooms'>, 'rooms', roomId);
+  const [viewportsByRoomId] = useState(() => new Map<string, Viewport>());
+  const hasSidePane = useHasSidePane() && room !== undefined;
+  const detailCount = countDetailRoutes(routes);
+  const hasDetail = detailCount > 0;
+  const isCanvasHidden = hasDetail && !hasSidePane;
+  const isCanvasCovered = !useIsFocused() || isCanvasHidden;
+  const openDetail = useCallback(
+    (href?: Href) =>
+      href ? replaceDetailRoutes(detailCount, href) : closeDetailRoutes(detailCount, roomId),
+    [detailCount, roomId],
+  );
+
+  return (
+    <View style={styles.layout}>
+      <View style={isCanvasHidden ? styles.hidden : styles.canvas}>
+        {room ? (
+          <CanvasScreen
+            key={roomId}
+            room={room}
+            rackId={rackId}
+            visibility={isCanvasCovered ? 'covered' : hasDetail ? 'beside' : 'alone'}
+            viewportsByRoomId={viewportsByRoomId}
+            onOpenDetail={openDetail}
+            onBack={() => (!hasDetail && routes.length > 1 ? router.back() : onLeaveRoom(roomId))}
+          />
+        ) : (
+          <NotFoundScreen />
+        )}
+      </View>
+      {/* An idle stack stays behind the canvas: `display: none` would destroy its iOS views. */}
+      <View
+        aria-hidden={!hasDetail}
+        style={hasDetail && hasSidePane ? styles.sidePane : StyleSheet.absoluteFill}
+      >
+        {detailStack}
+      </View>
+    </View>
+  );
+}
 
 /**
  * Always mounts the canvas and one detail stack. Width changes styles only, so a rotation keeps
  * both: a detail screen is a side pane on a tablet and covers the canvas on a phone.
  */
-export function RoomLayout({ canvas }: { readonly canvas: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const hasSidePane = useHasSidePane();
+export function RoomLayout(): ReactElement {
+  const rootNavigation = useNavigation();
+  // A layout effect runs before the focus effect in which a detail screen sets the selection.
+  useLayoutEffect(() => setCanvasSelection(undefined), []);
+
+  function leaveRoom(roomId: string): void {
+    if (rootNavigation.canGoBack()) rootNavigation.goBack();
+    else router.replace(getRacksHref(roomId));
+  }
+
   return (
     <Stack
-      screenOptions={useStackOptions()}
-      layout={({ state, children }) => {
-        const hasDetail = state.routes[state.index]?.name !== 'index';
-        const detailStyle = hasSidePane ? styles.sidePane : StyleSheet.absoluteFill;
-        return (
-          <View style={styles.layout}>
-            <View style={hasDetail && !hasSidePane ? styles.hidden : styles.canvas}>{canvas}</View>
-            <View style={hasDetail ? detailStyle : styles.hidden}>{children}</View>
-          </View>
-        );
-      }}
+      // The canvas is outside the stack, so a transition would slide over an empty route.
+      screenOptions={{ ...useStackOptions(), animation: 'none' }}
+      layout={({ state, children }) => (
+        <RoomPanes routes={state.routes} detailStack={children} onLeaveRoom={leaveRoom} />
+      )}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   layout: { flex: 1, flexDirection: 'row' },
-  canvas: { flex: 1 },
+  canvas: { flex: 1, zIndex: 1 },
   sidePane: { width: SIDE_PANE_WIDTH, borderLeftWidth: 1, borderColor: colors.border },
   hidden: { display: 'none' },
 }));

@@ -62,6 +62,13 @@ export const THEME_COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
 export const RACK_COLORS = {
   frame: '#39424E',
   emptyRU: '#12161B',
+  divider: '#232930',
+  text: '#EDF1F5',
+  secondaryText: '#C3CCD6',
+  textOnCable: '#07090C',
+  reserved: '#F2C55C',
+  selection: '#FFFFFF',
+  circuit: '#A8CBFF',
   copper: { faceplate: '#2B2C30', outline: '#E09A5B' },
   fibre: { faceplate: '#12393F', outline: '#5AD6DF' },
   equipment: { faceplate: '#414B58', outline: '#AAB5C2' },

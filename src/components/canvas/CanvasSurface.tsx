@@ -1,0 +1,113 @@
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { PixelRatio } from 'react-native';
+import { listUnsortedChildren } from '../../store/model/lookups';
+import { countChildren } from '../../store/queries/childCounts';
+import { type CanvasSelection, useCanvasSelectionState } from '../../store/state/canvasSelection';
+import { useInventoryState } from '../../store/state/hooks';
+import { type CanvasActions, CanvasControls } from './CanvasControls';
+import { CanvasDrawing } from './CanvasDrawing';
+import { EmptyRackHint } from './EmptyRackHint';
+import type { Rect, Size } from './geometry/rect';
+import { findPanelRect, findPortRect, type RoomGeometry } from './geometry/roomGeometry';
+import { GestureLayer } from './GestureLayer';
+import type { RoomView } from './scene/sceneContext';
+import { findFocusedRack, listRacksInView } from './scene/viewLocation';
+import { type OpenDetail, usePressHandlers } from './usePressHandlers';
+import { getDrawingMargin } from './viewport/drawingArea';
+import { getFitViewport, getRackViewport, getViewportLimits } from './viewport/targetViewports';
+import { useViewport } from './viewport/useViewport';
+import { type CanvasVisibility, useViewportTracking } from './viewport/useViewportTracking';
+import type { Viewport } from './viewport/viewport';
+
+export interface CanvasOptions {
+  readonly roomId: string;
+  /** The rack to open on. Without it the canvas opens on the selection, or on the whole room. */
+  readonly rackId?: string;
+  readonly visibility: CanvasVisibility;
+  /** Keeps each room's viewport while a trace leads through other rooms. */
+  readonly viewportsByRoomId: Map<string, Viewport>;
+  readonly onOpenDetail: OpenDetail;
+}
+
+interface CanvasSurfaceProps extends CanvasOptions, CanvasActions {
+  readonly geometry: RoomGeometry;
+  readonly size: Size;
+  readonly onFocusRack: (rackId: string | undefined) => void;
+}
+
+function getInitialViewport(
+  { inventory, geometry, size }: Omit<RoomView, 'viewport'>,
+  rackId: string | undefined,
+  selection: CanvasSelection | undefined,
+): Viewport {
+  const panel = rackId ? undefined : inventory.panels.get(selection?.panelId ?? '');
+  const placedRack = geometry.racksById.get(rackId ?? panel?.rackId ?? '');
+  if (!placedRack) return getFitViewport(geometry.bounds, size);
+  const panels = panel ? [panel] : listUnsortedChildren(inventory, 'panels', placedRack.rack.id);
+  return getRackViewport(placedRack.rect, panels, size);
+}
+
+function findSelectedRect(
+  { inventory, geometry }: RoomView,
+  { panelId, portId }: CanvasSelection,
+): Rect | undefined {
+  return portId
+    ? findPortRect(inventory, geometry, portId)
+    : findPanelRect(inventory, geometry, panelId);
+}
+
+/** The drawing of a room that has racks, with its gestures and buttons, at a measured `size`. */
+export function CanvasSurface({
+  roomId,
+  rackId,
+  geometry,
+  size,
+  visibility,
+  viewportsByRoomId,
+  onOpenDetail,
+  onFocusRack,
+  ...actions
+}: CanvasSurfaceProps): ReactElement {
+  // `useInventoryQuery` would also build the scene while the canvas is covered.
+  const inventory = useInventoryState((state) => state.inventory);
+  const selection = useCanvasSelectionState((state) => state.selection);
+  const limits = useMemo(() => getViewportLimits(geometry.bounds, size), [geometry, size]);
+  const margin = useMemo(() => getDrawingMargin(size, PixelRatio.get()), [size]);
+  const [initialViewport] = useState(
+    () =>
+      viewportsByRoomId.get(roomId) ??
+      getInitialViewport({ inventory, geometry, size }, rackId, selection),
+  );
+  const [viewport, controller] = useViewport(initialViewport, limits, margin);
+  useEffect(
+    () => void viewportsByRoomId.set(roomId, viewport),
+    [viewportsByRoomId, roomId, viewport],
+  );
+
+  const view = { inventory, geometry, viewport, size };
+  useViewportTracking(controller, selection && findSelectedRect(view, selection), visibility);
+  const pressHandlers = usePressHandlers(geometry, controller, onOpenDetail);
+  const focusedRackId = findFocusedRack(view)?.id;
+  useEffect(() => onFocusRack(focusedRackId), [onFocusRack, focusedRackId]);
+
+  const isCovered = visibility === 'covered';
+  const racksInView = isCovered ? [] : listRacksInView(view);
+  const isEmpty =
+    racksInView.length > 0 &&
+    racksInView.every(({ rack }) => countChildren(inventory, rack.id) === 0);
+  return (
+    <>
+      <CanvasDrawing
+        {...view}
+        margin={margin}
+        selection={selection}
+        liveViewport={controller.liveViewport}
+        isCovered={isCovered}
+      />
+      {/* iOS destroys hidden views, and their gesture recognisers with them. */}
+      {!isCovered && <GestureLayer controller={controller} {...pressHandlers} />}
+      {isEmpty && <EmptyRackHint />}
+      <CanvasControls controller={controller} {...actions} />
+    </>
+  );
+}

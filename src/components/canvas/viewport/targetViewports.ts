@@ -1,0 +1,85 @@
+import type { RuPlacement } from '../../../store/model/records';
+import { getSlotRect } from '../geometry/rackGeometry';
+import { getBottom, getCentre, getRight, type Rect, type Size } from '../geometry/rect';
+import {
+  alignViewport,
+  clampNumber,
+  getViewCentre,
+  MAX_PORTS_SCALE,
+  MIN_PORTS_SCALE,
+  type Viewport,
+  type ViewportLimits,
+} from './viewport';
+
+/** In points. The top leaves space for rack captions, and the bottom for the floating buttons. */
+const INSETS = { side: 12, top: 46, bottom: 72 };
+const DEFAULT_MIN_SCALE = 0.25;
+/** The size in points of a revealed port, at which its number and label are legible. */
+const REVEALED_PORT_SIZE = 32;
+
+function getInsetRect({ width, height }: Size): Rect {
+  return {
+    x: INSETS.side,
+    y: INSETS.top,
+    width: Math.max(width - 2 * INSETS.side, 1),
+    height: Math.max(height - INSETS.top - INSETS.bottom, 1),
+  };
+}
+
+/** Returns the viewport that shows all of `bounds`. */
+export function getFitViewport(bounds: Rect, size: Size): Viewport {
+  const area = getInsetRect(size);
+  const scale = Math.min(area.width / bounds.width, area.height / bounds.height, MAX_PORTS_SCALE);
+  return alignViewport(getCentre(bounds), getCentre(area), scale);
+}
+
+export function getViewportLimits(bounds: Rect, size: Size): ViewportLimits {
+  return {
+    size,
+    bounds,
+    minScale: Math.min(getFitViewport(bounds, size).scale, DEFAULT_MIN_SCALE),
+  };
+}
+
+/**
+ * Returns the viewport that fits the width of a rack at port level. A rack taller than the view
+ * starts at its top, and scrolls towards its lowest panel as far as its highest stays in view.
+ */
+export function getRackViewport(
+  rackRect: Rect,
+  panels: readonly RuPlacement[],
+  size: Size,
+): Viewport {
+  const area = getInsetRect(size);
+  const scale = clampNumber(area.width / rackRect.width, MIN_PORTS_SCALE, MAX_PORTS_SCALE);
+  const centred = alignViewport(getCentre(rackRect), getCentre(area), scale);
+  if (rackRect.height * scale <= area.height) return centred;
+  const rackTopY = area.y - rackRect.y * scale;
+  if (panels.length === 0) return { ...centred, y: rackTopY };
+  const slots = panels.map((panel) => getSlotRect(rackRect, panel));
+  const highestPanelY = area.y - Math.min(...slots.map(({ y }) => y)) * scale;
+  const lowestPanelY = getBottom(area) - Math.max(...slots.map(getBottom)) * scale;
+  if (lowestPanelY >= rackTopY) return { ...centred, y: rackTopY };
+  const floorY = getBottom(area) - getBottom(rackRect) * scale;
+  return { ...centred, y: Math.max(highestPanelY, (highestPanelY + lowestPanelY) / 2, floorY) };
+}
+
+/** Returns the viewport that centres `portRect` at a legible size, and never zooms out. */
+export function getPortViewport(portRect: Rect, current: Viewport, size: Size): Viewport {
+  const scale = Math.max(current.scale, REVEALED_PORT_SIZE / portRect.width);
+  return alignViewport(getCentre(portRect), getViewCentre(size), scale);
+}
+
+function clampBetween(value: number, firstLimit: number, secondLimit: number): number {
+  return clampNumber(value, Math.min(firstLimit, secondLimit), Math.max(firstLimit, secondLimit));
+}
+
+/** Pans by the least distance that brings as much of `rect` into view as fits. */
+export function panIntoView(rect: Rect, { x, y, scale }: Viewport, size: Size): Viewport {
+  const area = getInsetRect(size);
+  return {
+    x: clampBetween(x, area.x - rect.x * scale, getRight(area) - getRight(rect) * scale),
+    y: clampBetween(y, area.y - rect.y * scale, getBottom(area) - getBottom(rect) * scale),
+    scale,
+  };
+}

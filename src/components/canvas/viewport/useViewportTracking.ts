@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { scheduleOnUI } from 'react-native-worklets';
+import { completeReveal, useCanvasSelectionState } from '../../../store/state/canvasSelection';
+import type { Rect } from '../geometry/rect';
+import { getPortViewport, panIntoView } from './targetViewports';
+import { getRestingViewport, type ViewportController } from './useViewport';
+import { getViewCentre, panViewport, zoomViewport } from './viewport';
+
+/** `beside` means that the side pane is open; `covered` that another screen hides the canvas. */
+export type CanvasVisibility = 'alone' | 'beside' | 'covered';
+
+/**
+ * Moves the viewport when something other than a gesture requires it: a resize keeps the centre,
+ * "Show on canvas" centres the selection, and the record in the side pane stays in view.
+ */
+export function useViewportTracking(
+  controller: ViewportController,
+  selectedRect: Rect | undefined,
+  visibility: CanvasVisibility,
+): void {
+  const { limits } = controller;
+  const isRevealPending = useCanvasSelectionState((state) => state.isRevealPending);
+  const previousWidthRef = useRef(limits.size.width);
+
+  const updateViewport = useEffectEvent(() => {
+    const { size, minScale } = limits;
+    let target = panViewport(
+      getRestingViewport(controller),
+      (size.width - previousWidthRef.current) / 2,
+      0,
+    );
+    previousWidthRef.current = size.width;
+    if (target.scale < minScale) target = zoomViewport(target, 1, getViewCentre(size), limits);
+    if (selectedRect && isRevealPending) {
+      target = getPortViewport(selectedRect, target, size);
+      completeReveal();
+    } else if (selectedRect && visibility === 'beside') {
+      target = panIntoView(selectedRect, target, size);
+    }
+    scheduleOnUI(controller.animateTo, target);
+  });
+
+  useEffect(() => {
+    if (visibility !== 'covered') updateViewport();
+  }, [visibility, limits, isRevealPending, selectedRect?.x, selectedRect?.y]);
+}
