@@ -1,7 +1,15 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { FlatList, type FlatListProps, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
+import { FlatList, type FlatListProps, type ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { CardSegment } from './Card';
+import { BottomBarHeightContext } from './ScreenFrame';
 import { GUTTER, MAX_CONTENT_WIDTH } from './theme';
+
+/** The space below the caret for the rest of its input and a line of hint or error. */
+const CARET_CLEARANCE = 48;
 
 const styles = StyleSheet.create({
   content: {
@@ -26,15 +34,19 @@ interface ScrollContentProps {
   readonly ref?: Ref<ScrollView>;
 }
 
+/** `ScreenFrame` only shrinks for the keyboard; this view scrolls the focused input above it. */
 export function ScrollContent({ children, ref }: ScrollContentProps): ReactElement {
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
       {...SCROLL_CONTENT_PROPS}
-      ref={ref}
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
+      mode="layout"
+      bottomOffset={useContext(BottomBarHeightContext) + CARET_CLEARANCE}
+      disableScrollOnKeyboardHide
       contentContainerStyle={[styles.content, styles.sections]}
     >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,9 @@ import { createThemedStyles, GUTTER, MAX_CONTENT_WIDTH } from './theme';
 
 /** The header is fixed, so its text grows less than content does at large text sizes. */
 const MAX_HEADER_FONT_SCALE = 1.4;
+
+/** The height that the screen's bottom bar takes above the keyboard. */
+export const BottomBarHeightContext = createContext(0);
 
 interface HeaderTitleProps {
   readonly title: string;
@@ -42,6 +45,7 @@ export interface ScreenFrameProps {
 export function ScreenFrame({ header, bottomBar, children }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     // The keyboard covers the bottom inset, so that much of its height needs no padding.
@@ -53,9 +57,20 @@ export function ScreenFrame({ header, bottomBar, children }: ScreenFrameProps): 
       <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
         <View style={styles.headerRow}>{header}</View>
       </View>
-      <View style={[styles.screen, sideInsets]}>{children}</View>
+      <View style={[styles.screen, sideInsets]}>
+        <BottomBarHeightContext value={bottomBar ? bottomBarHeight : 0}>
+          {children}
+        </BottomBarHeightContext>
+      </View>
       <View style={[!!bottomBar && styles.bottomBar, sideInsets, { paddingBottom: insets.bottom }]}>
-        {!!bottomBar && <View style={styles.bottomBarContent}>{bottomBar}</View>}
+        {!!bottomBar && (
+          <View
+            style={styles.bottomBarContent}
+            onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
+          >
+            {bottomBar}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
