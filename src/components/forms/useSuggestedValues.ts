@@ -15,6 +15,5 @@ export function useSuggestedValues<Values extends FieldValues, Parsed>(
     if (form.getValues(name) !== suggestions.get(name)) return;
     suggestions.set(name, value);
     form.setValue(name, value);
-    form.clearErrors(name);
   };
 }

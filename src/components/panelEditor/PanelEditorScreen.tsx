@@ -65,11 +65,13 @@ function PanelForm({
   const role = useWatch({ control, name: 'role' });
   const suggestValue = useSuggestedValues(form);
 
-  function updateSuggestedName(): void {
+  function handleKindChange(): void {
+    form.clearErrors();
     if (!record) suggestValue('name', suggestPanelName(store.inventory, rackId, form.getValues()));
   }
 
-  function updateSuggestedPosition(ruSizeText: string): void {
+  function handleSizeChange(ruSizeText: string): void {
+    form.clearErrors('ruPosition');
     const ruSize = parseDecimal(ruSizeText);
     if (record || ruPosition || !isIntegerInRange(ruSize, HEIGHT_RU_RANGE)) return;
     const position = suggestPosition(store.inventory, rackId, ruSize);
@@ -96,6 +98,9 @@ function PanelForm({
         label={t('common.fields.name')}
         autoFocus={!record}
         selectTextOnFocus={!record}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('ruPosition')}
       />
       <FormSegmentedField
         control={control}
@@ -103,14 +108,14 @@ function PanelForm({
         label={t('common.fields.role')}
         hint={role === 'equipment' ? t('panelEditor.equipmentHint') : undefined}
         options={PANEL_ROLES.map((value) => ({ value, label: t(`common.panelRoles.${value}`) }))}
-        onValueChange={updateSuggestedName}
+        onValueChange={handleKindChange}
       />
       <FormSegmentedField
         control={control}
         name="type"
         label={t('common.fields.type')}
         options={PANEL_TYPES.map((value) => ({ value, label: t(`common.panelTypes.${value}`) }))}
-        onValueChange={updateSuggestedName}
+        onValueChange={handleKindChange}
       />
       <PresetNumberField
         control={control}
@@ -124,7 +129,7 @@ function PanelForm({
         name="ruSize"
         label={t('common.fields.ruSize')}
         presets={COMMON_RU_SIZES}
-        onValueChange={updateSuggestedPosition}
+        onValueChange={handleSizeChange}
       />
       <FormTextField
         control={control}

@@ -24,10 +24,11 @@ function getPortState({ presentCable, plannedCable }: PortChoice): PortState {
 interface PortCellProps {
   readonly choice: PortChoice;
   readonly isSelected: boolean;
+  readonly disabled?: boolean;
   readonly onPress: () => void;
 }
 
-function PortCell({ choice, isSelected, onPress }: PortCellProps): ReactElement {
+function PortCell({ choice, isSelected, ...touchableProps }: PortCellProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { number, label } = choice.port;
@@ -39,10 +40,10 @@ function PortCell({ choice, isSelected, onPress }: PortCellProps): ReactElement 
   ].filter((part) => part !== undefined);
   return (
     <Touchable
+      {...touchableProps}
       role="radio"
       aria-checked={isSelected}
       aria-label={formatList(t, nameParts)}
-      onPress={onPress}
       style={[styles.cell, styles[getPortState(choice)], isSelected && styles.selected]}
     >
       <AppText font="mono" color={isSelected ? 'onAccent' : 'text'}>
@@ -81,8 +82,11 @@ function PortLegend({ choices }: { readonly choices: readonly PortChoice[] }): R
   );
 }
 
-interface PortChoicesProps {
+export interface PortChoicesProps {
   readonly choices: readonly PortChoice[];
+  /** Which ports are shown but cannot be chosen. */
+  readonly isDisabled?: (choice: PortChoice) => boolean;
+  /** Omits the marks for patched and reserved ports, where patch cables do not matter. */
   readonly isUsageHidden?: boolean;
   readonly value: string | undefined;
   readonly onChange: (portId: string) => void;
@@ -90,6 +94,7 @@ interface PortChoicesProps {
 
 export function PortChoices({
   choices,
+  isDisabled,
   isUsageHidden,
   value,
   onChange,
@@ -132,6 +137,7 @@ export function PortChoices({
                 <PortCell
                   choice={isUsageHidden ? { port: choice.port } : choice}
                   isSelected={choice.port.id === value}
+                  disabled={isDisabled?.(choice)}
                   onPress={() => onChange(choice.port.id)}
                 />
               </View>

@@ -7,9 +7,9 @@ import {
 } from '../../store/queries/pickerChoices';
 import { useInventoryQuery, useInventorySnapshot } from '../../store/state/hooks';
 import { LocationPicker } from './LocationPicker';
-import { PortChoices } from './PortChoices';
+import { PortChoices, type PortChoicesProps } from './PortChoices';
 
-export interface PortPickerProps {
+interface PortPickerProps extends Pick<PortChoicesProps, 'isDisabled' | 'isUsageHidden'> {
   readonly value: string | undefined;
   /** Receives undefined when the user leaves the panel of `value`. */
   readonly onChange: (portId: string | undefined) => void;
@@ -19,8 +19,6 @@ export interface PortPickerProps {
   readonly isSelectable?: (choice: PortChoice) => boolean;
   /** A patch cable whose ports count as free, because it is the one being edited. */
   readonly ignoredCableId?: string;
-  /** Omits the marks for patched and reserved ports, where patch cables do not matter. */
-  readonly isUsageHidden?: boolean;
 }
 
 export function PortPicker({
@@ -29,7 +27,7 @@ export function PortPicker({
   initialLocationId,
   isSelectable = () => true,
   ignoredCableId,
-  isUsageHidden,
+  ...choiceProps
 }: PortPickerProps): ReactElement {
   const initialPanel = useInventorySnapshot((inventory) => {
     const locationId = value ? parsePortId(value).panelId : initialLocationId;
@@ -50,7 +48,7 @@ export function PortPicker({
     >
       <PortChoices
         choices={choices.filter(isSelectable)}
-        isUsageHidden={isUsageHidden}
+        {...choiceProps}
         value={value}
         onChange={onChange}
       />

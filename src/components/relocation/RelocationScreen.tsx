@@ -86,6 +86,7 @@ function RelocationForm({
   function selectDestination(parentId: string = ''): void {
     const { name, ruPosition } = suggestRelocationValues(store.inventory, relocation, parentId);
     destination.onChange(parentId);
+    form.clearErrors();
     suggestValue('name', name);
     suggestValue('ruPosition', ruPosition);
   }

@@ -25,9 +25,7 @@ function useInitialLocationId({ path, cable }: PatchTarget): string {
   return useInventorySnapshot((inventory) => {
     const farPort = getRecord(inventory, 'ports', cable && getFarPortId(cable, path.port.id));
     const lastPanel = getRecord(inventory, 'panels', lastPanelId);
-    if (farPort) return farPort.panelId;
-    // A cable rarely returns to its own panel.
-    return lastPanel && lastPanel.id !== path.panel.id ? lastPanel.id : path.rack.id;
+    return farPort?.panelId ?? lastPanel?.id ?? path.rack.id;
   });
 }
 
@@ -46,9 +44,9 @@ export function CableEndPicker({ form, target, name, label }: CableEndPickerProp
       (cable?.status === 'planned' && listDisplacedCables(inventory, cable).length > 0),
   );
 
-  function isSelectable({ port, presentCable, plannedCable }: PortChoice): boolean {
+  function isSelectable({ port, presentCable }: PortChoice): boolean {
     if (port.id === value) return true;
-    if (port.id === otherEndId || (status === 'planned' && plannedCable)) return false;
+    if (port.id === otherEndId) return false;
     return !presentCable || (isPlannedMove && presentCable.id !== cable?.id);
   }
 
@@ -59,6 +57,7 @@ export function CableEndPicker({ form, target, name, label }: CableEndPickerProp
         onChange={(portId) => onChange(portId ?? '')}
         initialLocationId={useInitialLocationId(target)}
         isSelectable={isSelectable}
+        isDisabled={({ plannedCable }) => status === 'planned' && !!plannedCable}
         ignoredCableId={intent === 'planMove' ? undefined : cable?.id}
       />
     </View>

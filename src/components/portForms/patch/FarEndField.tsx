@@ -1,7 +1,9 @@
-import { type ReactElement, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getPresentCable } from '../../../store/model/lookups';
+import { StyleSheet } from 'react-native';
+import { getPlannedCable, getPresentCable } from '../../../store/model/lookups';
+import { listCablePortIds } from '../../../store/model/records';
 import { useInventoryQuery } from '../../../store/state/hooks';
 import { Banner } from '../../ui/Banner';
 import { TextButton } from '../../ui/Button';
@@ -14,22 +16,41 @@ import { CableEndPicker, type PatchFieldProps } from './CableEndPicker';
 
 type FarEndKind = 'toPortId' | 'externalLabel';
 
+/** Warns that the chosen port belongs to another cable, present or planned. */
+function OtherCableWarning({
+  target,
+  portId,
+}: Pick<PatchFieldProps, 'target'> & { readonly portId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const portName = usePortName(portId);
+  const presentCable = useInventoryQuery(getPresentCable, portId);
+  const plannedCable = useInventoryQuery(getPlannedCable, portId);
+  if (target.intent === 'planMove' && presentCable) {
+    return <Banner tone="warning" title={t('portForms.patch.displacesCable', { portName })} />;
+  }
+  if (presentCable || !plannedCable || listCablePortIds(plannedCable).includes(target.path.port.id))
+    return null;
+  return (
+    <Banner tone="warning" title={t('validation.portAlreadyReserved', { portTitle: portName })} />
+  );
+}
+
 /** A port or an external label. The toggle keeps both values, and the store rejects the pair. */
 export function FarEndField({ form, target }: PatchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { control } = form;
+  const { control, clearErrors } = form;
+  const externalLabel = useWatch({ control, name: 'externalLabel' });
   const { field, fieldState } = useController({ control, name: 'toPortId' });
-  const [kind, setKind] = useState<FarEndKind>(
-    form.getValues('externalLabel').trim() ? 'externalLabel' : 'toPortId',
-  );
+  const [kind, setKind] = useState<FarEndKind>(externalLabel.trim() ? 'externalLabel' : 'toPortId');
   const portName = usePortName(field.value);
-  const isPortPatched = !!useInventoryQuery(getPresentCable, field.value);
   const isPlanningMove = target.intent === 'planMove';
   const label = t(isPlanningMove ? 'portForms.patch.newFarEnd' : 'common.fields.farEnd');
+  // The error on `toPortId` concerns both values.
+  useEffect(() => clearErrors('toPortId'), [clearErrors, externalLabel]);
 
   function clearFarEnd(clearedKind: FarEndKind): void {
     form.setValue(clearedKind, '', { shouldDirty: true });
-    form.clearErrors('toPortId');
+    clearErrors('toPortId');
     setKind(clearedKind === 'toPortId' ? 'externalLabel' : 'toPortId');
   }
 
@@ -48,7 +69,7 @@ export function FarEndField({ form, target }: PatchFieldProps): ReactElement {
         {!!fieldState.error?.message && (
           <Banner tone="error" title={fieldState.error.message}>
             {fieldState.error.type === 'farEndConflict' && (
-              <Row isWrapping gap={0} style={{ columnGap: 12, marginLeft: -4 }}>
+              <Row isWrapping gap={0} style={styles.clearButtons}>
                 <TextButton
                   size="small"
                   label={t('portForms.patch.clearPort', { portName })}
@@ -72,14 +93,13 @@ export function FarEndField({ form, target }: PatchFieldProps): ReactElement {
             source="externalLabel"
             panelId={target.path.panel.id}
             hint={t('portForms.patch.externalLabelHint')}
-            autoFocus={!form.getValues('externalLabel')}
-            onChange={() => form.clearErrors('toPortId')}
+            autoFocus={!externalLabel}
           />
         )}
-        {isPlanningMove && isPortPatched && (
-          <Banner tone="warning" title={t('portForms.patch.displacesCable', { portName })} />
-        )}
+        <OtherCableWarning target={target} portId={field.value} />
       </Column>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ clearButtons: { columnGap: 12, marginLeft: -4 } });

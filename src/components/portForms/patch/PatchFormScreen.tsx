@@ -49,7 +49,7 @@ function PatchForm({ target, onContinue }: PatchFormProps): ReactElement {
   const { path, cable, intent } = target;
   const { form, saveCable, deleteCable } = usePatchForm(target);
   const [status, toPortId] = useWatch({ control: form.control, name: ['status', 'toPortId'] });
-  const nextPortId = useInventoryQuery(findNextFreePortId, path.port.id, toPortId);
+  const nextPortId = useInventoryQuery(findNextFreePortId, path.port.id, status, toPortId);
   const editedCable = intent === 'planMove' ? undefined : cable;
   const cableTitle = t(status === 'planned' ? 'portForms.patch.plannedTitle' : 'common.patchCable');
 

@@ -2,7 +2,7 @@ import EthernetPort from 'lucide-react-native/icons/ethernet-port';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { Inventory } from '../../../store/model/inventory';
 import { getFullFarEndText, getPortPath } from '../../../store/model/paths';
 import { FAR_END_FIELDS, type FarEndText, parsePortId } from '../../../store/model/records';
@@ -51,7 +51,7 @@ export function FarEndTextFields({ form, target }: TerminationFieldProps): React
   const resolvedPanelId =
     resolution.status === 'resolved' && parsePortId(resolution.portId).panelId;
   return (
-    <Column gap={12} style={{ marginTop: 8 }}>
+    <Column gap={12} style={styles.section}>
       <Column>
         <AppText role="heading" aria-level={2} font="semibold">
           {t('common.fields.farEnd')}
@@ -81,11 +81,14 @@ export function FarEndTextFields({ form, target }: TerminationFieldProps): React
           onChange={pickPort}
         />
       )}
-      <IdentifierRow form={form} names={['building', 'room']} />
-      <IdentifierRow form={form} names={['rack', 'panel', 'port']} />
+      <IdentifierRow form={form} names={['building']} />
+      <IdentifierRow form={form} names={['room', 'rack']} />
+      <IdentifierRow form={form} names={['panel', 'port']} />
       <Column gap={8} aria-live="polite">
         {hasText && <ResolutionStatus target={target} resolution={resolution} />}
       </Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ section: { marginTop: 8 } });
