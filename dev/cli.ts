@@ -50,10 +50,12 @@ function runCommand([command = '', ...paths]: readonly string[]): string {
   return formatOutput(importFiles(paths));
 }
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
 try {
-  // Unlike process.stdout.write, console.log tolerates a reader such as `head` closing the pipe.
-  const output = runCommand(process.argv.slice(2));
-  if (output) console.log(output.replace(/\n$/, ''));
+  process.stdout.write(runCommand(process.argv.slice(2)));
 } catch (error) {
   console.error((error as Error).message);
   process.exitCode = 1;

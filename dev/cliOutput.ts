@@ -4,6 +4,7 @@ import { listPorts } from '../src/store/model/lookups';
 import { listPanelPaths, listPathRecords } from '../src/store/model/paths';
 import { parsePortId, ROOT_ID } from '../src/store/model/records';
 import { runTask } from '../src/store/model/task';
+import { auditInventory } from '../src/store/queries/audit/auditInventory';
 import { listPortLinks } from '../src/store/queries/trace/listPortLinks';
 import { traceCircuit } from '../src/store/queries/trace/traceCircuit';
 
@@ -32,8 +33,16 @@ function formatTraces(inventory: Inventory): string {
   );
 }
 
+function formatFindings(inventory: Inventory): string {
+  const findings = runTask(auditInventory(inventory));
+  return formatJsonLines(
+    findings.map(({ rule, portId }) => ({ rule, path: getPath(inventory, portId) })),
+  );
+}
+
 /** What each CLI command prints for the imported inventory. */
 export const OUTPUT_FORMATTERS = new Map([
   ['export', formatExport],
   ['trace', formatTraces],
+  ['audit', formatFindings],
 ]);
