@@ -98,7 +98,7 @@ function PanelForm({
         label={t('common.fields.name')}
         autoFocus={!record}
         selectTextOnFocus={!record}
-        enterKeyHint="next"
+        returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('ruPosition')}
       />
