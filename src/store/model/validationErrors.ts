@@ -17,6 +17,13 @@ export type ValidationError =
   | { readonly code: 'rackTooShort'; readonly panelNames: readonly string[] }
   | { readonly code: 'portsInUse'; readonly portNumbers: readonly number[] }
   | { readonly code: 'portOutOfRange'; readonly portNumber: number; readonly portCount: number }
+  | {
+      readonly code: 'rangePastPanelEnd';
+      readonly panelName: string;
+      readonly portCount: number;
+      readonly lastPort: number;
+    }
+  | { readonly code: 'rangesOverlap' | 'oddPortCount' | 'notCountable' }
   | { readonly code: 'tooManyPorts'; readonly maxPortCount: number }
   | { readonly code: 'farEndMissing' | 'farEndConflict' | 'selfPatch' }
   | { readonly code: 'portAlreadyPatched' | 'portAlreadyReserved'; readonly portTitle: string };
