@@ -2,7 +2,12 @@ import type { TFunction } from 'i18next';
 import { findPresetColour } from '../../store/model/cableColours';
 import type { RecordCounts } from '../../store/model/changeSet';
 import type { ChangeDescription } from '../../store/model/history';
-import { PATH_SEPARATOR, type PortPath, type RackPath } from '../../store/model/paths';
+import {
+  formatPortName,
+  PATH_SEPARATOR,
+  type PortPath,
+  type RackPath,
+} from '../../store/model/paths';
 import { getLastRU, type RuPlacement, TABLE_NAMES } from '../../store/model/records';
 import { type LengthUnit, METRES_PER_UNIT } from '../../store/model/settings';
 import type { ValidationError } from '../../store/model/validationErrors';
@@ -28,6 +33,12 @@ export function formatRelativeRackPath(path: RackPath, origin: RackPath): string
     .filter((level) => path[level].id !== origin[level].id)
     .map((level) => path[level].name)
     .join(PATH_SEPARATOR);
+}
+
+/** Formats a port as seen from the rack `origin`, as in `PP-A-3` or `PP-A-3 (MDF › R2)`. */
+export function formatRelativePortName(path: PortPath, origin: RackPath): string {
+  const location = formatRelativeRackPath(path, origin);
+  return location ? `${formatPortName(path)} (${location})` : formatPortName(path);
 }
 
 /** Formats a port for a heading, as in `PP-A · Port 3`. */

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
-import { formatPortName, type RackPath } from '../../store/model/paths';
+import type { RackPath } from '../../store/model/paths';
 import type { LengthUnit } from '../../store/model/settings';
 import type { CableTotal } from '../../store/queries/work/cableTotals';
 import type { WorkStep } from '../../store/queries/work/workList';
 import {
   formatColour,
   formatLength,
-  formatRelativeRackPath,
+  formatRelativePortName,
   joinDetails,
 } from '../i18n/formatters';
 
@@ -31,13 +31,6 @@ export function formatCableSpecification(
   );
 }
 
-function formatCableEnd(step: WorkStep, end: 'path' | 'farPath', origin: RackPath): string {
-  const path = step[end];
-  if (!path) return step.cable.externalLabel ?? '';
-  const location = formatRelativeRackPath(path, origin);
-  return location ? `${formatPortName(path)} (${location})` : formatPortName(path);
-}
-
 /** Describes `step` to someone who stands at the rack `origin`. */
 export function formatWorkStep(
   t: TFunction,
@@ -45,9 +38,9 @@ export function formatWorkStep(
   origin: RackPath,
   lengthUnit: LengthUnit,
 ): StepText {
-  const { action, cable } = step;
-  const nearEnd = formatCableEnd(step, 'path', origin);
-  const farEnd = formatCableEnd(step, 'farPath', origin);
+  const { action, cable, path, farPath } = step;
+  const nearEnd = formatRelativePortName(path, origin);
+  const farEnd = farPath ? formatRelativePortName(farPath, origin) : (cable.externalLabel ?? '');
   const instruction = t(`work.actions.${action}`, { port: nearEnd });
   if (action === 'unplugFarEnd') return { ports: farEnd, instruction, details: '' };
   const specification = formatCableSpecification(t, cable, lengthUnit);
