@@ -1,6 +1,6 @@
 import type { Inventory } from '../../model/inventory';
-import type { Task } from '../../model/task';
-import type { PortLink } from '../trace/listPortLinks';
+import { forEachInBatches, type Task } from '../../model/task';
+import { listFarPortIds, listPortLinks, type PortLink } from '../trace/listPortLinks';
 import { type Trace, traceCircuit } from '../trace/traceCircuit';
 import { findLoopTargetPortId } from '../trace/unusedLinks';
 import type { Finding } from './findings';
@@ -23,33 +23,55 @@ function listLoops(inventory: Inventory, trace: Trace): string[][] {
     .map((hopIndex) => listLoopPortIds(inventory, trace, hopIndex));
 }
 
+interface ComponentNode {
+  parent: ComponentNode | undefined;
+  /** Valid on a root node only. */
+  hasCycle: boolean;
+}
+
+/** Uses path splitting: each node on the way is pointed at its grandparent. */
+function findRoot(startNode: ComponentNode): ComponentNode {
+  let node = startNode;
+  for (let { parent } = node; parent; parent = node.parent) {
+    node.parent = parent.parent ?? parent;
+    node = parent;
+  }
+  return node;
+}
+
+function joinComponents(node: ComponentNode, farNode: ComponentNode): void {
+  const root = findRoot(node);
+  const farRoot = findRoot(farNode);
+  farRoot.hasCycle ||= root.hasCycle || root === farRoot;
+  if (root !== farRoot) root.parent = farRoot;
+}
+
 /**
  * A trace can stop with `loop` only in a connected component that has a cycle. A union-find over
- * all links identifies those components, so that no other port has to be traced.
+ * the ports that are linked to other ports twice or more identifies those components, so that no
+ * port outside them has to be traced.
  */
 export class LoopFinder {
-  private readonly linkedPortIds: string[] = [];
-  private readonly parentIdByPortId = new Map<string, string>();
-  private readonly cyclicRootIds = new Set<string>();
+  private readonly nodesByPortId = new Map<string, ComponentNode>();
 
   constructor(private readonly inventory: Inventory) {}
 
   addPort(portId: string, links: readonly PortLink[]): void {
-    this.linkedPortIds.push(portId);
-    for (const { farPortId } of links) {
-      // Both ends list a link, and it must be added once.
-      if (farPortId && farPortId < portId) this.joinComponents(portId, farPortId);
+    const farPortIds = listFarPortIds(links);
+    if (farPortIds.length < 2) return;
+    const node: ComponentNode = { parent: undefined, hasCycle: false };
+    for (const farPortId of farPortIds) {
+      const farNode = this.nodesByPortId.get(farPortId);
+      if (farNode) joinComponents(node, farNode);
     }
+    this.nodesByPortId.set(portId, node);
   }
 
   /** Reports each loop once. Loops that share a port count as one. */
   *listFindings(): Task<Finding[]> {
     const findings: Finding[] = [];
-    if (this.cyclicRootIds.size === 0) return findings;
     const reportedPortIds = new Set<string>();
-    for (const startPortId of this.linkedPortIds) {
-      yield;
-      if (!this.cyclicRootIds.has(this.findRootId(startPortId))) continue;
+    for (const startPortId of yield* this.listStartPortIds()) {
       for (const portIds of listLoops(this.inventory, traceCircuit(this.inventory, startPortId))) {
         const portId = portIds.includes(startPortId) ? startPortId : portIds[0];
         if (portId && !portIds.some((id) => reportedPortIds.has(id))) {
@@ -58,24 +80,19 @@ export class LoopFinder {
         }
         for (const id of portIds) reportedPortIds.add(id);
       }
+      yield;
     }
     return findings;
   }
 
-  private joinComponents(portId: string, farPortId: string): void {
-    const rootId = this.findRootId(portId);
-    const farRootId = this.findRootId(farPortId);
-    if (rootId === farRootId || this.cyclicRootIds.has(rootId)) this.cyclicRootIds.add(farRootId);
-    if (rootId !== farRootId) this.parentIdByPortId.set(rootId, farRootId);
-  }
-
-  /** Uses path splitting: each port on the way is pointed at its grandparent. */
-  private findRootId(portId: string): string {
-    for (let id = portId; ;) {
-      const parentId = this.parentIdByPortId.get(id);
-      if (!parentId) return id;
-      this.parentIdByPortId.set(id, this.parentIdByPortId.get(parentId) ?? parentId);
-      id = parentId;
-    }
+  /** Returns every port of the components that have a cycle, including their leaves. */
+  private *listStartPortIds(): Task<Set<string>> {
+    const portIds = new Set<string>();
+    yield* forEachInBatches(this.nodesByPortId, ([portId, node]) => {
+      if (!findRoot(node).hasCycle) return;
+      portIds.add(portId);
+      for (const id of listFarPortIds(listPortLinks(this.inventory, portId))) portIds.add(id);
+    });
+    return portIds;
   }
 }

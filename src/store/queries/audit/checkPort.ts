@@ -1,7 +1,7 @@
 import type { Inventory } from '../../model/inventory';
 import { type Panel, parsePortId, TERMINATION_SIDES } from '../../model/records';
 import { resolveTermination } from '../../model/resolveTermination';
-import { filterPortLinksBySide, type PortLink } from '../trace/listPortLinks';
+import { filterPortLinksBySide, listFarPortIds, type PortLink } from '../trace/listPortLinks';
 import type { Finding } from './findings';
 
 export function isPatchPanelOfType(panel: Panel | undefined, type: Panel['type']): boolean {
@@ -11,7 +11,7 @@ export function isPatchPanelOfType(panel: Panel | undefined, type: Panel['type']
 function findConflictingLinks(portId: string, links: readonly PortLink[]): Finding[] {
   if (!links.some(({ hasConflict }) => hasConflict)) return [];
   return TERMINATION_SIDES.flatMap((side) => {
-    const otherPortIds = filterPortLinksBySide(links, side).flatMap((link) => link.farPortId ?? []);
+    const otherPortIds = listFarPortIds(filterPortLinksBySide(links, side));
     return otherPortIds.length > 1 ? { rule: 'conflictingLinks', portId, side, otherPortIds } : [];
   });
 }

@@ -41,6 +41,10 @@ export function isSameLink(left: PortLink, right: PortLink | undefined): boolean
   return left.terminations.some((termination) => right?.terminations.includes(termination));
 }
 
+export function listFarPortIds(links: readonly PortLink[]): string[] {
+  return links.map(({ farPortId }) => farPortId).filter((id) => id !== undefined);
+}
+
 function appendLink(
   links: MutableLink[],
   kind: LinkKind,
@@ -96,7 +100,7 @@ function addOwnTermination(
 }
 
 /** Orders ports for reading, independently of record IDs and index insertion order. */
-export function comparePortIds(inventory: Inventory, leftId: string, rightId: string): number {
+function comparePortIds(inventory: Inventory, leftId: string, rightId: string): number {
   const left = getPortPath(inventory, leftId);
   const right = getPortPath(inventory, rightId);
   return left && right ? comparePanelPaths(left, right) || left.port.number - right.port.number : 0;

@@ -1,5 +1,5 @@
 import type { Inventory } from '../../model/inventory';
-import { isSameLink, listPortLinks, type PortLink } from './listPortLinks';
+import { isSameLink, listFarPortIds, listPortLinks, type PortLink } from './listPortLinks';
 import type { Trace } from './traceCircuit';
 
 /** Returns the links of `trace.hops[hopIndex]` that the trace does not follow. */
@@ -18,9 +18,7 @@ export function findLoopTargetPortId(
   trace: Trace,
   hopIndex: number,
 ): string | undefined {
-  const farPortIds = listUnusedLinks(inventory, trace, hopIndex).flatMap(
-    ({ farPortId }) => farPortId ?? [],
-  );
+  const farPortIds = listFarPortIds(listUnusedLinks(inventory, trace, hopIndex));
   // The hop limit can cut the target out of the trace.
   return farPortIds.find((id) => trace.hops.some(({ portId }) => portId === id)) ?? farPortIds[0];
 }
