@@ -1,6 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
+import { formatNumber } from './formatNumber';
 import de from './locales/de';
 import en from './locales/en';
 import es from './locales/es';
@@ -30,3 +31,5 @@ void i18n.init({
   // React Native renders text literally, and print templates escape whole strings.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter?.add('number', formatNumber);
