@@ -3,7 +3,7 @@ import type { Inventory } from '../../store/model/inventory';
 import { formatPortName, getPortPath, type PortPath } from '../../store/model/paths';
 import type { Finding } from '../../store/queries/audit/findings';
 import { createDeviceHop, formatFarEndTitle, formatHopName } from '../../store/queries/trace/hops';
-import { formatList, formatRackPath } from '../i18n/formatters';
+import { formatList, formatRelativeRackPath } from '../i18n/formatters';
 
 const MAX_LISTED_PORT_COUNT = 4;
 
@@ -22,11 +22,10 @@ function formatPortList(
   const names = portIds
     .slice(0, MAX_LISTED_PORT_COUNT)
     .flatMap((portId) => getPortPath(inventory, portId) ?? [])
-    .map((path) =>
-      path.rack.id === nearPath.rack.id
-        ? formatPortName(path)
-        : `${formatPortName(path)} (${formatRackPath(path)})`,
-    );
+    .map((path) => {
+      const location = formatRelativeRackPath(path, nearPath);
+      return location ? `${formatPortName(path)} (${location})` : formatPortName(path);
+    });
   const ports = formatList(t, names);
   const remainingCount = portIds.length - MAX_LISTED_PORT_COUNT;
   return remainingCount > 0 ? t('audit.andMore', { ports, remainingCount }) : ports;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PatchCable, Termination } from '../../store/model/records';
+import { formatColour } from '../i18n/formatters';
 import type common from '../i18n/locales/en/common.json';
 import { AppText, Caption } from '../ui/AppText';
 import { ColourDot } from '../ui/ColourDot';
@@ -40,7 +41,7 @@ export function FieldGrid({ fields, values }: FieldGridProps): ReactElement | nu
                 font={IDENTIFIER_FIELDS.includes(field) ? 'mono' : 'regular'}
                 style={styles.value}
               >
-                {value}
+                {field === 'colour' ? formatColour(t, value) : value}
               </AppText>
             </Row>
           </View>

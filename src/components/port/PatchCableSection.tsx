@@ -4,7 +4,7 @@ import { getPortPath, type PortPath } from '../../store/model/paths';
 import { getFarPortId, type PatchCable } from '../../store/model/records';
 import { createPortHop } from '../../store/queries/trace/hops';
 import { useInventoryQuery, useInventoryState } from '../../store/state/hooks';
-import { formatColour, formatLength } from '../i18n/formatters';
+import { formatLength } from '../i18n/formatters';
 import { getPatchFormHref } from '../navigation/routes';
 import { Caption } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -55,7 +55,6 @@ function CableDetails({ path, cable }: CableProps): ReactElement {
   const values = {
     ...cable,
     lengthM: cable.lengthM ? formatLength(t, cable.lengthM, lengthUnit) : undefined,
-    colour: cable.colour && formatColour(t, cable.colour),
   };
   return (
     <>

@@ -8,6 +8,7 @@ import { useHasSidePane } from './sidePane';
 
 interface DetailScreenProps extends Omit<ScreenProps, 'onClose'> {
   readonly roomId: string;
+  readonly isSearchHidden?: boolean;
 }
 
 /** Corrects the route after its record has moved to `roomId`, so that the canvas follows it. */
@@ -22,6 +23,7 @@ function useRoomParameter(roomId: string): void {
 /** The frame of Panel Detail, Port Detail and Trace, on a phone and in the side pane. */
 export function DetailScreen({
   roomId,
+  isSearchHidden,
   headerActions,
   ...screenProps
 }: DetailScreenProps): ReactElement {
@@ -44,7 +46,7 @@ export function DetailScreen({
       onClose={hasSidePane && isFirstDetail ? () => closeDetailRoutes(1, roomId) : undefined}
       headerActions={
         <>
-          {!hasSidePane && <SearchButton />}
+          {!hasSidePane && !isSearchHidden && <SearchButton />}
           {headerActions}
         </>
       }

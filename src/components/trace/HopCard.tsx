@@ -23,6 +23,11 @@ function HopIconTile({ hop }: Pick<HopDescription, 'hop'>): ReactElement {
   return <IconTile icon={hop.kind === 'device' ? Monitor : ExternalLink} />;
 }
 
+/** Keeps "RU 40" on one line. */
+function preventLastWordWrap(text: string): string {
+  return text.replace(/ (?=\S+$)/, '\u00a0');
+}
+
 export function HopCard({
   hop,
   detailLines,
@@ -43,7 +48,7 @@ export function HopCard({
         onPress={path && (() => openScreen(getPortHref(path)))}
       >
         {detailLines.map((line, index) => (
-          <Caption key={index}>{line}</Caption>
+          <Caption key={index}>{preventLastWordWrap(line)}</Caption>
         ))}
       </ListRow>
       {otherHops.length > 0 && (

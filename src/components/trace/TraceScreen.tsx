@@ -2,6 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { getPortPath, type PortPath } from '../../store/model/paths';
 import { useServices } from '../../store/services/useServices';
 import { useInventoryQuery, useInventoryState } from '../../store/state/hooks';
@@ -16,9 +17,13 @@ import { describeTrace } from './describeTrace';
 import { formatTraceText } from './formatTraceText';
 import { TraceChain } from './TraceChain';
 
+/** In a narrower window, a third header button would truncate the title. */
+const MIN_SEARCH_WINDOW_WIDTH = 390;
+
 function PortTrace({ path }: { readonly path: PortPath }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
+  const windowWidth = useWindowDimensions().width;
   const lengthUnit = useInventoryState(({ settings }) => settings.lengthUnit);
   const trace = useInventoryQuery(describeTrace, t, path.port.id, lengthUnit);
   useCanvasSelection({ panelId: path.panel.id, portId: path.port.id });
@@ -38,6 +43,7 @@ function PortTrace({ path }: { readonly path: PortPath }): ReactElement {
       title={t('trace.title')}
       subtitle={trace.summary}
       parentHref={getPortHref(path)}
+      isSearchHidden={windowWidth < MIN_SEARCH_WINDOW_WIDTH}
       headerActions={
         <>
           <IconButton
