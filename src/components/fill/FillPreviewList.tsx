@@ -1,0 +1,70 @@
+import type { TFunction } from 'i18next';
+import { memo, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FillInput } from '../../store/commands/fill/fillInput';
+import type { FillPreview, FillPreviewRow } from '../../store/commands/fill/previewFill';
+import type { LengthUnit } from '../../store/model/settings';
+import { useInventoryState } from '../../store/state/hooks';
+import { formatColour, formatLength, joinDetails } from '../i18n/formatters';
+import { Caption } from '../ui/AppText';
+import { TextButton } from '../ui/Button';
+import { Card, RowGroup } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { PreviewRow } from './PreviewRow';
+
+/** Enough to show how a double outlet or a crossed pair continues. */
+const LEADING_ROW_COUNT = 3;
+
+/** Patch cables start with the details used last, whose fields may be scrolled out of view. */
+function formatPatchDetails(t: TFunction, input: FillInput, unit: LengthUnit): string | undefined {
+  if (input.mode !== 'patchCables') return undefined;
+  const { cableType, lengthM, colour } = input;
+  return joinDetails(
+    cableType,
+    !!lengthM && formatLength(t, lengthM, unit),
+    colour && formatColour(t, colour),
+  );
+}
+
+interface FillPreviewListProps {
+  readonly input: FillInput;
+  readonly preview: FillPreview;
+}
+
+export const FillPreviewList = memo(function FillPreviewList({
+  input,
+  preview,
+}: FillPreviewListProps): ReactElement {
+  const { t } = useTranslation();
+  const unit = useInventoryState(({ settings }) => settings.lengthUnit);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (preview.status === 'invalid') {
+    return (
+      <Field label={t('fill.preview.title')}>
+        <Card>
+          <Caption>{t('fill.preview.incomplete')}</Caption>
+        </Card>
+      </Field>
+    );
+  }
+  const { rows } = preview;
+  const isCollapsed = !isExpanded && rows.length > LEADING_ROW_COUNT + 2;
+  const renderRow = (row: FillPreviewRow): ReactElement => (
+    <PreviewRow key={row.portId} row={row} mode={input.mode} />
+  );
+  return (
+    <Field label={joinDetails(t('fill.preview.title'), formatPatchDetails(t, input, unit))}>
+      <RowGroup>
+        {rows.slice(0, isCollapsed ? LEADING_ROW_COUNT : -1).map(renderRow)}
+        {isCollapsed && (
+          <TextButton
+            size="small"
+            label={t('fill.preview.showAll', { portCount: rows.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        {rows.slice(-1).map(renderRow)}
+      </RowGroup>
+    </Field>
+  );
+});

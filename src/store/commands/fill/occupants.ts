@@ -1,0 +1,29 @@
+import type { Inventory } from '../../model/inventory';
+import { formatPortName, getPortPath } from '../../model/paths';
+import { getFarPortId, type PatchCable } from '../../model/records';
+import { createFarHop, formatHopName } from '../../queries/trace/hops';
+import type { PortLink } from '../../queries/trace/listPortLinks';
+import type { Occupant } from './fillStep';
+
+/** Describes each distinct one of `values` that is not empty. */
+export function describeValues(
+  portId: string,
+  values: readonly (string | undefined)[],
+): Occupant[] {
+  return Array.from(new Set(values)).flatMap((text) =>
+    text ? { portId, kind: 'value', text } : [],
+  );
+}
+
+export function describeLink(inventory: Inventory, link: PortLink): Occupant {
+  return { portId: link.portId, kind: 'link', text: formatHopName(createFarHop(inventory, link)) };
+}
+
+export function describeCable(inventory: Inventory, portId: string, cable: PatchCable): Occupant {
+  const farPath = getPortPath(inventory, getFarPortId(cable, portId));
+  return {
+    portId,
+    kind: cable.status === 'planned' ? 'plannedCable' : 'link',
+    text: farPath ? formatPortName(farPath) : (cable.externalLabel ?? ''),
+  };
+}
