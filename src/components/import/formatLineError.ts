@@ -23,16 +23,25 @@ function formatImportError(t: TFunction, error: ImportError): string {
   return t(`csvImport.errors.${error.code}`, { replace: { ...error, allowedValues } });
 }
 
-/** Formats an error as `Line 4: portCount "0": Use a whole number from 1 to 144`. */
-export function formatLineError(t: TFunction, lineError: LineError): string {
-  const { line, column, value, error, conflictingLine } = lineError;
+/** Prefixes `text` with the line and cell of `location`. */
+export function formatLineMessage(
+  t: TFunction,
+  location: Omit<LineError, 'error'>,
+  text: string,
+): string {
+  const { line, column, value, conflictingLine } = location;
   const quotedValue = value && t('csvImport.quotedValue', { value: abbreviateValue(value) });
   const cell = [column, quotedValue].filter(Boolean).join(' ');
-  const message = [line && t('csvImport.line', { line }), cell, formatImportError(t, error)]
+  const message = [line && t('csvImport.line', { line }), cell, text]
     .filter(Boolean)
     .join(t('csvImport.errorSeparator'));
   const hasOtherLine = conflictingLine !== undefined && conflictingLine !== line;
   return hasOtherLine
     ? message + t('csvImport.conflictingLine', { line: conflictingLine })
     : message;
+}
+
+/** Formats an error as `Line 4: portCount "0": Use a whole number from 1 to 144`. */
+export function formatLineError(t: TFunction, lineError: LineError): string {
+  return formatLineMessage(t, lineError, formatImportError(t, lineError.error));
 }

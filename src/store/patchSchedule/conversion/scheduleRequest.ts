@@ -1,0 +1,46 @@
+import type { LengthUnit } from '../../model/settings';
+import type {
+  LocationLevel,
+  ScheduleField,
+  ScheduleMapping,
+  ScheduleTarget,
+} from '../mapping/scheduleFields';
+import type { ScheduleTable } from '../mapping/scheduleTable';
+
+export type LocationNames = Readonly<Record<LocationLevel, string>>;
+
+/** A table and the user's choices for importing it. */
+export interface ScheduleRequest {
+  readonly table: ScheduleTable;
+  readonly mapping: ScheduleMapping;
+  readonly target: ScheduleTarget;
+  /** For a level that neither the row nor `target` names, and that no stored record supplies. */
+  readonly defaultNames: LocationNames;
+  /** For a length that has no unit in its cell, its row or its header. */
+  readonly lengthUnit: LengthUnit;
+}
+
+export type RowValues = Partial<Record<ScheduleField, string>>;
+
+export const PORT_FIELDS: readonly ScheduleField[] = [
+  'port',
+  'far.port',
+  'switchPort',
+  'far.switchPort',
+];
+
+/** Removes and returns a value. The values that no record takes go to the comment. */
+export function takeValue(values: RowValues, field: ScheduleField): string | undefined {
+  const value = values[field];
+  if (!value) return undefined;
+  values[field] = '';
+  return value;
+}
+
+export function getFieldHeader({ table, mapping }: ScheduleRequest, field: ScheduleField): string {
+  return table.columns[mapping.fields.indexOf(field)]?.header ?? '';
+}
+
+export function formatNote(header: string, value: string): string {
+  return header ? `${header}: ${value}` : value;
+}

@@ -1,0 +1,171 @@
+import { DEFAULT_NOTATION, expandRange } from '../cells/expandRange';
+import {
+  isInterfaceName,
+  isPanelName,
+  isPanelPortName,
+  isSwitchName,
+  splitPortReference,
+} from '../cells/portNames';
+import { findPortKind } from '../cells/portKinds';
+import type { HeaderSubject } from './classifyHeader';
+import { type ColumnProfile, filterBySubject, hasSubject, holdsMostly } from './columnProfiles';
+
+type Columns = readonly ColumnProfile[];
+
+const PORT_SUBJECTS = ['port', 'interface', 'panelPort', 'devicePort', 'switchPort'] as const;
+
+function getFirstName(value: string): string {
+  return expandRange(value, DEFAULT_NOTATION)[0] ?? value;
+}
+
+function isPlainPort(value: string): boolean {
+  const name = getFirstName(value);
+  return !isInterfaceName(name) && isPanelPortName(name, '') && !splitPortReference(name).ownerName;
+}
+
+/** Whether `value` names a panel and its port, as `A12` and `PP-B/7` do. */
+function isPanelAndPort(value: string): boolean {
+  const { ownerName } = splitPortReference(getFirstName(value));
+  return !!ownerName && (isPanelName(ownerName) || /(?:^|[-. ])[A-Z]$/.test(ownerName));
+}
+
+function isSwitchPort(value: string): boolean {
+  const { ownerName, portName } = splitPortReference(getFirstName(value));
+  return ownerName ? isSwitchName(ownerName) : isInterfaceName(portName);
+}
+
+function hasDistinctValues({ values }: ColumnProfile): boolean {
+  return new Set(values).size >= values.length * 0.75;
+}
+
+/** Drops the subject of a partly known header whose values do not fit it. */
+function verifySubject(column: ColumnProfile): void {
+  const isYesOrNo = (value: string): boolean =>
+    /^(y|n|yes|ja|nein|oui|non|s[iìí]|ok|true|false|[是否有○✓✔])$/i.test(value);
+  const lacksPorts = column.hasUnknownWord && hasSubject(column, ...PORT_SUBJECTS);
+  if (holdsMostly(column, (value) => !/\d/.test(value) && findPortKind(value) !== undefined)) {
+    if (column.concepts.has('type') || !column.subject) column.subject = 'portKind';
+  } else if (holdsMostly(column, (value) => (lacksPorts ? !/\d/.test(value) : isYesOrNo(value)))) {
+    if (!hasSubject(column, 'comment')) column.subject = 'unmapped';
+  }
+}
+
+/** Resolves headers that name only an end, such as `From`, `Patched to` and `side_a_name`. */
+function refineEndColumn(columns: Columns, column: ColumnProfile): HeaderSubject | undefined {
+  const sideColumns = columns.filter(({ side }) => side === column.side);
+  const hasPort = filterBySubject(sideColumns, ...PORT_SUBJECTS).length > 0;
+  const hasOwner = filterBySubject(sideColumns, 'panel', 'device', 'switch').length > 0;
+  if (hasPort || hasOwner) return hasOwner ? (hasPort ? 'unmapped' : 'port') : 'device';
+  if (columns.some(({ side }) => side && side !== column.side)) return 'panelPort';
+  if (holdsMostly(column, isSwitchPort)) return 'switchPort';
+  if (hasSubject(columns[column.index + 1], 'port', 'interface')) return 'device';
+  if (holdsMostly(column, isSwitchName)) return 'switch';
+  const namesPanel = (value: string): boolean => isPanelName(value) && isPanelAndPort(value);
+  return holdsMostly(column, namesPanel) ? 'panelPort' : 'device';
+}
+
+/** Returns the panel, switch, device or outlet column that a plain `Port` column follows. */
+function findPortOwner(columns: Columns, column: ColumnProfile): ColumnProfile | undefined {
+  const sideColumns = column.side ? columns.filter(({ side }) => side === column.side) : columns;
+  const owners = filterBySubject(sideColumns, 'panel', 'switch', 'device', 'outlet');
+  if (column.side && owners.length === 1) return owners[0];
+  const previousColumn = sideColumns
+    .filter((other) => other.index < column.index)
+    .filter((other) => owners.includes(other) || hasSubject(other, ...PORT_SUBJECTS))
+    .at(-1);
+  return owners.find((owner) => owner === previousColumn);
+}
+
+/** In `Port | Panel` with `1 | PP-07`, each row is a switch port and Panel holds the panel's port. */
+function precedesPanelPorts(columns: Columns, column: ColumnProfile): boolean {
+  const [panel] = filterBySubject(columns, 'panel');
+  if (!panel || panel.index < column.index || panel.values.length < 2) return false;
+  const isFilledDown = panel.values.length * 2 < column.values.length && !hasDistinctValues(column);
+  return !isFilledDown && hasDistinctValues(panel) && holdsMostly(panel, isPanelAndPort);
+}
+
+function refinePortColumn(columns: Columns, column: ColumnProfile): HeaderSubject {
+  const owner = findPortOwner(columns, column);
+  column.side ??= owner?.side;
+  const otherColumns = columns.filter((other) => other !== column);
+  const hasInterfaces = column.subject === 'interface' || holdsMostly(column, isSwitchPort);
+  const hasOtherPanelPort =
+    filterBySubject(otherColumns, 'port', 'panelPort').length > 0 ||
+    precedesPanelPorts(columns, column);
+  const hasPanel = filterBySubject(columns, 'panel').length > 0;
+  const hasSwitchPort = filterBySubject(columns, 'switchPort').some(
+    ({ side }) => side === column.side,
+  );
+  if (hasSubject(owner, 'switch') && (hasOtherPanelPort || !hasSwitchPort)) return 'switchPort';
+  if (hasSubject(owner, 'device') && (hasOtherPanelPort || column.side)) return 'devicePort';
+  if (hasSubject(owner, 'device') && filterBySubject(columns, 'device').length > 1 && !hasPanel) {
+    return 'devicePort';
+  }
+  if (hasSubject(owner, 'panel') && (!hasInterfaces || column.side)) return 'panelPort';
+  if (hasInterfaces && (hasPanel || !column.side)) return 'switchPort';
+  if (column.side || !hasOtherPanelPort) return 'panelPort';
+  if (hasSubject(owner, 'outlet')) return 'outletPort';
+  return hasSwitchPort ? 'panelPort' : 'switchPort';
+}
+
+/** Finds the panel's port among columns whose headers do not say "port". */
+function findMissingPanelPort(columns: Columns): ColumnProfile | undefined {
+  const panels = filterBySubject(columns, 'panel');
+  const numbers = filterBySubject(columns, 'number', 'portLabel', 'strandPair').filter((column) =>
+    holdsMostly(column, isPlainPort),
+  );
+  const holdsPorts = (column: ColumnProfile): boolean =>
+    hasDistinctValues(column) && holdsMostly(column, (value) => /\d[a-z]?$/i.test(value));
+  const unnamedColumns = filterBySubject(columns, undefined, 'name', 'label', 'portLabel');
+  return (
+    panels.find((panel) => holdsPorts(panel) && panel.values.length * 2 > panel.cells.length) ??
+    // A number before the panel column counts rows, unless there is no other.
+    numbers.find(({ index }) => index > (panels[0]?.index ?? -1)) ??
+    filterBySubject(columns, 'patchCableId').find(holdsPorts) ??
+    unnamedColumns.find((column) => holdsPorts(column) && holdsMostly(column, isPanelAndPort)) ??
+    numbers[0] ??
+    unnamedColumns.find((column) => holdsMostly(column, isPlainPort)) ??
+    panels.find(holdsPorts) ??
+    filterBySubject(columns, 'outlet').find((column) =>
+      holdsMostly(column, panels.length > 0 ? isPlainPort : isPanelAndPort),
+    )
+  );
+}
+
+/** Suggests a subject for a column whose header is missing or in another language. */
+function findSubjectByValues(column: ColumnProfile): HeaderSubject | undefined {
+  if (holdsMostly(column, isSwitchPort)) return 'switchPort';
+  if (holdsMostly(column, isSwitchName)) return 'switch';
+  const holdsPorts = hasDistinctValues(column) && holdsMostly(column, isPanelAndPort);
+  return !holdsPorts && holdsMostly(column, isPanelName) ? 'panel' : undefined;
+}
+
+/** Replaces each subject that depends on the values or on other columns with a definite one. */
+export function refineSubjects(columns: Columns): void {
+  columns.forEach(verifySubject);
+  for (const column of filterBySubject(columns, undefined)) {
+    const subject = findSubjectByValues(column);
+    if (filterBySubject(columns, subject).length === 0) column.subject = subject;
+  }
+  for (const column of filterBySubject(columns, 'end', 'name', 'patchCableId')) {
+    if (column.side) column.subject = refineEndColumn(columns, column);
+  }
+  for (const column of filterBySubject(columns, 'port', 'interface')) {
+    column.subject = refinePortColumn(columns, column);
+  }
+  const nearColumns = columns.filter(({ side }) => side !== 'far');
+  const isDeviceList = filterBySubject(columns, 'devicePort').length > 1;
+  if (filterBySubject(nearColumns, 'panelPort').length === 0 && !isDeviceList) {
+    const column = findMissingPanelPort(nearColumns);
+    if (column) column.subject = 'panelPort';
+  }
+  for (const column of filterBySubject(columns, 'switch')) {
+    if (filterBySubject(columns, 'switchPort').length > 0) return;
+    const nextColumn = columns[column.index + 1];
+    if (nextColumn && !nextColumn.subject && holdsMostly(nextColumn, isPlainPort)) {
+      nextColumn.subject = 'switchPort';
+    } else if (holdsMostly(column, (value) => isSwitchPort(value) || isPlainPort(value))) {
+      if (hasDistinctValues(column)) column.subject = 'switchPort';
+    }
+  }
+}

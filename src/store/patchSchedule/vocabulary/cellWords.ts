@@ -1,0 +1,94 @@
+import type { PresetColour } from '../../model/cableColours';
+import type { PatchStatus } from '../../model/records';
+
+export const MARKER_WORDS = {
+  /** Stand for an empty cell in any column. */
+  noValue: `n/a none nil null empty blank vide aucun néant s/o leer keine entfällt vuoto vuota
+    nessuno n/d vacío vacía ninguno 无 空 なし 無し 無`,
+  /** Stand for an empty cell where a connection is expected; in a comment they are kept. */
+  noConnection: `free spare unused open available vacant unpatched unassigned not-used not-in-use
+    not-patched not-connected disconnected n/c no x tbd tbc unknown libre disponible non-utilisé
+    non-brassé non-brassée non-connecté frei unbelegt nicht-belegt nicht-gepatcht ungepatcht reserve
+    libero libera non-usato non-usata non-collegato non-collegata riserva sin-uso sin-conectar
+    no-conectado reserva 空闲 未用 未使用 未接 未连接 未跳线 备用 预留 空き 未接続 予備`,
+} as const;
+
+export const TOTAL_ROW_PATTERN =
+  /^(?:(?:sub|grand )?total[es]?|summe|gesamt|insgesamt)(?![a-z])|^(?:合计|总计|小计|合計|小計)/;
+
+export const COLOUR_WORDS: Record<PresetColour, string> = {
+  blue: 'blue bleu bleue blau blu azzurro azul 蓝 蓝色 青 青色 ブルー',
+  yellow: 'yellow yel ylw jaune gelb giallo gialla amarillo amarilla 黄 黄色 イエロー',
+  green: 'green grn vert verte grün gruen verde 绿 绿色 緑 緑色 グリーン',
+  red: 'red rouge rot rosso rossa rojo roja 红 红色 赤 赤色 レッド',
+  orange: 'orange org arancione arancio naranja 橙 橙色 オレンジ',
+  grey: 'grey gray gry gris grise grau grigio grigia 灰 灰色 グレー',
+  white: 'white wht blanc blanche weiß bianco bianca blanco blanca 白 白色 ホワイト',
+  black: 'black blk noir noire schwarz nero nera negro negra 黑 黑色 黒 黒色 ブラック',
+  violet: 'violet purple violette violett lila viola violeta morado 紫 紫色 パープル',
+  aqua: 'aqua cyan turquoise türkis acqua turchese turquesa aguamarina 水蓝 水蓝色 水绿色 水色 アクア',
+  pink: 'pink rose rosa rosado 粉 粉色 粉红 粉红色 桃 桃色 ピンク',
+  brown: 'brown brn marron brun braun marrone café 棕 棕色 茶 茶色 ブラウン',
+};
+
+export const STATUS_WORDS: Record<PatchStatus, string> = {
+  installed: `installed connected patched installé connecté brassé installiert verbunden gepatcht
+    installato collegato connesso instalado conectado 已安装 已连接 已跳线 設置済み 接続済み 接続済`,
+  planned: `planned proposed future to-install prévu planifié geplant pianificato pianificata
+    previsto planificado planeado 计划 计划中 已规划 规划中 計画中 計画 予定`,
+  plannedRemoval: `decommissioning planned-removal to-be-removed to-remove à-retirer à-déposer
+    zu-entfernen rückbau da-rimuovere por-retirar a-retirar 待拆除 撤去予定`,
+};
+
+export const LENGTH_UNIT_WORDS = {
+  m: 'm mt mtr metre metres meter meters metro metri metros 米 メートル',
+  cm: 'cm centimetre centimetres centimeter centimeters zentimeter 厘米 センチ',
+  mm: 'mm millimetre millimetres millimeter millimeters 毫米',
+  km: 'km kilometre kilometres kilometer kilometers',
+  ft: 'ft foot feet pied pieds fuß piedi pies 英尺 フィート',
+  in: 'in inch inches pouces zoll pollici pulgadas 英寸 インチ',
+} as const;
+
+/** Words before a number that mean "port", as in `Port 07`. */
+export const PORT_WORDS = `port ports prt pt p porta porte puerto boca anschluss pos no nr front rear
+  front-port rear-port 端口 ポート`;
+
+/** Words that may name a part of a panel in a port name, as in `Slot 2 Port 7`. */
+export const MODULE_WORDS = `slot module modul modulo cassette kassette tray card row data voice
+  fibre fiber faser fibra strand core pair splice`;
+
+/** Spellings of interface types. Each list is one type: `GigabitEthernet0/1` is `Gi0/1`. */
+export const INTERFACE_TYPE_WORDS = {
+  fa: 'fa fe fastethernet',
+  gi: 'gi g ge gig gige gigabitethernet',
+  tw: 'tw twogigabitethernet',
+  te: 'te ten tengig tengige tengigabitethernet xge xgigabitethernet',
+  twe: 'twe twentyfivegige',
+  fo: 'fo fortygige fortygigabitethernet',
+  hu: 'hu hundredgige',
+  eth: 'eth e et ether ethernet',
+} as const;
+
+// The patterns below match text that has passed through `foldAccents`.
+
+export const INTERFACE_NAME_PATTERN =
+  /^(?:(?:[a-z-]*ethernet|[a-z]*gige?|fa|fe|gi|\d*x?ge|te|ten|twe?|hu|xe|et|eth|ether|en[ops]|vmnic|nic|lan|wan|q?sfp\+?|mgmt|uplink)[ -]?\d+(?:[/:.]\d+)*|(?:g|fo)\d+(?:\/\d+)+|\d{1,2}\/[01]\/\d{1,2})$/;
+
+export const PANEL_NAME_PATTERN =
+  /(?:^|[^a-z])(?:[cf]?pp[a-z]?|pf|odf|fdp|fdu|liu|fobot|pnl)(?![a-z])|patch|pann?el|panneau|bandeau|tiroir|spleissbox|permutatore|bandeja|配线架|パネル|成端箱/;
+
+export const SWITCH_NAME_PATTERN =
+  /(?:^|[^a-z])(?:[a-z]?sw[a-z]?|rtr|fw|hub|leaf|spine)(?![a-z])|sw-?\d|switch|router|firewall|commutat|conmutador|交换机|路由器|スイッチ|ルータ|ハブ/;
+
+export const FIBRE_PATTERN =
+  /(?:^|[^a-z])(?:om[1-5]|os[12]|[sm]mf?|fo|lwl|odf|fdp|fdu|fpp|liu|fobot|lc|mpo|mtp)(?![a-z])|fib(?:er|r[ae])|faser|optique|ottic|optic|(?:single|multi|mono)[ -]?mod|\/125|spleiss|光/;
+
+export const PORT_KIND_PATTERNS = {
+  rear: /^(?:dcim\W+)?(?:rear|back(?![a-z])|arriere|hinten|ruckseite|retro|posterior|traser|背面|后)/,
+  front: /^(?:dcim\W+)?(?:front|avant|vorne|vorderseite|anterior|前)/,
+  equipment: /^(?:dcim\W+|circuits\W+)?(?:interface|console|power|circuit)/,
+} as const;
+
+/** What a spreadsheet makes of `3-6` or `1/2`. */
+export const DATE_PATTERN =
+  /^(?:(?:19|20)\d\d-[01]\d-[0-3]\d(?: [\d:]+)?|\d{1,2}[-. ]+(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|mrz|mai|okt|dez|janv|fevr|mars|avr|juin|juil|aout|sept|gen|mag|giu|lug|ago|set|ott|dic|ene|abr)\.?|\d{1,2}月\d{1,2}日)$/;

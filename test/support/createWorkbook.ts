@@ -1,0 +1,84 @@
+import { strToU8, zipSync } from 'fflate';
+import { getColumnLetters } from '../../src/store/patchSchedule/mapping/scheduleTable';
+
+export type WorkbookCell =
+  string | number | Date | { formula: string; value: string | number } | { error: string };
+
+export interface WorkbookSheet {
+  name: string;
+  rows: readonly (readonly WorkbookCell[])[];
+  /** As in `A2:A5`. */
+  mergedRanges?: readonly string[];
+}
+
+const SCHEMA = 'http://schemas.openxmlformats.org';
+const MAIN_NAMESPACE = `xmlns="${SCHEMA}/spreadsheetml/2006/main"`;
+const RELATIONSHIPS = `${SCHEMA}/officeDocument/2006/relationships`;
+const UNIX_EPOCH_SERIAL = 25569;
+
+/** Returns the XML files of an .xlsx workbook, by archive path. */
+export function createWorkbookEntries(sheets: readonly WorkbookSheet[]) {
+  const sharedStrings: string[] = [];
+  const formatCell = (cell: WorkbookCell, address: string) => {
+    if (cell === '') return '';
+    if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
+    if (typeof cell === 'string') {
+      const text = cell.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+      return `<c r="${address}" t="s"><v>${sharedStrings.push(`<si><t>${text}</t></si>`) - 1}</v></c>`;
+    }
+    if (cell instanceof Date) {
+      return `<c r="${address}" s="1"><v>${cell.getTime() / 86_400_000 + UNIX_EPOCH_SERIAL}</v></c>`;
+    }
+    if ('error' in cell) return `<c r="${address}" t="e"><v>${cell.error}</v></c>`;
+    const type = typeof cell.value === 'string' ? 'str' : 'n';
+    return `<c r="${address}" t="${type}"><f>${cell.formula}</f><v>${cell.value}</v></c>`;
+  };
+  const formatSheet = ({ rows, mergedRanges = [] }: WorkbookSheet) => {
+    const rowTags = rows.map((cells, rowIndex) => {
+      const tags = cells.map((cell, index) =>
+        formatCell(cell, getColumnLetters(index) + (rowIndex + 1)),
+      );
+      return `<row r="${rowIndex + 1}">${tags.join('')}</row>`;
+    });
+    const mergeTags = mergedRanges.map((range) => `<mergeCell ref="${range}"/>`).join('');
+    return `<worksheet ${MAIN_NAMESPACE}><sheetData>${rowTags.join('')}</sheetData>${mergeTags && `<mergeCells>${mergeTags}</mergeCells>`}</worksheet>`;
+  };
+  const parts = [
+    ...sheets.map(
+      (sheet, index) =>
+        ['worksheet', `worksheets/sheet${index + 1}.xml`, formatSheet(sheet)] as const,
+    ),
+    [
+      'sharedStrings',
+      'sharedStrings.xml',
+      `<sst ${MAIN_NAMESPACE}>${sharedStrings.join('')}</sst>`,
+    ],
+    [
+      'styles',
+      'styles.xml',
+      `<styleSheet ${MAIN_NAMESPACE}><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`,
+    ],
+  ] as const;
+  const sheetTags = sheets.map(
+    ({ name }, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index}"/>`,
+  );
+  const relationshipTags = parts.map(
+    ([type, target], index) =>
+      `<Relationship Id="rId${index}" Type="${RELATIONSHIPS}/${type}" Target="${target}"/>`,
+  );
+  return {
+    ...Object.fromEntries(parts.map(([, target, xml]) => [`xl/${target}`, xml])),
+    'xl/workbook.xml': `<workbook ${MAIN_NAMESPACE} xmlns:r="${RELATIONSHIPS}"><sheets>${sheetTags.join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${SCHEMA}/package/2006/relationships">${relationshipTags.join('')}</Relationships>`,
+  } as Record<string, string>;
+}
+
+export function zipEntries(entries: Record<string, string>) {
+  return zipSync(
+    Object.fromEntries(Object.entries(entries).map(([path, xml]) => [path, strToU8(xml)])),
+  );
+}
+
+export function createWorkbook(...sheets: WorkbookSheet[]) {
+  return zipEntries(createWorkbookEntries(sheets));
+}
