@@ -1,6 +1,7 @@
 import type { Inventory } from '../../store/model/inventory';
 import { formatRecordPath, type PanelPath } from '../../store/model/paths';
 import type { LabelOptions } from '../../store/model/printOptions';
+import { splitIntoChunks } from '../../store/model/splitIntoChunks';
 import type { Task } from '../../store/model/task';
 import { listLabelledPanelPaths } from '../../store/queries/printScope';
 import { formatRackPath, joinDetails } from '../i18n/formatters';
@@ -13,12 +14,7 @@ import {
   type PrintOptions,
   renderDocument,
 } from './document/renderDocument';
-import {
-  CUT_MARK_MARGIN,
-  type LabelStrip,
-  layOutStrips,
-  splitIntoChunks,
-} from './labels/layOutStrips';
+import { CUT_MARK_MARGIN, type LabelStrip, layOutStrips } from './labels/layOutStrips';
 
 // All lengths are in millimetres. Strips are SVG, whose text has no minimum size on Android.
 

@@ -1,10 +1,9 @@
 import type { Inventory } from '../../store/model/inventory';
 import { formatRecordPath, listPanelPaths, type RackPath } from '../../store/model/paths';
 import type { Task } from '../../store/model/task';
-import { countChildren } from '../../store/queries/childCounts';
 import { getPortUsage } from '../../store/queries/portUsage';
 import { listRackPaths } from '../../store/queries/printScope';
-import { formatPortUsage, joinDetails } from '../i18n/formatters';
+import { formatList, formatPortUsage, joinDetails } from '../i18n/formatters';
 import { markup, type Markup } from './document/markup';
 import {
   createPrintContext,
@@ -28,11 +27,14 @@ function createSummaryColumns({ t }: PrintContext, inventory: Inventory): TableC
     createTextColumn(t('common.fields.building'), 20, ({ building }) => building.name),
     createTextColumn(t('common.fields.room'), 20, ({ room }) => room.name),
     createTextColumn(t('common.fields.rack'), 18, ({ rack }) => rack.name),
-    createTextColumn(t('common.fields.heightRU'), 11, ({ rack }) => String(rack.heightRU)),
-    createTextColumn(t('sites.panels.heading'), 9, ({ rack }) =>
-      String(countChildren(inventory, rack.id)),
+    createTextColumn(t('common.fields.heightRU'), 14, ({ rack }) => String(rack.heightRU)),
+    createTextColumn(t('sites.panels.heading'), 45, ({ rack }) =>
+      formatList(
+        t,
+        listPanelPaths(inventory, rack.id).map(({ panel }) => panel.name),
+      ),
     ),
-    createTextColumn(t('print.report.ports'), 22, ({ rack }) =>
+    createTextColumn(t('print.report.ports'), 24, ({ rack }) =>
       formatPortUsage(t, getPortUsage(inventory, rack.id)),
     ),
   ];

@@ -21,6 +21,9 @@ import {
   TABLE_STYLES,
 } from './document/renderTable';
 
+/** The list is read at arm's length in front of a rack. */
+const FONT_SIZE_MM = 3.2;
+
 function createTotalsTable(
   { t, lengthUnit }: PrintContext,
   totals: readonly CableTotal[],
@@ -29,6 +32,7 @@ function createTotalsTable(
   return {
     title: t('work.cablesToBring'),
     subtitle: t('common.counts.patchCables', { count }),
+    fontSizeMm: FONT_SIZE_MM,
     items: totals,
     columns: [
       createTextColumn(t('print.work.quantity'), 12, ({ cableCount }) =>
@@ -44,7 +48,7 @@ function createTotalsTable(
       ),
       {
         title: t('common.fields.colour'),
-        widthPercent: 30,
+        relativeWidth: 30,
         getParagraphs: ({ colour }) => [{ text: colour && formatColour(t, colour), colour }],
       },
     ],
@@ -67,17 +71,18 @@ function createRackTable(
   return {
     title: formatRackPath(path),
     subtitle: t('work.itemCount', { count: rows.length }),
+    fontSizeMm: FONT_SIZE_MM,
     items: rows,
     columns: [
       createTextColumn(t('print.work.task'), 16, ({ kind }) => `☐  ${t(`work.kinds.${kind}`)}`),
       {
         title: t('work.unplugFirst'),
-        widthPercent: 42,
+        relativeWidth: 42,
         getParagraphs: ({ unplugSteps }) => describeSteps(unplugSteps),
       },
       {
         title: t('work.plugIn'),
-        widthPercent: 42,
+        relativeWidth: 42,
         getParagraphs: ({ plugSteps }) => describeSteps(plugSteps),
       },
     ],

@@ -5,6 +5,7 @@ import {
   type RecordTypes,
   type TableName,
 } from '../model/records';
+import { splitIntoChunks } from '../model/splitIntoChunks';
 import type { SqlDriver } from './SqlDriver';
 
 /** Rows cross the driver as one JSON text for each batch, which is far faster than one call a row. */
@@ -49,9 +50,7 @@ const TABLE_COLUMNS: { [Table in TableName]: readonly (keyof RecordTypes[Table] 
 };
 
 export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / ROWS_PER_BATCH) }, (_, index) =>
-    items.slice(index * ROWS_PER_BATCH, (index + 1) * ROWS_PER_BATCH),
-  );
+  return splitIntoChunks(items, ROWS_PER_BATCH);
 }
 
 export async function insertRecords(

@@ -72,7 +72,6 @@ header {
   border-bottom: 2px solid ${PRINT_COLORS.accent};
 }
 h1 { font-size: 16pt; line-height: 1.2; }
-h2 { font-size: 10pt; line-height: 4.5mm; }
 small { font-size: inherit; font-weight: normal; color: ${PRINT_COLORS.secondaryText}; }
 svg { display: block; }
 h1, h2, td, text { white-space: pre-wrap; }

@@ -3,6 +3,7 @@ import { listPorts } from '../../../store/model/lookups';
 import type { PanelPath } from '../../../store/model/paths';
 import type { LabelOptions } from '../../../store/model/printOptions';
 import type { Port } from '../../../store/model/records';
+import { splitIntoChunks } from '../../../store/model/splitIntoChunks';
 import { fitLabelText, LINE_HEIGHT_RATIO } from './fitLabelText';
 import { getLabelText } from './getLabelText';
 
@@ -33,12 +34,6 @@ export interface LabelStrip {
   /** SVG path data for the outline of the strip and the edges of its cells. */
   readonly outline: string;
   readonly lines: readonly LabelLine[];
-}
-
-export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
 }
 
 /** Splits between groups. Only a group that is wider than `maxWidth` is split, into equal parts. */
