@@ -7,11 +7,7 @@ import { type InventoryRecord, mapTables, type PatchCable, TABLE_NAMES } from '.
 import { forEachInBatches, type Task } from '../model/task';
 import type { ImportSource } from './importSource';
 import type { LineError } from './lineErrors';
-import {
-  describeCableRemoval,
-  describeChanges,
-  type ImportChange,
-} from './planning/describeChanges';
+import { describeCable, describeChanges, type ImportChange } from './planning/describeChanges';
 import { groupRows, type RowGroups, type UnusedCells } from './planning/groupRows';
 import type { ImportContext } from './planning/ImportContext';
 import { importHierarchy } from './planning/importHierarchy';
@@ -148,7 +144,7 @@ export function* planImport(
   const plan = planned.plan.status === 'valid' && errors.length === 0 ? planned.plan : undefined;
   const missingCables: ImportChange[] = [];
   yield* forEachInBatches(planned.missingCables, (cable) =>
-    missingCables.push(describeCableRemoval(inventory, cable)),
+    missingCables.push(describeCable(inventory, cable, 'missing')),
   );
   return {
     plan: plan && isReplace ? yield* prependDeletions(inventory, plan) : plan,
