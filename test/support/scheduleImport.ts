@@ -6,13 +6,8 @@ import { listPanelPaths } from '../../src/store/model/paths';
 import { ROOT_ID } from '../../src/store/model/records';
 import { runTask } from '../../src/store/model/task';
 import type { ScheduleRequest } from '../../src/store/patchSchedule/conversion/scheduleRequest';
+import { createScheduleDraft } from '../../src/store/patchSchedule/mapping/createScheduleDraft';
 import { parseScheduleText } from '../../src/store/patchSchedule/mapping/parseScheduleText';
-import {
-  buildScheduleTable,
-  suggestHeaderIndex,
-} from '../../src/store/patchSchedule/mapping/scheduleTable';
-import { suggestMapping } from '../../src/store/patchSchedule/mapping/suggestMapping';
-import { suggestTarget } from '../../src/store/patchSchedule/mapping/suggestTarget';
 import { planSchedule, type SchedulePlan } from '../../src/store/patchSchedule/planSchedule';
 import {
   ENGLISH_DEFAULT_NAMES,
@@ -87,10 +82,8 @@ function applyPlan(schedulePlan: SchedulePlan, base: Inventory) {
 
 /** Returns the request that the mapping step starts with. */
 export function createSuggestedRequest(text: string): ScheduleRequest {
-  const source = runTask(parseScheduleText(text));
-  const table = runTask(buildScheduleTable(source, suggestHeaderIndex(source.rows)));
-  const suggestions = { mapping: suggestMapping(table), target: suggestTarget(table) };
-  return { table, ...suggestions, defaultNames: ENGLISH_DEFAULT_NAMES, lengthUnit: 'm' };
+  const draft = runTask(createScheduleDraft(runTask(parseScheduleText(text))));
+  return { ...draft, defaultNames: ENGLISH_DEFAULT_NAMES, lengthUnit: 'm' };
 }
 
 /** Imports `text` into `inventory`, whose maps it changes. */

@@ -1,3 +1,4 @@
+import type { RememberedMapping } from '../patchSchedule/mapping/scheduleFields';
 import type { LabelOptions, PaperSize } from './printOptions';
 import type { PatchCable } from './records';
 
@@ -18,6 +19,9 @@ export interface Settings {
   /** The panel at the far end of the patch cable that was saved last. */
   readonly lastPatchPanelId?: string;
   readonly lastPatchDetails?: Pick<PatchCable, 'cableType' | 'lengthM' | 'colour'>;
+
+  /** The column mappings of the patch schedules that were imported last, newest first. */
+  readonly scheduleMappings?: readonly RememberedMapping[];
 }
 
 export const DEFAULT_SETTINGS: Settings = { lengthUnit: 'm' };

@@ -3,10 +3,8 @@ import type { CommandContext } from '../model/ChangeSetBuilder';
 import type { Inventory } from '../model/inventory';
 import { runTask } from '../model/task';
 import type { LocationNames } from './conversion/scheduleRequest';
+import { createScheduleDraft } from './mapping/createScheduleDraft';
 import { parseScheduleText } from './mapping/parseScheduleText';
-import { buildScheduleTable, suggestHeaderIndex } from './mapping/scheduleTable';
-import { suggestMapping } from './mapping/suggestMapping';
-import { suggestTarget } from './mapping/suggestTarget';
 import { planSchedule, type SchedulePlan } from './planSchedule';
 import type { Rejection } from './scheduleErrors';
 import { isWorkbook, readWorkbook, type Sheet } from './workbook/readWorkbook';
@@ -42,14 +40,7 @@ export async function planScheduleImport(
 ): Promise<SchedulePlan> {
   const sheet = await readSuggestedSheet(bytes);
   if (!('rows' in sheet)) return { skippedRows: [], errors: [sheet] };
-  const table = runTask(buildScheduleTable(sheet, suggestHeaderIndex(sheet.rows)));
-  return runTask(
-    planSchedule(inventory, context, {
-      table,
-      mapping: suggestMapping(table),
-      target: suggestTarget(table),
-      defaultNames: ENGLISH_DEFAULT_NAMES,
-      lengthUnit: 'm',
-    }),
-  );
+  const draft = runTask(createScheduleDraft(sheet));
+  const request = { ...draft, defaultNames: ENGLISH_DEFAULT_NAMES, lengthUnit: 'm' } as const;
+  return runTask(planSchedule(inventory, context, request));
 }

@@ -10,6 +10,7 @@ export type ScheduleErrorCode =
   | 'formulaError'
   | 'rangeMismatch'
   | 'panelMismatch'
+  | 'positionMismatch'
   | 'ambiguousName'
   | 'rackFull'
   | 'plannedTrunk'

@@ -10,9 +10,9 @@ export interface RangeNotation {
 
 export const DEFAULT_NOTATION: RangeNotation = { isHyphenRange: true, isSlashPair: false };
 
-const LIST_SEPARATOR = /\s*[,;、&\n]\s*|(?<=\d)\s*\+\s*|\s(?:and|et|und|e|y)\s(?=\S*\d)/i;
+const LIST_SEPARATOR = /\s*[,;、，；&\n]\s*|(?<=\d)\s*\+\s*|\s(?:and|et|und|e|y)\s(?=\S*\d)/i;
 const RANGE_SEPARATOR =
-  /(?<=\d)(?:\s*(?:[-‐-―−~〜至到]|\.{2,3}|から)\s*|\s+(?:to|thru|through|à|au|bis|a|al|hasta)\s+)/gi;
+  /(?<=\d)(?:\s*(?:[-‐-―−~～〜至到]|\.{2,3}|から)\s*|\s+(?:to|thru|through|à|au|bis|a|al|hasta)\s+)/gi;
 const NUMBER_PAIR = /^(\d+)([-/])(\d+)$/;
 
 /** Splits `Gi1/0/07` into `Gi1/0/` and `07`. The digits are empty if `text` ends in none. */

@@ -30,6 +30,11 @@ export function isInterfaceName(text: string): boolean {
   return INTERFACE_NAME_PATTERN.test(foldAccents(text));
 }
 
+/** Whether `text` has a slot, as `Gi1/0/7` has and a server's `eth0` has not. */
+export function isSwitchInterfaceName(text: string): boolean {
+  return text.includes('/') && isInterfaceName(text);
+}
+
 export function isPanelName(text: string): boolean {
   return PANEL_NAME_PATTERN.test(foldAccents(text));
 }

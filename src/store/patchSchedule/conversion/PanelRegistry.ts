@@ -2,6 +2,7 @@ import { normalizeName } from '../../model/names';
 import type { Panel, PanelRole, RuPlacement } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import { createPortNameParser, getShortPanelKey, type PortName } from '../cells/portNames';
+import { RejectedRowError } from '../scheduleErrors';
 import { requireValidText } from './expandRows';
 import {
   type LocationNode,
@@ -93,7 +94,17 @@ export class PanelRegistry {
     const labelledNode = cellText && this.findByAlias(normalizeName(cellText), pattern);
     const node = labelledNode || this.getNode(pattern, !!cellText, line, anchor);
     const panel = this.getPanel(node, namedPort.role, line);
-    panel.placement ??= namedPort.placement;
+    const { placement } = namedPort;
+    panel.placement ??= placement;
+    // The rows of a 2 RU panel may differ by one RU; further apart, they are two panels.
+    const distance = (placement?.ruPosition ?? NaN) - (panel.placement?.ruPosition ?? NaN);
+    if (panel.role === 'patchPanel' && Math.abs(distance) > 1) {
+      throw new RejectedRowError({
+        code: 'positionMismatch',
+        value: node.name,
+        conflictingLine: panel.line,
+      });
+    }
 
     const text = labelledNode ? cellText : namedPort.portName;
     const name = panel.parsePortName(text);

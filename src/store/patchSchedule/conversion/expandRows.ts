@@ -6,6 +6,7 @@ import {
   expandRange,
   type RangeNotation,
 } from '../cells/expandRange';
+import { isFibreText } from '../cells/portKinds';
 import type { ScheduleField } from '../mapping/scheduleFields';
 import { RejectedRowError, type ScheduleErrorCode } from '../scheduleErrors';
 import { DATE_PATTERN } from '../vocabulary/cellWords';
@@ -25,6 +26,14 @@ const PAIRED_FIELDS = [
   'cableId',
   'patchCableId',
   'strandPair',
+] as const;
+const FIBRE_HINT_FIELDS = [
+  'panel',
+  'panelOrDevice',
+  'far.panel',
+  'far.panelOrDevice',
+  'cableType',
+  'patchCableType',
 ] as const;
 const NOTATION_SAMPLE_ROW_COUNT = 2000;
 const FORMULA_ERROR = /^#[A-ZÄ¡¿/0]+[!?]$|^#N\/?[ADV]$/;
@@ -63,6 +72,14 @@ function validateCells(request: ScheduleRequest, values: RowValues): void {
   }
 }
 
+/** Whether a fibre row joins two panel ports to the one port of a transceiver. */
+function isDuplexPair(values: RowValues, lists: readonly [ScheduleField, string[]][]): boolean {
+  const hasFibre = FIBRE_HINT_FIELDS.some((field) => isFibreText(values[field] ?? ''));
+  return (
+    hasFibre && lists.every(([field, names]) => names.length <= (field.endsWith('port') ? 2 : 1))
+  );
+}
+
 /** Returns a function that gives the values of each port that a row's ranges and lists name. */
 export function createRowExpander(
   request: ScheduleRequest,
@@ -84,6 +101,9 @@ export function createRowExpander(
     }
     if (lists.every(([, names]) => names.length === 1)) return [values];
 
+    if (isDuplexPair(values, lists)) {
+      for (const [, names] of lists) if (names.length === 1) names.push(...names);
+    }
     const portCount = lists[0]?.[1].length ?? 0;
     for (const field of PAIRED_FIELDS) {
       const value = values[field];

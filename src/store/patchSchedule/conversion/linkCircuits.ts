@@ -1,6 +1,6 @@
 import type { TerminationSide } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
-import { isSwitchName } from '../cells/portNames';
+import { isSwitchInterfaceName, isSwitchName } from '../cells/portNames';
 import type { ScheduleMapping } from '../mapping/scheduleFields';
 import { collectRejection, type RejectionsByLine } from '../scheduleErrors';
 import { findPerRackSwitches, type SwitchUse } from './findPerRackSwitches';
@@ -27,6 +27,10 @@ export interface LinkedCircuit {
   outletPort: SchedulePort;
   /** The second end, if it is a device at the end of a fixed cable. */
   fixedDevice?: { readonly port: NamedPort; readonly side: TerminationSide };
+}
+
+function isOnSwitch({ panel, portName }: NamedPort): boolean {
+  return isSwitchInterfaceName(portName) || isSwitchName(panel);
 }
 
 /** Restricts a far end that names no rack to the room of `anchor`. */
@@ -67,8 +71,7 @@ class CircuitLinker {
   /** Call this for every circuit before the other methods. */
   indexEquipment({ circuit: { first, second }, firstPort, secondPort }: LinkedCircuit): void {
     const device = !secondPort && first.port.kind !== 'rear' ? second?.port : undefined;
-    if (first.switchPort || (device && isSwitchName(device.panel)))
-      this.switchedPorts.add(firstPort);
+    if (first.switchPort || (device && isOnSwitch(device))) this.switchedPorts.add(firstPort);
     if (secondPort && second?.switchPort) this.switchedPorts.add(secondPort);
     if (device?.portName) this.portsWithEquipment.add(firstPort);
   }
@@ -80,7 +83,7 @@ class CircuitLinker {
     if (secondPort) return this.addPatch(linked, secondPort, second?.switchPort);
     if (!second) return;
     const { panel: name, portName } = second.port;
-    const isSwitch = isSwitchName(name);
+    const isSwitch = isOnSwitch(second.port);
     // A port has one patch cable, so a device on a port that has a switch is behind the panel.
     const isFixed = first.port.kind
       ? first.port.kind === 'rear'
@@ -176,12 +179,17 @@ export function* linkCircuits(
   yield* forEachInBatches(linkedCircuits, (linked) => linker.linkEquipment(linked));
   yield* forEachInBatches(linkedCircuits, (linked) => linker.linkPanels(linked));
 
+  const linesBySwitchPort = new Map<SchedulePort, number>();
   const perRackUses = yield* findPerRackSwitches(registry.tree, linker.switchUses);
   yield* forEachInBatches(linker.switchUses, (use) =>
     collectRejection(rejections, use.line, () => {
       const port = restrictToRoom(use.switchPort, use.panelNode);
       const rack = perRackUses.has(use) ? use.panelNode.path[RACK_DEPTH]?.name : port.rack;
-      use.patch.farEnd = registry.getPort({ ...port, rack }, use.line, use.panelNode);
+      const switchPort = registry.getPort({ ...port, rack }, use.line, use.panelNode);
+      // A port holds one cable, so the second strand of a duplex pair ends at a label for it.
+      const isSecondStrand = linesBySwitchPort.get(switchPort) === use.line;
+      use.patch.farEnd = isSecondStrand ? `${port.panel} ${port.portName}` : switchPort;
+      linesBySwitchPort.set(switchPort, use.line);
     }),
   );
   return linkedCircuits;

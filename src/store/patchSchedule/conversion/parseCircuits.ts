@@ -147,7 +147,10 @@ class CircuitParser {
       rejectCell(this.request, 'missingName', fields.port, text);
     }
     const role = isInterfaceName(text) ? 'equipment' : 'patchPanel';
-    return { panel: targetPanel ?? this.request.defaultNames.panel, portName: text, role };
+    // Without a panel column, the RU tells the panels of a rack apart.
+    const position = /\d+/.exec(values[fields.ruPosition] ?? '')?.[0];
+    const defaultPanel = position ? `U${Number(position)}` : this.request.defaultNames.panel;
+    return { panel: targetPanel ?? defaultPanel, portName: text, role };
   }
 
   private parseEnd(

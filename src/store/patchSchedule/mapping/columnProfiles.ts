@@ -63,6 +63,10 @@ export function holdsMostly(
   return testedValues.filter((value) => testValue(value)).length * 2 > testedValues.length;
 }
 
+export function hasDistinctValues({ values }: ColumnProfile): boolean {
+  return new Set(values).size >= values.length * 0.75;
+}
+
 export function hasSubject(
   column: ColumnProfile | undefined,
   ...subjects: (HeaderSubject | undefined)[]

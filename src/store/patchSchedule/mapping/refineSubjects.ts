@@ -1,3 +1,4 @@
+import { MAX_PANEL_PORT_COUNT } from '../../model/limits';
 import { DEFAULT_NOTATION, expandRange } from '../cells/expandRange';
 import {
   isInterfaceName,
@@ -8,7 +9,13 @@ import {
 } from '../cells/portNames';
 import { findPortKind } from '../cells/portKinds';
 import type { HeaderSubject } from './classifyHeader';
-import { type ColumnProfile, filterBySubject, hasSubject, holdsMostly } from './columnProfiles';
+import {
+  type ColumnProfile,
+  filterBySubject,
+  hasDistinctValues,
+  hasSubject,
+  holdsMostly,
+} from './columnProfiles';
 
 type Columns = readonly ColumnProfile[];
 
@@ -25,17 +32,14 @@ function isPlainPort(value: string): boolean {
 
 /** Whether `value` names a panel and its port, as `A12` and `PP-B/7` do. */
 function isPanelAndPort(value: string): boolean {
-  const { ownerName } = splitPortReference(getFirstName(value));
-  return !!ownerName && (isPanelName(ownerName) || /(?:^|[-. ])[A-Z]$/.test(ownerName));
+  const { ownerName, portName } = splitPortReference(getFirstName(value));
+  if (!ownerName || Number(portName) > MAX_PANEL_PORT_COUNT) return false;
+  return isPanelName(ownerName) || /(?:^|[-. ])[A-Z]$/.test(ownerName);
 }
 
 function isSwitchPort(value: string): boolean {
   const { ownerName, portName } = splitPortReference(getFirstName(value));
   return ownerName ? isSwitchName(ownerName) : isInterfaceName(portName);
-}
-
-function hasDistinctValues({ values }: ColumnProfile): boolean {
-  return new Set(values).size >= values.length * 0.75;
 }
 
 /** Drops the subject of a partly known header whose values do not fit it. */
@@ -126,7 +130,7 @@ function findMissingPanelPort(columns: Columns): ColumnProfile | undefined {
     numbers[0] ??
     unnamedColumns.find((column) => holdsMostly(column, isPlainPort)) ??
     panels.find(holdsPorts) ??
-    filterBySubject(columns, 'outlet').find((column) =>
+    filterBySubject(columns, 'outlet', 'cableId').find((column) =>
       holdsMostly(column, panels.length > 0 ? isPlainPort : isPanelAndPort),
     )
   );
@@ -150,7 +154,12 @@ export function refineSubjects(columns: Columns): void {
   for (const column of filterBySubject(columns, 'end', 'name', 'patchCableId')) {
     if (column.side) column.subject = refineEndColumn(columns, column);
   }
-  for (const column of filterBySubject(columns, 'port', 'interface')) {
+  const portColumns = filterBySubject(columns, 'port', 'interface');
+  // A port that follows its panel or switch is certain, and so is resolved before the others.
+  const ownedColumns = portColumns.filter((column) =>
+    hasSubject(findPortOwner(columns, column), 'panel', 'switch', 'device'),
+  );
+  for (const column of new Set([...ownedColumns, ...portColumns])) {
     column.subject = refinePortColumn(columns, column);
   }
   const nearColumns = columns.filter(({ side }) => side !== 'far');

@@ -61,6 +61,14 @@ export interface ScheduleMapping {
   readonly linkKind: LinkKind;
 }
 
+export interface RememberedMapping {
+  /** Identifies the header row among the first rows of a file. */
+  readonly headerRowKey: string;
+  /** Identifies the columns, including those without a header. */
+  readonly columnsKey: string;
+  readonly mapping: ScheduleMapping;
+}
+
 export const TARGET_LEVELS = [...LOCATION_LEVELS, 'switch'] as const;
 export type TargetLevel = (typeof TARGET_LEVELS)[number];
 

@@ -98,7 +98,10 @@ function findBlockWidth(headers: readonly string[]): number | undefined {
     filledCount % block.filter(Boolean).length === 0 &&
     headers.every((header, index) => !header || header === block[(index - start) % width]);
   // `Panel, Port, Panel, Port` names the two ends of a cable instead.
-  const isList = block.some((header) => PER_PORT_SUBJECTS.includes(classifyHeader(header).subject));
+  const subjects = block.map((header) => classifyHeader(header).subject);
+  const isList =
+    subjects.some((subject) => PER_PORT_SUBJECTS.includes(subject)) ||
+    (subjects[0] === 'port' && !subjects.includes('panel'));
   return isPeriodic && isList ? width : undefined;
 }
 

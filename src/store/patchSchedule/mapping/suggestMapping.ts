@@ -1,5 +1,5 @@
 import { parseLength, findHeaderLengthUnit } from '../cells/parseLength';
-import { isPanelName, isSwitchName } from '../cells/portNames';
+import { isPanelName, isSwitchInterfaceName, isSwitchName } from '../cells/portNames';
 import type { HeaderSubject } from './classifyHeader';
 import {
   claimField,
@@ -7,6 +7,7 @@ import {
   createColumnProfiles,
   filterBySubject,
   findByField,
+  hasDistinctValues,
   hasSubject,
   holdsMostly,
 } from './columnProfiles';
@@ -100,8 +101,14 @@ function claimSwitches(columns: Columns): void {
       claimField(columns, FIELDS_BY_SIDE[side][subject], listSideColumns(columns, side, subject));
     }
   }
+  const hasSwitchInterfaces = filterBySubject(columns, 'devicePort').some(
+    (column) => !column.field && holdsMostly(column, isSwitchInterfaceName),
+  );
   const switches = filterBySubject(columns, 'device').filter(
-    (column) => !column.field && holdsMostly(column, isSwitchName),
+    (column) =>
+      !column.field &&
+      (holdsMostly(column, isSwitchName) ||
+        (hasSwitchInterfaces && hasSubject(columns[column.index + 1], 'devicePort'))),
   );
   if (switches.length === 0 || findByField(columns, 'switch')) return;
   claimField(columns, 'switch', switches);
@@ -143,7 +150,8 @@ function claimLocations(columns: Columns, side: EndSide): void {
   const outlet = findByField(columns, 'outlet', 'device');
   const locatesRack = (column: ColumnProfile): boolean => {
     const isBesideOutlet = outlet && Math.abs(outlet.index - column.index) === 1;
-    if (column.subject === 'room' && isBesideOutlet && column.index > port.index) return false;
+    const followsPort = column.subject === 'room' && !column.side && column.index > port.index;
+    if (followsPort && (isBesideOutlet || hasDistinctValues(column))) return false;
     return !variesWithinPanel(columns, column, side);
   };
   const listColumns = (subject: HeaderSubject): Columns => listSideColumns(columns, side, subject);

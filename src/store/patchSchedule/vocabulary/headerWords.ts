@@ -25,10 +25,10 @@ export const HEADER_WORDS = {
   switch: `switch sw hub stack commutateur actif commutatore conmutador 交换机 スイッチ ハブ
     スイッチングハブ`,
   device: `device equipment host hostname server endpoint asset node computer pc équipement appareil
-    matériel poste gerät endgerät rechner komponente dispositivo apparato apparecchio equipo 设备
+    matériel poste gerät geräte endgerät rechner komponente dispositivo apparato apparecchio equipo 设备
     终端 主机 服务器 機器 装置 端末 ホスト デバイス`,
-  outlet: `outlet jack socket faceplate wall-plate plate drop wall-port floor-port floor-box point wao
-    desk workstation prise prise-murale dose datendose netzwerkdose anschlussdose wanddose presa
+  outlet: `outlet jack socket faceplate wall-plate plate drop wall-port floor-port floor-box point wao work-area
+    desk workstation prise prise-murale dose dosen datendose netzwerkdose anschlussdose wanddose presa
     presa-utente borchia pdl postazione toma toma-de-red roseta punto puesto 信息插座 信息点 点位 插座
     面板 工位 情報コンセント コンセント アウトレット ローゼット モジュラージャック`,
   cable: `cable cabling run link wire liaison kabel leitung cavo enlace 线缆 电缆 网线 光缆 线 ケーブル 配線`,
