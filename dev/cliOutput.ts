@@ -1,3 +1,4 @@
+import { renderRackReport } from '../src/components/print/renderRackReport';
 import { exportInventory } from '../src/store/csv/exportInventory';
 import type { Inventory } from '../src/store/model/inventory';
 import { listPorts } from '../src/store/model/lookups';
@@ -7,6 +8,8 @@ import { runTask } from '../src/store/model/task';
 import { auditInventory } from '../src/store/queries/audit/auditInventory';
 import { listPortLinks } from '../src/store/queries/trace/listPortLinks';
 import { traceCircuit } from '../src/store/queries/trace/traceCircuit';
+
+export const FIXED_TIME = Date.UTC(2027, 0, 1);
 
 function formatJsonLines(values: readonly unknown[]): string {
   return values.map((value) => `${JSON.stringify(value)}\n`).join('');
@@ -40,9 +43,20 @@ function formatFindings(inventory: Inventory): string {
   );
 }
 
+export function formatReport(inventory: Inventory): string {
+  const options = {
+    language: 'en',
+    paperSize: 'a4',
+    lengthUnit: 'm',
+    createdAt: FIXED_TIME,
+  } as const;
+  return runTask(renderRackReport(inventory, ROOT_ID, options)).html;
+}
+
 /** What each CLI command prints for the imported inventory. */
 export const OUTPUT_FORMATTERS = new Map([
   ['export', formatExport],
   ['trace', formatTraces],
   ['audit', formatFindings],
+  ['report', formatReport],
 ]);
