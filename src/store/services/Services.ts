@@ -2,7 +2,7 @@ import type { StoreDependencies } from '../state/InventoryStore';
 
 export interface PickedFile {
   readonly name: string;
-  /** In bytes; known before the file is read, or 0 if an Android provider does not report it. */
+  /** In bytes; known before the file is read. */
   readonly size: number;
   readonly readBytes: () => Promise<Uint8Array>;
 }

@@ -17,7 +17,9 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   if (!asset) return undefined;
   // This is the user's own document on Android, and the system's temporary copy on iOS.
   const file = new File(asset.uri);
-  return { name: asset.name, size: file.size, readBytes: () => file.bytes() };
+  // An Android provider that streams the document reports no size.
+  const size = file.size || (await file.bytes()).length;
+  return { name: asset.name, size, readBytes: () => file.bytes() };
 }
 
 export async function shareFile({ name, chunks }: CsvFile): Promise<void> {

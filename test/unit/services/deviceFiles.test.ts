@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { pickFile, shareFile } from '../../../src/store/services/deviceFiles';
-import { Paths } from '../../support/fakeFileSystem';
+import { File, Paths } from '../../support/fakeFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../support/fakeFileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -61,7 +61,8 @@ test('shares nothing when a write fails', async () => {
   expect(shareAsync).not.toHaveBeenCalled();
 });
 
-test('reads a picked file without copying or deleting it', async () => {
+test.each([6, 0])('reads a picked file with a reported size of %d in place', async (size) => {
+  jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(size);
   const uri = path.join(Paths.cache, 'document');
   fs.writeFileSync(uri, 'record');
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'site.csv' }] });
