@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../store/services/Services';
 import { ServicesContext } from '../store/services/useServices';
 import { LanguageProvider } from './i18n/LanguageProvider';
+import { ErrorBoundary } from './shell/ErrorBoundary';
 import { StoreProvider } from './shell/StoreProvider';
 import { DialogHost } from './ui/Dialog';
 import { ThemeNameContext } from './ui/theme';
@@ -29,10 +30,12 @@ export function AppRoot({ services }: { readonly services: Services }): ReactEle
             <KeyboardProvider>
               <LanguageProvider>
                 <StoreProvider>
-                  <ExpoRoot context={routeContext} />
+                  <ErrorBoundary>
+                    <ExpoRoot context={routeContext} />
+                    <DialogHost />
+                  </ErrorBoundary>
                 </StoreProvider>
                 <ToastHost />
-                <DialogHost />
               </LanguageProvider>
               <StatusBar style="auto" />
             </KeyboardProvider>

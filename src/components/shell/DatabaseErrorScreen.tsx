@@ -2,12 +2,10 @@ import Database from 'lucide-react-native/icons/database';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StorageError } from '../../store/database/StorageError';
-import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { ScrollContent } from '../ui/ScreenContent';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { BrandHeader } from './BrandHeader';
+import { ErrorContent } from './ErrorContent';
 
 interface DatabaseErrorScreenProps {
   readonly error: Error;
@@ -23,18 +21,12 @@ export function DatabaseErrorScreen({ error, onRetry }: DatabaseErrorScreenProps
       header={<BrandHeader title={t('common.appName')} />}
       bottomBar={<Button label={t('common.tryAgain')} onPress={onRetry} />}
     >
-      <ScrollContent>
-        <EmptyState
-          icon={Database}
-          tone="error"
-          title={t('common.databaseError.title')}
-          message={t(`common.databaseError.${reason}`)}
-        >
-          <Caption selectable font="mono">
-            {error.message}
-          </Caption>
-        </EmptyState>
-      </ScrollContent>
+      <ErrorContent
+        icon={Database}
+        title={t('common.databaseError.title')}
+        message={t(`common.databaseError.${reason}`)}
+        details={error.message}
+      />
     </ScreenFrame>
   );
 }
