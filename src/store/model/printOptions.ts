@@ -9,7 +9,9 @@ export const LABEL_TEXTS = [
   'portTitle',
   'portNumber',
 ] as const;
+export const LABEL_DIMENSIONS = ['pitchMm', 'heightMm', 'groupSize', 'groupGapMm'] as const;
 
+export type LabelDimension = (typeof LABEL_DIMENSIONS)[number];
 export type PaperSize = (typeof PAPER_SIZES)[number];
 export type LabelText = (typeof LABEL_TEXTS)[number];
 
@@ -36,4 +38,9 @@ export const LABEL_OPTION_RANGES = {
   heightMm: { min: 5, max: 40 },
   groupSize: { min: 1, max: 48 },
   groupGapMm: { min: 0, max: 80 },
-} satisfies Record<string, NumberRange>;
+} satisfies Record<LabelDimension, NumberRange>;
+
+export function isValidLabelDimension(dimension: LabelDimension, value: number): boolean {
+  const { min, max } = LABEL_OPTION_RANGES[dimension];
+  return value >= min && value <= max && (dimension !== 'groupSize' || Number.isInteger(value));
+}

@@ -1,0 +1,1 @@
+export { WorkListPrintScreen as default } from '../../components/print/WorkListPrintScreen';
