@@ -6,7 +6,6 @@ import type { ImportMode } from '../../store/csv/planImport';
 import type { Inventory } from '../../store/model/inventory';
 import { useInventoryState, useInventoryStore } from '../../store/state/hooks';
 import { Screen } from '../navigation/Screen';
-import { OperationProgress } from '../progress/OperationProgress';
 import { useCancellableOperation } from '../progress/useCancellableOperation';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Stacks';
@@ -15,7 +14,8 @@ import { CountGrid } from './CountGrid';
 import { ImportNotices } from './ImportNotices';
 import { type ImportResult, ImportSummary } from './ImportSummary';
 import { MergeChoiceFields, type MergeChoices } from './MergeChoiceFields';
-import { PreviewList } from './PreviewList';
+import { PlanningBar } from './PlanningBar';
+import { PreviewList, type PreviewSection } from './PreviewList';
 import { useImportPlan } from './useImportPlan';
 
 interface ImportPreviewProps {
@@ -24,6 +24,10 @@ interface ImportPreviewProps {
   readonly mode: ImportMode;
   /** The name of the file, for the summary and the history. */
   readonly subject: string;
+  /** Lists to show before those of the plan. */
+  readonly sections?: readonly PreviewSection[];
+  /** Disables Import while one of `children` awaits a choice. */
+  readonly isBlocked?: boolean;
   /** The controls above the preview, such as the file and the mode. */
   readonly children: ReactNode;
 }
@@ -32,6 +36,8 @@ function PendingImport({
   source,
   mode,
   subject,
+  sections,
+  isBlocked = false,
   children,
   onImported,
 }: ImportPreviewProps & { readonly onImported: (result: ImportResult) => void }): ReactElement {
@@ -45,7 +51,7 @@ function PendingImport({
   });
   const commit = useCancellableOperation({ continuesAfterUnmount: true });
   const operation = commit.operation ?? planning.operation;
-  const awaitsChoice = !!importPlan?.newerRecordCount && !choices.newerRecordChoice;
+  const awaitsChoice = isBlocked || (!!importPlan?.newerRecordCount && !choices.newerRecordChoice);
 
   async function startImport(): Promise<void> {
     if (!importPlan?.plan) return;
@@ -59,22 +65,13 @@ function PendingImport({
   }
 
   const bottomBar = (
-    <>
-      {operation && <OperationProgress operation={operation} />}
-      {planning.isCancelled ? (
-        <Button
-          variant="secondary"
-          label={t('csvImport.checkAgain')}
-          onPress={planning.restartPlanning}
-        />
-      ) : (
-        <Button
-          label={t('csvImport.import')}
-          disabled={!!operation || !isCurrent || !importPlan?.plan || awaitsChoice}
-          onPress={startImport}
-        />
-      )}
-    </>
+    <PlanningBar planning={{ ...planning, operation }}>
+      <Button
+        label={t('csvImport.import')}
+        disabled={!!operation || !isCurrent || !importPlan?.plan || awaitsChoice}
+        onPress={startImport}
+      />
+    </PlanningBar>
   );
   const header = (
     <>
@@ -100,7 +97,7 @@ function PendingImport({
     <Screen title={t('common.importCsv')} bottomBar={bottomBar}>
       {/* The file and the choices cannot change while they are being written. */}
       <Column isFlexible style={commit.operation && styles.locked}>
-        <PreviewList importPlan={importPlan} header={header} />
+        <PreviewList importPlan={importPlan} sections={sections} header={header} />
       </Column>
     </Screen>
   );

@@ -1,17 +1,19 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ImportSource } from '../../store/csv/importSource';
 import { IMPORT_MODES, type ImportMode } from '../../store/csv/planImport';
-import type { PickedFile } from '../../store/services/Services';
+import { runTaskInSlices } from '../../store/model/task';
 import { useServices } from '../../store/services/useServices';
 import { Screen } from '../navigation/Screen';
 import { OperationProgress } from '../progress/OperationProgress';
 import { useCancellableOperation } from '../progress/useCancellableOperation';
 import { useExclusiveCall } from '../progress/useExclusiveCall';
+import { PasteStep } from '../schedule/PasteStep';
+import { ScheduleImport } from '../schedule/ScheduleImport';
 import { Caption } from '../ui/AppText';
-import { Button, TextButton } from '../ui/Button';
+import { Button, ButtonRow, TextButton } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollContent } from '../ui/ScreenContent';
@@ -19,32 +21,47 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { showToast } from '../ui/Toast';
 import { FileRow } from './FileRow';
 import { ImportPreview } from './ImportPreview';
-import { readPickedFile } from './readPickedFile';
+import { type ImportContents, readPickedFile, readTextContents } from './readPickedFile';
 
 interface LoadedFile {
-  readonly file: PickedFile;
-  readonly source: ImportSource;
+  readonly name: string;
+  /** Absent for pasted cells. */
+  readonly byteCount?: number;
+  readonly contents: ImportContents;
 }
 
 function FileImport({
-  file,
-  source,
+  name,
+  byteCount,
+  contents,
   onChangeFile,
 }: LoadedFile & { readonly onChangeFile: () => unknown }): ReactElement {
   const { t } = useTranslation();
   const [mode, setMode] = useState<ImportMode>('merge');
+  const fileRow = (
+    <FileRow
+      name={name}
+      rowCount={'rows' in contents ? contents.rows.length : 0}
+      byteCount={byteCount}
+    >
+      <TextButton
+        label={t('csvImport.change')}
+        accessibilityLabel={byteCount === undefined ? undefined : t('csvImport.changeFile')}
+        onPress={onChangeFile}
+      />
+    </FileRow>
+  );
+  if (!('rows' in contents)) {
+    return (
+      <ScheduleImport subject={name} contents={contents}>
+        {fileRow}
+      </ScheduleImport>
+    );
+  }
   return (
-    <ImportPreview source={source} mode={mode} subject={file.name}>
-      <RowGroup>
-        <FileRow name={file.name} rowCount={source.rows.length} byteCount={file.size}>
-          <TextButton
-            label={t('csvImport.change')}
-            accessibilityLabel={t('csvImport.changeFile')}
-            onPress={onChangeFile}
-          />
-        </FileRow>
-      </RowGroup>
-      {source.rows.length > 0 && (
+    <ImportPreview source={contents} mode={mode} subject={name}>
+      <RowGroup>{fileRow}</RowGroup>
+      {contents.rows.length > 0 && (
         <>
           <SegmentedControl
             label={t('csvImport.modes.label')}
@@ -63,6 +80,7 @@ export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const [loadedFile, setLoadedFile] = useState<LoadedFile>();
+  const [pastedText, setPastedText] = useState<string>();
   const { operation, runOperation } = useCancellableOperation();
   const { callExclusively } = useExclusiveCall();
 
@@ -74,24 +92,55 @@ export function ImportScreen(): ReactElement {
     if (!file) return;
     setLoadedFile(undefined);
     await runOperation(t('csvImport.reading'), async (options) => {
-      setLoadedFile({ file, source: await readPickedFile(file, options) });
+      const contents = await readPickedFile(file, options);
+      setLoadedFile({ name: file.name, byteCount: file.size, contents });
     });
   }
   const chooseFile = (): Promise<void> => callExclusively(pickAndReadFile);
 
-  if (loadedFile) return <FileImport {...loadedFile} onChangeFile={chooseFile} />;
+  async function readPastedText(): Promise<void> {
+    await runOperation(t('csvImport.reading'), async (options) => {
+      const contents = await runTaskInSlices(readTextContents(pastedText ?? ''), options);
+      setLoadedFile({ name: t('schedule.paste.subject'), contents });
+    });
+  }
+
+  if (loadedFile) {
+    const onChangeFile = pastedText === undefined ? chooseFile : () => setLoadedFile(undefined);
+    return <FileImport {...loadedFile} onChangeFile={onChangeFile} />;
+  }
+  if (pastedText !== undefined) {
+    return (
+      <PasteStep
+        text={pastedText}
+        operation={operation}
+        onChangeText={setPastedText}
+        onContinue={readPastedText}
+        onBack={() => setPastedText(undefined)}
+      />
+    );
+  }
   return (
     <Screen
       title={t('common.importCsv')}
       bottomBar={
         <>
           {operation && <OperationProgress operation={operation} />}
-          <Button
-            icon={FolderOpen}
-            label={t('csvImport.chooseFile')}
-            disabled={!!operation}
-            onPress={chooseFile}
-          />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon={ClipboardPaste}
+              label={t('schedule.paste.title')}
+              disabled={!!operation}
+              onPress={() => setPastedText('')}
+            />
+            <Button
+              icon={FolderOpen}
+              label={t('csvImport.chooseFile')}
+              disabled={!!operation}
+              onPress={chooseFile}
+            />
+          </ButtonRow>
         </>
       }
     >

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LineError } from '../../store/csv/lineErrors';
 import type { ImportPlan } from '../../store/csv/planImport';
-import type { ImportChange } from '../../store/csv/planning/describeChanges';
 import { AppText, SectionHeading } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { CARD_PADDING } from '../ui/Card';
@@ -13,7 +12,7 @@ import { createThemedStyles } from '../ui/theme';
 import { ChangeRow } from './ChangeRow';
 import { formatLineError } from './formatLineError';
 
-const LIST_NAMES = ['errors', 'changes', 'missingCables'] as const;
+const CHANGE_LIST_NAMES = ['changes', 'missingCables'] as const;
 
 interface ErrorRowProps {
   readonly lineError: LineError;
@@ -38,45 +37,68 @@ function ErrorRow({ lineError, errorCount }: ErrorRowProps): ReactElement {
   );
 }
 
+/** One of the lists of a preview. */
+export interface PreviewSection {
+  readonly label: string;
+  readonly items: readonly unknown[];
+  readonly renderRow: (index: number) => ReactNode;
+}
+
+export function createPreviewSection<Item>(
+  label: string,
+  items: readonly Item[] = [],
+  renderItem: (item: Item, index: number) => ReactNode,
+): PreviewSection {
+  return { label, items, renderRow: (index) => renderItem(items[index] as Item, index) };
+}
+
 interface PreviewListProps {
   readonly importPlan?: ImportPlan;
+  readonly sections?: readonly PreviewSection[];
   readonly header: ReactNode;
 }
 
-/** Shows the errors, changes or missing cables of a plan, one virtualised list at a time. */
-export function PreviewList({ importPlan, header }: PreviewListProps): ReactElement {
+/** Shows the errors, `sections`, changes or missing cables, one virtualised list at a time. */
+export function PreviewList({ importPlan, sections = [], header }: PreviewListProps): ReactElement {
   const { t } = useTranslation();
-  const [selectedName, setSelectedName] = useState<(typeof LIST_NAMES)[number]>();
-  const options = LIST_NAMES.filter((name) => importPlan?.[name].length).map((value) => ({
-    value,
-    label: t(`csvImport.lists.${value}`),
-  }));
-  const option = options.find(({ value }) => value === selectedName) ?? options[0];
-  const items = (option && importPlan?.[option.value]) ?? [];
+  const [selectedLabel, setSelectedLabel] = useState<string>();
+  const errorSection = createPreviewSection(
+    t('csvImport.lists.errors'),
+    importPlan?.errors,
+    (error, index) => (
+      <ErrorRow
+        lineError={error}
+        errorCount={index === 0 ? importPlan?.errors.length : undefined}
+      />
+    ),
+  );
+  const changeSections = CHANGE_LIST_NAMES.map((name) =>
+    createPreviewSection(t(`csvImport.lists.${name}`), importPlan?.[name], (change) => (
+      <ChangeRow change={change} />
+    )),
+  );
+  const filledSections = [errorSection, ...sections, ...changeSections].filter(
+    ({ items }) => items.length > 0,
+  );
+  const section = filledSections.find(({ label }) => label === selectedLabel) ?? filledSections[0];
   return (
-    <CardList<LineError | ImportChange>
-      items={items}
+    <CardList
+      items={section?.items ?? []}
       keyExtractor={(_item, index) => String(index)}
-      renderRow={(item, index) =>
-        'error' in item ? (
-          <ErrorRow lineError={item} errorCount={index === 0 ? items.length : undefined} />
-        ) : (
-          <ChangeRow change={item} />
-        )
-      }
+      renderRow={(_item, index) => section?.renderRow(index)}
       header={
         <>
           {header}
-          {options.length > 1 && (
+          {filledSections.length > 1 && (
             <SegmentedControl
               label={t('csvImport.lists.label')}
-              options={options}
-              value={option?.value}
-              onChange={setSelectedName}
+              options={filledSections.map(({ label }) => ({ label, value: label }))}
+              value={section?.label}
+              onChange={setSelectedLabel}
             />
           )}
-          {options.length === 1 && option?.value !== 'errors' && (
-            <SectionHeading>{option?.label}</SectionHeading>
+          {filledSections.length === 1 && section !== errorSection && (
+            <SectionHeading>{section?.label}</SectionHeading>
           )}
         </>
       }

@@ -1,25 +1,50 @@
 import { decodeUtf8, validateFileSize } from '../../store/csv/decodeFile';
 import { createRejectedSource, type ImportSource } from '../../store/csv/importSource';
 import { scaleProgress } from '../../store/csv/progress';
-import { readImportText } from '../../store/csv/readImportSource';
+import { findHeaderRow, readImportTable, readImportText } from '../../store/csv/readImportSource';
 import { runTaskInSlices, type Task, type TaskOptions } from '../../store/model/task';
+import { parseScheduleText } from '../../store/patchSchedule/mapping/parseScheduleText';
+import {
+  isWorkbook,
+  readWorkbook,
+  type WorkbookResult,
+} from '../../store/patchSchedule/workbook/readWorkbook';
 import type { PickedFile } from '../../store/services/Services';
 
-function* readContents(bytes: Uint8Array): Task<ImportSource> {
-  const text = yield* scaleProgress(decodeUtf8(bytes), 0, 0.3);
-  if (text === undefined) return createRejectedSource({ code: 'notUtf8' });
-  const source = yield* scaleProgress(readImportText(text), 0.3, 1);
-  return source ?? createRejectedSource({ code: 'missingHeader' });
+/** Rows in the app's own format, or else the sheets of a patch schedule. */
+export type ImportContents = ImportSource | WorkbookResult;
+
+/** Reads the text of a file, or pasted cells. */
+export function* readTextContents(text: string): Task<ImportContents> {
+  const sizeError = validateFileSize(text.length);
+  if (sizeError) return createRejectedSource(sizeError);
+  return (yield* readImportText(text)) ?? { sheets: [yield* parseScheduleText(text)] };
 }
 
-/** Reads `file`, unless it is too large. A file that cannot be used gives a source with an error. */
+function* readTextBytes(bytes: Uint8Array): Task<ImportContents> {
+  const text = yield* scaleProgress(decodeUtf8(bytes), 0, 0.3);
+  if (text === undefined) return createRejectedSource({ code: 'notUtf8' });
+  return yield* scaleProgress(readTextContents(text), 0.3, 1);
+}
+
+function* readWorkbookContents(workbook: WorkbookResult): Task<ImportContents> {
+  if ('error' in workbook) return workbook;
+  if (workbook.sheets.length === 0) return { rows: [] };
+  const exportSheet = workbook.sheets.find(({ rows }) => findHeaderRow(rows));
+  return exportSheet ? yield* readImportTable(exportSheet) : workbook;
+}
+
+/** Reads `file`, unless it is too large. A file that cannot be used gives contents with an error. */
 export async function readPickedFile(
   file: PickedFile,
   options?: TaskOptions,
-): Promise<ImportSource> {
+): Promise<ImportContents> {
   const sizeError = validateFileSize(file.size);
   if (sizeError) return createRejectedSource(sizeError);
   const bytes = await file.readBytes().catch(console.warn);
   if (!bytes) return createRejectedSource({ code: 'unreadableFile' });
-  return runTaskInSlices(readContents(bytes), options);
+  const task = isWorkbook(bytes)
+    ? readWorkbookContents(await readWorkbook(bytes))
+    : readTextBytes(bytes);
+  return runTaskInSlices(task, options);
 }

@@ -1,6 +1,12 @@
 import type { Inventory } from '../model/inventory';
 import { findChildByName, getPlannedCable } from '../model/lookups';
-import { formatPortName, getPanelPath, getPortPath, type PanelPath } from '../model/paths';
+import {
+  formatPortName,
+  getPanelPath,
+  getPortPath,
+  type PanelPath,
+  type RackPath,
+} from '../model/paths';
 import { getFarPortId, getPortId, HIERARCHY_TABLES, ROOT_ID } from '../model/records';
 import { formatHopName } from '../queries/trace/hops';
 import { traceCircuit } from '../queries/trace/traceCircuit';
@@ -12,6 +18,7 @@ const MAX_TRACED_PORT_COUNT = 200;
 
 export interface CircuitPreview {
   readonly line: number;
+  readonly rackPath: RackPath;
   readonly hopNames: readonly string[];
   /** Whether the first hop is reached by a cable that is only planned. */
   readonly isPlanned: boolean;
@@ -30,14 +37,17 @@ function findPanelId(draft: Inventory, { node }: SchedulePanel): string {
   );
 }
 
-function previewCircuit(draft: Inventory, portId: string, line: number): CircuitPreview {
+function describeCircuit(
+  draft: Inventory,
+  portId: string,
+): Pick<CircuitPreview, 'hopNames' | 'isPlanned'> {
   const { hops, startIndex } = traceCircuit(draft, portId);
   const hopNames = hops.map(formatHopName);
   const cable = startIndex === 0 ? getPlannedCable(draft, portId) : undefined;
-  if (!cable) return { line, hopNames, isPlanned: false };
+  if (!cable) return { hopNames, isPlanned: false };
   const farPath = getPortPath(draft, getFarPortId(cable, portId));
   const farName = farPath ? formatPortName(farPath) : (cable.externalLabel ?? '');
-  return { line, hopNames: [farName, ...hopNames], isPlanned: true };
+  return { hopNames: [farName, ...hopNames], isPlanned: true };
 }
 
 /** Traces the first `count` distinct circuits in the inventory as it would be after the import. */
@@ -50,8 +60,9 @@ export function listCircuitPreviews(
   const previewsByKey = new Map<string, CircuitPreview>();
   for (const { circuit, firstPort } of conversion.linkedCircuits.slice(0, MAX_TRACED_PORT_COUNT)) {
     const portId = getPortId(findPanelId(draft, firstPort.panel), firstPort.number ?? 0);
-    if (!draft.ports.get(portId)) continue;
-    const preview = previewCircuit(draft, portId, circuit.row.line);
+    const rackPath = getPortPath(draft, portId);
+    if (!rackPath) continue;
+    const preview = { line: circuit.row.line, rackPath, ...describeCircuit(draft, portId) };
     const key = [...preview.hopNames].sort().join('\0');
     if (preview.hopNames.length > 1 && !previewsByKey.has(key)) previewsByKey.set(key, preview);
     if (previewsByKey.size === count) break;
