@@ -11,7 +11,7 @@ import { IconButton, TextButton } from '../ui/Button';
 import { CARD_RADIUS, createThemedStyles } from '../ui/theme';
 import { measureText } from './scene/textMetrics';
 import { getFitViewport } from './viewport/targetViewports';
-import { getRestingViewport, type ViewportController } from './viewport/useViewport';
+import type { ViewportController } from './viewport/useViewport';
 import { getViewCentre, zoomViewport } from './viewport/viewport';
 
 export interface CanvasActions {
@@ -36,7 +36,7 @@ export const CanvasControls = memo(function CanvasControls({
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const { limits, animateTo } = controller;
+  const { limits, animateTo, getRestingViewport } = controller;
   const actions = [
     { label: t('sites.panels.heading'), icon: List, onPress: onListPanels },
     { label: t('sites.panels.add'), icon: SquarePlus, onPress: onAddPanel },
@@ -46,7 +46,10 @@ export const CanvasControls = memo(function CanvasControls({
 
   function zoomBy(factor: number): void {
     const centre = getViewCentre(limits.size);
-    scheduleOnUI(animateTo, zoomViewport(getRestingViewport(controller), factor, centre, limits));
+    scheduleOnUI(() => {
+      'worklet';
+      animateTo(zoomViewport(getRestingViewport(), factor, centre, limits));
+    });
   }
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { type PressHandlers, useCanvasGesture } from './viewport/useCanvasGesture';
 import type { ViewportController } from './viewport/useViewport';
-import { useWheelInput } from './viewport/useWheelInput';
+import { useBrowserInput } from './viewport/useBrowserInput';
 
 interface GestureLayerProps extends PressHandlers {
   readonly controller: ViewportController;
@@ -14,7 +14,7 @@ interface GestureLayerProps extends PressHandlers {
 export function GestureLayer({ controller, ...pressHandlers }: GestureLayerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View ref={useWheelInput(controller)} style={StyleSheet.absoluteFill}>
+    <View ref={useBrowserInput(controller)} style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={useCanvasGesture(controller, pressHandlers)}>
         <View
           accessible

@@ -14,6 +14,7 @@ import type { Panel } from '../../../src/store/model/records';
 import type { AppDriver } from './AppDriver';
 
 type PanelShape = Partial<Pick<Panel, 'portCount' | 'ruSize' | 'role'>>;
+type MoveTouches = (points: Point[]) => Promise<unknown>;
 
 const GESTURE_STEP_COUNT = 12;
 
@@ -99,7 +100,7 @@ export async function openPanel(app: AppDriver, name: string) {
 export async function holdTouches(
   app: AppDriver,
   points: Point[],
-  operate: (moveTouches: (points: Point[]) => Promise<unknown>) => Promise<unknown>,
+  operate: (moveTouches: MoveTouches) => Promise<unknown>,
 ) {
   const session = await app.page.context().newCDPSession(app.page);
   const sendTouches = (type: 'touchStart' | 'touchMove' | 'touchEnd', touches: Point[]) =>
@@ -132,4 +133,25 @@ export async function pinchCanvas(app: AppDriver, factor: number, centre = { x: 
       await moveTouches(getTouches(step / GESTURE_STEP_COUNT));
     }
   });
+}
+
+export async function dragTouch(moveTouches: MoveTouches, start: Point, end: Point) {
+  for (let step = 1; step <= GESTURE_STEP_COUNT; step++) {
+    const progress = step / GESTURE_STEP_COUNT;
+    await moveTouches([
+      { x: start.x + (end.x - start.x) * progress, y: start.y + (end.y - start.y) * progress },
+    ]);
+  }
+}
+
+export function expectSamePoint(actual: Point, expected: Point) {
+  const distance = Math.hypot(actual.x - expected.x, actual.y - expected.y);
+  expect(distance, JSON.stringify({ actual, expected })).toBeLessThan(1.5);
+}
+
+/** Opens the canvas on Head Office › Closet 2F › R1 of the sample site. */
+export async function openSampleRack(app: AppDriver) {
+  await app.openSampleSite();
+  await app.tapRows('Head Office', 'Closet 2F', 'R1');
+  await getViewport(app);
 }

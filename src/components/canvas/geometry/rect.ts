@@ -11,14 +11,17 @@ export interface Size {
 export interface Rect extends Point, Size {}
 
 export function getRight(rect: Rect): number {
+  'worklet';
   return rect.x + rect.width;
 }
 
 export function getBottom(rect: Rect): number {
+  'worklet';
   return rect.y + rect.height;
 }
 
 export function getCentre(rect: Rect): Point {
+  'worklet';
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
 

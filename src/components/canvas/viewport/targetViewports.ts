@@ -18,6 +18,7 @@ const DEFAULT_MIN_SCALE = 0.25;
 const REVEALED_PORT_SIZE = 32;
 
 function getInsetRect({ width, height }: Size): Rect {
+  'worklet';
   return {
     x: INSETS.side,
     y: INSETS.top,
@@ -66,16 +67,19 @@ export function getRackViewport(
 
 /** Returns the viewport that centres `portRect` at a legible size, and never zooms out. */
 export function getPortViewport(portRect: Rect, current: Viewport, size: Size): Viewport {
+  'worklet';
   const scale = Math.max(current.scale, REVEALED_PORT_SIZE / portRect.width);
   return alignViewport(getCentre(portRect), getViewCentre(size), scale);
 }
 
 function clampBetween(value: number, firstLimit: number, secondLimit: number): number {
+  'worklet';
   return clampNumber(value, Math.min(firstLimit, secondLimit), Math.max(firstLimit, secondLimit));
 }
 
 /** Pans by the least distance that brings as much of `rect` into view as fits. */
 export function panIntoView(rect: Rect, { x, y, scale }: Viewport, size: Size): Viewport {
+  'worklet';
   const area = getInsetRect(size);
   return {
     x: clampBetween(x, area.x - rect.x * scale, getRight(area) - getRight(rect) * scale),

@@ -27,8 +27,9 @@ interface TouchPair extends Point {
 interface GestureState {
   /** The midpoint and distance of the two fingers on the screen; undefined with one finger. */
   readonly touchPair: SharedValue<TouchPair | undefined>;
-  /** Whether the current touch has stopped a fling or pinched, after which it is not a tap. */
+  /** A touch that has stopped a fling is not a tap. */
   readonly hasStoppedFling: SharedValue<boolean>;
+  /** A touch that has pinched ends without inertia. */
   readonly hasPinched: SharedValue<boolean>;
 }
 
@@ -84,21 +85,19 @@ function startFling(
  * the pinch recogniser starts late, and its focal point has a different origin in a browser.
  */
 function createPanGesture(controller: ViewportController, state: GestureState): PanGesture {
-  const { liveViewport, animationTarget, limits, beginInteraction } = controller;
+  const { liveViewport, getRestingViewport, limits, beginInteraction } = controller;
   const { touchPair, hasStoppedFling, hasPinched } = state;
   return (
     Gesture.Pan()
       .averageTouches(true)
-      // In a browser, `useWheelInput` handles the trackpad.
+      // In a browser, `useBrowserInput` handles the trackpad.
       .enableTrackpadTwoFingerGesture(Platform.OS !== 'web')
       .onBegin(() => {
-        const target = animationTarget.get();
-        hasStoppedFling.set(!!target && getDistance(target, liveViewport.get()) > MAX_TAP_DISTANCE);
+        hasStoppedFling.set(getDistance(getRestingViewport(),, liveViewport.get()) > MAX_TAP_DISTANCE);
         hasPinched.set(false);
         beginInteraction();
       })
-      // A trackpad activates the gesture without a touch.
-      .onStart(() => beginInteraction())
+
       .onTouchesDown((event) => touchPair.set(getTouchPair(event)))
       .onTouchesUp(() => touchPair.set(undefined))
       .onTouchesMove((event) => {
@@ -117,6 +116,8 @@ function createPanGesture(controller: ViewportController, state: GestureState): 
       })
       .onChange(({ changeX, changeY }) => {
         if (touchPair.get()) return;
+        // A trackpad pans without `onBegin`.
+        beginInteraction();
         const viewport = liveViewport.get();
         const { x, y } = clampViewport(viewport, limits);
         const ratioX = (viewport.x - x) * changeX > 0 ? OVERSCROLL_RATIO : 1;

@@ -13,12 +13,12 @@ import type { Point } from '../geometry/rect';
 import { isDrawingInsufficient } from './drawingArea';
 import { clampViewport, isSameViewport, type Viewport, type ViewportLimits } from './viewport';
 
-/** Its functions are worklets, which both threads may call. */
+/** Its functions are worklets. React code calls them through `scheduleOnUI`. */
 export interface ViewportController {
   readonly limits: ViewportLimits;
   readonly liveViewport: SharedValue<Viewport>;
-  /** Where the running animation ends; undefined if there is none. */
-  readonly animationTarget: SharedValue<Viewport | undefined>;
+  /** Returns where the canvas will stop. That is the end of any running animation. */
+  readonly getRestingViewport: () => Viewport;
   /** Stops any animation, and defers optional redraws until `animateTo` completes. */
   readonly beginInteraction: () => void;
   /** Moves to the viewport nearest to `target` within the limits, and redraws there. */
@@ -55,6 +55,10 @@ export function useViewport(
   );
 
   const controller = useMemo((): ViewportController => {
+    const getRestingViewport = (): Viewport => {
+      'worklet';
+      return animationTarget.get() ?? liveViewport.get();
+    };
     const beginInteraction = (): void => {
       'worklet';
       cancelAnimation(liveViewport);
@@ -77,16 +81,8 @@ export function useViewport(
       const config = { duration: DEFAULT_DURATION_MS, easing: Easing.out(Easing.cubic), ...timing };
       liveViewport.set(withTiming(end, config, endMovement));
     };
-    return { limits, liveViewport, animationTarget, beginInteraction, animateTo };
+    return { limits, liveViewport, getRestingViewport, beginInteraction, animateTo };
   }, [limits, liveViewport, animationTarget, isMoving]);
 
   return [drawnViewport, controller];
-}
-
-/** Returns the viewport at which the canvas will come to rest if nothing interrupts it. */
-export function getRestingViewport({
-  animationTarget,
-  liveViewport,
-}: ViewportController): Viewport {
-  return animationTarget.get() ?? liveViewport.get();
 }

@@ -3,7 +3,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { completeReveal, useCanvasSelectionState } from '../../../store/state/canvasSelection';
 import type { Rect } from '../geometry/rect';
 import { getPortViewport, panIntoView } from './targetViewports';
-import { getRestingViewport, type ViewportController } from './useViewport';
+import type { ViewportController } from './useViewport';
 import { getViewCentre, panViewport, zoomViewport } from './viewport';
 
 /** `beside` means that the side pane is open; `covered` that another screen hides the canvas. */
@@ -18,26 +18,26 @@ export function useViewportTracking(
   selectedRect: Rect | undefined,
   visibility: CanvasVisibility,
 ): void {
-  const { limits } = controller;
+  const { limits, animateTo, getRestingViewport } = controller;
   const isRevealPending = useCanvasSelectionState((state) => state.isRevealPending);
   const previousWidthRef = useRef(limits.size.width);
 
   const updateViewport = useEffectEvent(() => {
     const { size, minScale } = limits;
-    let target = panViewport(
-      getRestingViewport(controller),
-      (size.width - previousWidthRef.current) / 2,
-      0,
-    );
+    const centreShift = (size.width - previousWidthRef.current) / 2;
     previousWidthRef.current = size.width;
-    if (target.scale < minScale) target = zoomViewport(target, 1, getViewCentre(size), limits);
-    if (selectedRect && isRevealPending) {
-      target = getPortViewport(selectedRect, target, size);
-      completeReveal();
-    } else if (selectedRect && visibility === 'beside') {
-      target = panIntoView(selectedRect, target, size);
-    }
-    scheduleOnUI(controller.animateTo, target);
+    scheduleOnUI(() => {
+      'worklet';
+      let target = panViewport(getRestingViewport(), centreShift, 0);
+      if (target.scale < minScale) target = zoomViewport(target, 1, getViewCentre(size), limits);
+      if (selectedRect && isRevealPending) {
+        target = getPortViewport(selectedRect, target, size);
+      } else if (selectedRect && visibility === 'beside') {
+        target = panIntoView(selectedRect, target, size);
+      }
+      animateTo(target);
+    });
+    if (selectedRect && isRevealPending) completeReveal();
   });
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { type RefCallback, useCallback } from 'react';
 import { Platform, type View } from 'react-native';
-import { getRestingViewport, type ViewportController } from './useViewport';
+import type { ViewportController } from './useViewport';
 import {
   clampNumber,
   clampViewport,
@@ -41,12 +41,17 @@ function applyWheelEvent(
     : panViewport(viewport, -deltaX, -deltaY);
 }
 
-/** Returns the ref of the view that takes wheel events, which only a browser sends. */
-export function useWheelInput(controller: ViewportController): RefCallback<View> {
+/** A browser ends a touch with a click, which would land on whatever the touch has just opened. */
+function suppressClick(event: TouchEvent): void {
+  event.preventDefault();
+}
+
+/** Returns the ref of the view that handles the events that only a browser sends. */
+export function useBrowserInput(controller: ViewportController): RefCallback<View> {
   return useCallback(
     (view) => {
       if (Platform.OS !== 'web' || !view) return undefined;
-      const { liveViewport, limits, beginInteraction, animateTo } = controller;
+      const { liveViewport, limits, beginInteraction, animateTo, getRestingViewport } = controller;
       const element = view as unknown as HTMLElement;
       let timeoutId: ReturnType<typeof setTimeout> | undefined;
       function handleWheel(event: WheelEvent): void {
@@ -56,16 +61,15 @@ export function useWheelInput(controller: ViewportController): RefCallback<View>
           clampViewport(applyWheelEvent(liveViewport.get(), event, element, limits), limits),
         );
         clearTimeout(timeoutId);
-        timeoutId = setTimeout(
-          () => animateTo(getRestingViewport(controller)),
-          WHEEL_IDLE_TIMEOUT_MS,
-        );
+        timeoutId = setTimeout(() => animateTo(getRestingViewport()), WHEEL_IDLE_TIMEOUT_MS);
       }
       // React's `onWheel` is passive, so it could not stop the browser from zooming the page.
       element.addEventListener('wheel', handleWheel, { passive: false });
+      element.addEventListener('touchstart', suppressClick, { passive: false });
       return () => {
         clearTimeout(timeoutId);
         element.removeEventListener('wheel', handleWheel);
+        element.removeEventListener('touchstart', suppressClick);
       };
     },
     [controller],

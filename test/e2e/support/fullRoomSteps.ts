@@ -1,0 +1,36 @@
+import { buildInventory } from '../../../bench/sites/buildInventory';
+import { exportInventory } from '../../../src/store/csv/exportInventory';
+import { runTask } from '../../../src/store/model/task';
+import { createFullRoom, type FullRoom } from '../../support/fullRooms';
+import type { AppDriver } from './AppDriver';
+import { getDrawing, getViewport, pinchCanvas } from './canvasSteps';
+import { importFile } from './csvSteps';
+
+/** Each detail level shows the most at its smallest scale. */
+const SAMPLED_SCALES = [0.1, 0.25, 0.49, 0.51, 1.49, 1.51, 3, 8];
+
+/** Imports `room` into an empty app and opens its canvas, which fits all racks. */
+export async function openFullRoom(app: AppDriver, room: FullRoom) {
+  const { chunks } = runTask(exportInventory(buildInventory(createFullRoom(room))));
+  await app.openEmptyApp();
+  await importFile(app, chunks.join(''));
+  await app.tapRows('HQ', 'Hall');
+  await app.tapButton('View room canvas');
+  await getViewport(app);
+}
+
+export async function pinchToScale(app: AppDriver, scale: number) {
+  await pinchCanvas(app, scale / (await getViewport(app)).scale);
+  await getViewport(app);
+}
+
+/** Zooms from the fitted room to the largest scale, and returns the most SVG elements drawn. */
+export async function findMaxElementCount(app: AppDriver) {
+  const elements = getDrawing(app).locator('*');
+  let maxCount = await elements.count();
+  for (const scale of SAMPLED_SCALES) {
+    await pinchToScale(app, scale);
+    maxCount = Math.max(maxCount, await elements.count());
+  }
+  return maxCount;
+}
