@@ -93,7 +93,9 @@ function createPanGesture(controller: ViewportController, state: GestureState): 
       // In a browser, `useBrowserInput` handles the trackpad.
       .enableTrackpadTwoFingerGesture(Platform.OS !== 'web')
       .onBegin(() => {
-        hasStoppedFling.set(getDistance(getRestingViewport(),, liveViewport.get()) > MAX_TAP_DISTANCE);
+        hasStoppedFling.set(
+          getDistance(getRestingViewport(), liveViewport.get()) > MAX_TAP_DISTANCE,
+        );
         hasPinched.set(false);
         beginInteraction();
       })
