@@ -3,16 +3,19 @@ import { exportCsv, readSharedFile } from './support/csvSteps';
 import { expect, test } from './support/fixtures';
 import { createEmptyRoom } from './support/siteSteps';
 
-/** Makes every plural throw until `openScreen` has led to the crash screen. */
-async function causeRenderingError(app: AppDriver, openScreen: () => Promise<void>) {
+/** Makes every plural throw, from the tap in `tapControl` until the crash screen is visible. */
+async function causeRenderingError(app: AppDriver, tapControl: () => Promise<void>) {
   const restorePlurals = await app.page.evaluateHandle(() => {
     const { select } = Intl.PluralRules.prototype;
-    Intl.PluralRules.prototype.select = () => {
-      throw new Error('Injected failure of select');
+    const injectFailure = () => {
+      Intl.PluralRules.prototype.select = () => {
+        throw new Error('Injected failure of select');
+      };
     };
+    addEventListener('click', injectFailure, { capture: true, once: true });
     return () => void (Intl.PluralRules.prototype.select = select);
   });
-  await openScreen();
+  await tapControl();
   await expect(app.getHeading('Something went wrong')).toBeVisible();
   await restorePlurals.evaluate((restore) => restore());
 }
