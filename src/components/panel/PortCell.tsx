@@ -70,7 +70,7 @@ export const PortCell = memo(function PortCell(props: PortItemProps): ReactEleme
       onPress={() => openScreen(getPortHref(props))}
       style={[styles.cell, props.isReserved && styles.reserved]}
     >
-      <Row gap={2}>
+      <Row gap={0}>
         <AppText font="medium" style={styles.number}>
           {props.port.number}
         </AppText>

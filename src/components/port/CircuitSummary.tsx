@@ -17,6 +17,8 @@ export function CircuitSummary({ portId }: { readonly portId: string }): ReactEl
     t('port.circuit'),
     stopReasons.includes('loop') && t('audit.rules.loop'),
     stopReasons.includes('conflict') && t('audit.rules.conflictingLinks'),
+    (stopReasons.includes('unmatched') || stopReasons.includes('ambiguous')) &&
+      t('audit.rules.unresolvedTermination'),
   );
   return (
     <Column gap={2} style={styles.summary}>

@@ -30,7 +30,7 @@ export function PortSection({
   const { t } = useTranslation();
   return (
     <Card role="group" aria-label={title}>
-      <Row gap={10} style={styles.header}>
+      <Row isWrapping gap={10} style={styles.header}>
         <Icon icon={icon} />
         <AppText role="heading" aria-level={2} font="semibold" style={styles.title}>
           {title}
@@ -48,6 +48,7 @@ export function PortSection({
 
 const styles = StyleSheet.create({
   // The button's touch target extends into the card's padding.
-  header: { marginTop: -12, marginBottom: -6, marginRight: -4 },
-  title: { flex: 1, paddingVertical: 6 },
+  header: { rowGap: 0, marginTop: -12, marginBottom: -6, marginRight: -4 },
+  // At large text sizes, the button wraps below the title instead of squeezing it.
+  title: { flexGrow: 1, flexBasis: '45%', paddingVertical: 6 },
 });

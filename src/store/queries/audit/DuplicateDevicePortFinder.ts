@@ -43,11 +43,13 @@ export class DuplicateDevicePortFinder {
   addPort(portId: string, links: readonly PortLink[]): void {
     for (const { terminations } of links) {
       for (const termination of terminations) {
-        if (!termination.devicePort || !termination.device || termination.portId !== portId)
-          continue;
+        const { device, devicePort } = termination;
+        if (!devicePort || !device || termination.portId !== portId) continue;
         const key = getDevicePortKey(createDeviceHop(termination));
-        if (!this.portIdsByKey.get(key)?.push(portId)) this.portIdsByKey.set(key, [portId]);
-        this.deviceNameKeys.add(normalizeName(termination.device));
+        const portIds = this.portIdsByKey.get(key) ?? [];
+        portIds.push(portId);
+        this.portIdsByKey.set(key, portIds);
+        this.deviceNameKeys.add(normalizeName(device));
       }
     }
   }
