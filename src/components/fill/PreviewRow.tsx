@@ -22,11 +22,14 @@ function OccupantLine({
 }: PreviewRowProps & { readonly occupant: Occupant }): ReactElement {
   const { t } = useTranslation();
   const portName = usePortName(occupant.portId);
-  const separator = occupant.kind === 'value' ? ' · ' : ' → ';
-  const record = joinDetails(
-    occupant.portId === row.portId ? occupant.text : portName + separator + occupant.text,
-    occupant.kind === 'plannedCable' && t('common.patchStatuses.planned'),
-  );
+  const { kind, text } = occupant;
+  const record =
+    kind === 'value'
+      ? joinDetails(occupant.portId !== row.portId && portName, text)
+      : joinDetails(
+          `${portName} → ${text}`,
+          kind === 'plannedCable' && t('common.patchStatuses.planned'),
+        );
   if (!row.result || occupant.survivesOverwrite) {
     return <Caption>{t('fill.preview.keeps', { record })}</Caption>;
   }

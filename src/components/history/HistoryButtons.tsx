@@ -1,5 +1,3 @@
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRedoEntry, getUndoEntry, type History } from '../../store/model/history';
@@ -28,13 +26,11 @@ export function HistoryButtons({ history }: { readonly history: History }): Reac
     <ButtonRow>
       <Button
         variant="secondary"
-        icon={Redo2}
         label={t('history.redo')}
         disabled={isBusy || !redoEntry}
         onPress={() => redoEntry && disableDuring(redoChange(store, redoEntry))}
       />
       <Button
-        icon={Undo2}
         label={t('common.undo')}
         disabled={isBusy || !undoEntry}
         onPress={() => undoEntry && disableDuring(undoChange(store, undoEntry))}

@@ -5,14 +5,13 @@ import { createFarHop, formatHopName } from '../../queries/trace/hops';
 import type { PortLink } from '../../queries/trace/listPortLinks';
 import type { Occupant } from './fillStep';
 
-/** Describes each distinct one of `values` that is not empty. */
+/** Returns one occupant for all of `values`, or none if they are all empty. */
 export function describeValues(
   portId: string,
   values: readonly (string | undefined)[],
 ): Occupant[] {
-  return Array.from(new Set(values)).flatMap((text) =>
-    text ? { portId, kind: 'value', text } : [],
-  );
+  const text = Array.from(new Set(values)).filter(Boolean).join(' · ');
+  return text ? [{ portId, kind: 'value', text }] : [];
 }
 
 export function describeLink(inventory: Inventory, link: PortLink): Occupant {
