@@ -68,7 +68,8 @@ function* reindexPortLabels(target: Inventory, changeSet: ChangeSet): Task {
   });
   for (const panelId of panelIds) {
     const labelKeys = listPorts(target, panelId).map(({ label }) => normalizeName(label ?? ''));
-    target.labelKeysByPanelId.set(panelId, labelKeys.some(Boolean) ? labelKeys : undefined);
+    while (labelKeys.at(-1) === '') labelKeys.pop();
+    target.labelKeysByPanelId.set(panelId, labelKeys.length > 0 ? labelKeys : undefined);
     yield;
   }
 }

@@ -11,7 +11,7 @@ interface Indexes {
   readonly childIdsByParentId: GroupIndex;
   /** Keyed by `getNameKey`. */
   readonly childIdByNameKey: LayeredMap<string>;
-  /** Normalized port labels in port order, for panels that have any. */
+  /** Normalized port labels in port order, up to the last labelled port of the panel. */
   readonly labelKeysByPanelId: LayeredMap<readonly string[]>;
   readonly presentCableIdByPortId: LayeredMap<string>;
   readonly plannedCableIdByPortId: LayeredMap<string>;
