@@ -1,7 +1,7 @@
 import { fillPorts } from '../../../src/store/commands/fill/fillPorts';
 import { previewFill } from '../../../src/store/commands/fill/previewFill';
 import { listPorts } from '../../../src/store/model/lookups';
-import { applyFill, createInput, readTermination, tracePorts } from '../../support/fillSteps';
+import { applyFill, createInput, readTermination, tracePorts } from '../../support/fillCommands';
 import { TestSite } from '../../support/TestSite';
 import { listAllRecords } from '../../support/testStore';
 import { buildTopology } from '../../support/topology';

@@ -1,6 +1,6 @@
 import { CLEAR_TARGETS } from '../../../src/store/commands/fill/fillInput';
 import { getPlannedCable, listPortCables } from '../../../src/store/model/lookups';
-import { applyFill, readTermination, tracePorts } from '../../support/fillSteps';
+import { applyFill, readTermination, tracePorts } from '../../support/fillCommands';
 import { TestSite } from '../../support/TestSite';
 import { buildTopology } from '../../support/topology';
 

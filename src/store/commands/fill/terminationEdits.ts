@@ -72,8 +72,10 @@ export function createTerminationStep(
   );
   const newDetails = omitBlankFields(details);
   const stored = getTermination(inventory, portId, side);
-  const replacedValues = (Object.keys(newDetails) as (keyof TerminationText)[])
-    .filter((field) => stored?.[field] !== newDetails[field]?.trim())
+  // Far-end text that makes no link, such as a room alone, is a value like any other.
+  const comparedFields = links.length > 0 ? newDetails : { ...farEnd, ...newDetails };
+  const replacedValues = (Object.keys(comparedFields) as (keyof TerminationText)[])
+    .filter((field) => stored?.[field] !== comparedFields[field]?.trim())
     .map((field) => stored?.[field]);
   return {
     portId,
