@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Screen, type ScreenProps } from '../navigation/Screen';
 import { Banner } from '../ui/Banner';
-import { Button, ButtonRow, IconButton } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
+import { FieldRow } from '../ui/Field';
 import { ScrollContent } from '../ui/ScreenContent';
 import { Column } from '../ui/Stacks';
 
@@ -38,10 +39,11 @@ export function FormScreen({
   const bottomBar = (
     <>
       {!!formError && <Banner tone="error" title={formError} />}
-      <ButtonRow>
+      {/* Unlike ButtonRow, this wraps a long label, which leaves more room above the keyboard. */}
+      <FieldRow>
         {secondaryAction}
-        <Button label={saveLabel ?? t('common.save')} onPress={onSave} />
-      </ButtonRow>
+        <Button label={saveLabel ?? t('common.save')} onPress={onSave} style={{ flexGrow: 1 }} />
+      </FieldRow>
     </>
   );
   return (

@@ -9,7 +9,9 @@ import { Row } from '../ui/Stacks';
 import { TextBox } from '../ui/TextField';
 import type { FormTextFieldProps } from './FormTextField';
 
-const INPUT_WIDTH = 88;
+/** At the minimum, the input and four chips fit one line of a 320 pt screen. */
+const MIN_INPUT_WIDTH = 84;
+const MAX_INPUT_WIDTH = 104;
 
 interface PresetNumberFieldProps {
   readonly presets: readonly number[];
@@ -41,8 +43,14 @@ export function PresetNumberField<Values extends FieldValues, Parsed>({
 
   return (
     <Field label={boxProps.label} hint={hint} error={error ?? fieldState.error?.message}>
-      <Row isWrapping>
-        <View style={{ width: INPUT_WIDTH * fontScale }}>
+      <Row isWrapping gap={6}>
+        <View
+          style={{
+            flexGrow: 1,
+            width: MIN_INPUT_WIDTH * fontScale,
+            maxWidth: MAX_INPUT_WIDTH * fontScale,
+          }}
+        >
           <TextBox
             kind="integer"
             ref={ref}

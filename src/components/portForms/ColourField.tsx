@@ -44,7 +44,7 @@ export function ColourField<Values extends FieldValues, Parsed>(
       label={joinDetails(label, selectedPreset && formatColour(t, selectedPreset))}
       error={fieldState.error?.message}
     >
-      <Row role="radiogroup" aria-label={label} isWrapping gap={2}>
+      <Row role="radiogroup" aria-label={label} isWrapping gap={4}>
         {(isExpanded ? PRESET_COLOURS : COMMON_COLOURS).map((preset) => (
           <Touchable
             key={preset}

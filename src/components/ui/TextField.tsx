@@ -1,5 +1,5 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { Caption } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { useFontFamilies } from './fonts';
@@ -29,12 +29,16 @@ export function TextBox({
   kind = 'text',
   unit,
   isInvalid,
+  ref,
   ...inputProps
 }: TextBoxProps): ReactElement {
   const styles = useStyles();
   const colors = useThemeColors();
   const fontFamily = useFontFamilies().regular;
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+  const mergedProps: TextInputProps = { ...INPUT_KINDS[kind], ...inputProps };
   return (
     <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
       <TextInput
@@ -42,10 +46,14 @@ export function TextBox({
         aria-invalid={isInvalid}
         autoComplete="off"
         placeholderTextColor={colors.secondaryText}
-        {...INPUT_KINDS[kind]}
-        {...inputProps}
+        {...mergedProps}
+        ref={inputRef}
         onFocus={(event) => {
           setIsFocused(true);
+          // iOS applies `selectTextOnFocus` only in the `focus` command, which `autoFocus` bypasses.
+          if (Platform.OS === 'ios' && mergedProps.selectTextOnFocus) {
+            inputRef.current?.setSelection(0, mergedProps.value?.length ?? 0);
+          }
           inputProps.onFocus?.(event);
         }}
         onBlur={(event) => {
