@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ScrollView, useWindowDimensions, View } from 'react-native';
 import type { PortChoice } from '../../store/queries/pickerChoices';
 import { formatList } from '../i18n/formatters';
 import { AppText, Caption } from '../ui/AppText';
@@ -8,6 +8,7 @@ import { CARD_PADDING } from '../ui/Card';
 import { Row } from '../ui/Stacks';
 import { CONTROL_RADIUS, createThemedStyles, MIN_TOUCH_SIZE } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { NestedScrollView } from './NestedScrollView';
 
 const CELL_GAP = 6;
 const LABELLED_CELL_WIDTH = 74;
@@ -107,6 +108,9 @@ export function PortChoices({
   const cellWidth = choices.some(({ port }) => port.label) ? LABELLED_CELL_WIDTH : MIN_TOUCH_SIZE;
   const columnCount = Math.floor(gridWidth / (cellWidth * Math.max(1, fontScale) + CELL_GAP)) || 1;
 
+  // At exactly 100%, rounding can wrap the last cell of a row.
+  const slotStyle = { width: `${99.99 / columnCount}%` } as const;
+
   function scrollToSelection(_contentWidth: number, contentHeight: number): void {
     if (choices.length === 0) return;
     const rowIndex = Math.floor(choices.findIndex(({ port }) => port.id === value) / columnCount);
@@ -117,12 +121,8 @@ export function PortChoices({
 
   return (
     <>
-      <ScrollView
+      <NestedScrollView
         ref={scrollRef}
-        nestedScrollEnabled
-        persistentScrollbar
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) => setGridWidth(nativeEvent.layout.width)}
         onContentSizeChange={scrollToSelection}
         style={styles.viewport}
@@ -130,10 +130,7 @@ export function PortChoices({
         <View role="radiogroup" aria-label={t('common.fields.port')} style={styles.grid}>
           {gridWidth > 0 &&
             choices.map((choice) => (
-              <View
-                key={choice.port.id}
-                style={[styles.slot, { width: `${99.99 / columnCount}%` }]}
-              >
+              <View key={choice.port.id} style={[styles.slot, slotStyle]}>
                 <PortCell
                   choice={isUsageHidden ? { port: choice.port } : choice}
                   isSelected={choice.port.id === value}
@@ -143,7 +140,7 @@ export function PortChoices({
               </View>
             ))}
         </View>
-      </ScrollView>
+      </NestedScrollView>
       {isUsageHidden ? <View style={styles.spacer} /> : <PortLegend choices={choices} />}
     </>
   );

@@ -47,7 +47,7 @@ export function usePatchDetails(details?: PatchDetails): PatchDetailsInput {
     const panelSetting = farPanelId ? { lastPatchPanelId: farPanelId } : {};
     // The cable is already saved, so a failure here must not read "Could not save".
     store
-      .updateSettings({ ...panelSetting, lastPatchDetails: parseDetails(values) })
+      .rememberSettings({ ...panelSetting, lastPatchDetails: parseDetails(values) })
       .catch(console.warn);
   }
 

@@ -150,8 +150,14 @@ export class InventoryStore {
   updateSettings(changedSettings: Partial<Settings>): Promise<void> {
     return this.enqueueOperation(async () => {
       await this.repository.writeValues(changedSettings);
-      this.state.setState(({ settings }) => ({ settings: { ...settings, ...changedSettings } }));
+      this.publishSettings(changedSettings);
     });
+  }
+
+  /** Like `updateSettings`, but publishes before the write, for defaults that the next form reads. */
+  rememberSettings(changedSettings: Partial<Settings>): Promise<void> {
+    this.publishSettings(changedSettings);
+    return this.enqueueOperation(() => this.repository.writeValues(changedSettings));
   }
 
   /** Resets the count of unexported changes, unless a commit followed `exportedInventory`. */
@@ -162,6 +168,10 @@ export class InventoryStore {
       await this.repository.writeValues({ history });
       this.state.setState({ history });
     });
+  }
+
+  private publishSettings(changedSettings: Partial<Settings>): void {
+    this.state.setState(({ settings }) => ({ settings: { ...settings, ...changedSettings } }));
   }
 
   private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
