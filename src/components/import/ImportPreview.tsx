@@ -7,6 +7,7 @@ import type { Inventory } from '../../store/model/inventory';
 import { useInventoryState, useInventoryStore } from '../../store/state/hooks';
 import { Screen } from '../navigation/Screen';
 import { useCancellableOperation } from '../progress/useCancellableOperation';
+import { Caption } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Stacks';
 import { commitImport, confirmReplacement } from './commitImport';
@@ -51,7 +52,11 @@ function PendingImport({
   });
   const commit = useCancellableOperation({ continuesAfterUnmount: true });
   const operation = commit.operation ?? planning.operation;
-  const awaitsChoice = isBlocked || (!!importPlan?.newerRecordCount && !choices.newerRecordChoice);
+  const awaitsChoice = !!importPlan?.newerRecordCount && !choices.newerRecordChoice;
+  // On a small screen, the errors and the choice may be scrolled out of view.
+  const blockingReason = importPlan?.errors.length
+    ? source.rows.length > 0 && t('csvImport.blockedByErrors')
+    : awaitsChoice && t('csvImport.blockedByChoice');
 
   async function startImport(): Promise<void> {
     if (!importPlan?.plan) return;
@@ -66,9 +71,10 @@ function PendingImport({
 
   const bottomBar = (
     <PlanningBar planning={{ ...planning, operation }}>
+      {!operation && blockingReason && <Caption>{blockingReason}</Caption>}
       <Button
         label={t('csvImport.import')}
-        disabled={!!operation || !isCurrent || !importPlan?.plan || awaitsChoice}
+        disabled={!!operation || !isCurrent || !importPlan?.plan || awaitsChoice || isBlocked}
         onPress={startImport}
       />
     </PlanningBar>

@@ -22,6 +22,9 @@ export function* readTextContents(text: string): Task<ImportContents> {
 }
 
 function* readTextBytes(bytes: Uint8Array): Task<ImportContents> {
+  // Some Android document providers report a size of 0.
+  const sizeError = validateFileSize(bytes.length);
+  if (sizeError) return createRejectedSource(sizeError);
   const text = yield* scaleProgress(decodeUtf8(bytes), 0, 0.3);
   if (text === undefined) return createRejectedSource({ code: 'notUtf8' });
   return yield* scaleProgress(readTextContents(text), 0.3, 1);

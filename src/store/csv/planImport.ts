@@ -13,7 +13,7 @@ import type { ImportContext } from './planning/ImportContext';
 import { importHierarchy } from './planning/importHierarchy';
 import { importPatchCables } from './planning/importPatchCables';
 import { importTerminations, keepsStoredLink } from './planning/importTerminations';
-import { locateViolation } from './planning/locateViolation';
+import { listErrors } from './planning/listErrors';
 import { PathResolver } from './planning/PathResolver';
 import { RecordWriter } from './planning/RecordWriter';
 import { RowReader } from './planning/RowReader';
@@ -85,31 +85,6 @@ function* planRows(
     keepsStoredLink(context, draft, termination),
   );
   return { plan, ...cables };
-}
-
-function* listErrors(context: ImportContext, source: ImportSource, plan: Plan): Task<LineError[]> {
-  const errors = (source.errors ?? []).concat(context.reader.errors);
-  yield* forEachInBatches(plan.status === 'invalid' ? plan.violations : [], (violation) => {
-    // Only a placeholder is missing, and the error that caused it is already listed.
-    if (violation.error.code !== 'recordMissing') errors.push(locateViolation(context, violation));
-  });
-  if (source.rows.length === 0 && errors.length === 0) return [{ error: { code: 'noDataRows' } }];
-  return yield* sortByLine(errors);
-}
-
-/** Groups by line and sorts the line numbers natively, which avoids one long comparison sort. */
-function* sortByLine(errors: readonly LineError[]): Task<LineError[]> {
-  const errorsByLine = new Map<number, LineError[]>();
-  yield* forEachInBatches(errors, (error) => {
-    const lineErrors = errorsByLine.get(error.line ?? 0);
-    if (lineErrors) lineErrors.push(error);
-    else errorsByLine.set(error.line ?? 0, [error]);
-  });
-  const sortedErrors: LineError[] = [];
-  yield* forEachInBatches(Uint32Array.from(errorsByLine.keys()).sort(), (line) => {
-    errorsByLine.get(line)?.forEach((error) => sortedErrors.push(error));
-  });
-  return sortedErrors;
 }
 
 /** Turns `plan`, which fills an empty inventory, into one that first deletes all of `inventory`. */

@@ -2,10 +2,11 @@ import type { ChangeSetBuilder } from '../../model/ChangeSetBuilder';
 import { hasValidPortCount } from '../../model/fieldRules';
 import { getNameKey } from '../../model/lookups';
 import { normalizeName } from '../../model/names';
+import { parseDecimal } from '../../model/numbers';
 import { getPortId, type Panel, ROOT_ID } from '../../model/records';
 import { type FAR_END_COLUMNS, PATH_COLUMNS } from '../columns';
 import type { ImportRow } from '../importSource';
-import { parseNumberCell, type RowReader } from './RowReader';
+import type { RowReader } from './RowReader';
 
 type PathColumns = typeof PATH_COLUMNS | typeof FAR_END_COLUMNS;
 /** An index into `PathColumns`: building, room, rack or panel. */
@@ -100,7 +101,7 @@ export class PathResolver {
     if (!text) this.reader.reportError(row, column, { code: 'missingValue' });
     if (!text || panelId === undefined) return this.createPlaceholderId();
 
-    const number = parseNumberCell(text);
+    const number = parseDecimal(text);
     if (Number.isSafeInteger(number) && number >= 1) return getPortId(panelId, number);
     const panel = this.builder.getRequired('panels', panelId);
     if (!hasValidPortCount(panel)) return this.createPlaceholderId();

@@ -5,16 +5,11 @@ import type { KeywordSet } from '../keywords';
 import type { ImportError, LineError } from '../lineErrors';
 import { parseTimestamp } from '../timestamps';
 
-const DIGITS = /^\d+$/;
-
-/** Returns NaN for text that is not a number, which every range rule rejects. */
-export function parseNumberCell(text: string): number {
-  return DIGITS.test(text) ? Number(text) : parseDecimal(text);
-}
-
 /** Converts cells to field values, and collects the errors of the import. */
 export class RowReader {
   readonly errors: LineError[] = [];
+  /** Neighbouring rows were often saved together. */
+  private lastTimestamp = { text: '', result: parseTimestamp('') };
 
   constructor(private readonly fileColumns: ReadonlySet<CsvColumn> = new Set()) {}
 
@@ -82,13 +77,15 @@ export class RowReader {
   /** Returns NaN for a missing or malformed number, which the range rules then report. */
   readNumber(row: ImportRow, column: CsvColumn, fallback: number = NaN): number {
     const text = row.cells[column];
-    return text ? parseNumberCell(text) : fallback;
+    return text ? parseDecimal(text) : fallback;
   }
 
   readTimestamp(row: ImportRow, column: 'createdAt' | 'updatedAt'): number | undefined {
     const text = row.cells[column];
     if (!text) return undefined;
-    const result = parseTimestamp(text);
+    if (text !== this.lastTimestamp.text)
+      this.lastTimestamp = { text, result: parseTimestamp(text) };
+    const { result } = this.lastTimestamp;
     if (typeof result === 'number') return result;
     this.reportError(row, column, { code: result });
     return undefined;

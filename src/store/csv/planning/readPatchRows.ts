@@ -2,6 +2,7 @@ import type { RecordFields } from '../../model/ChangeSetBuilder';
 import type { Inventory } from '../../model/inventory';
 import { getPlannedCable, getPresentCable } from '../../model/lookups';
 import { normalizeRecord } from '../../model/normalizeRecord';
+import { parseDecimal } from '../../model/numbers';
 import {
   getFarPortId,
   PATCH_STATUSES,
@@ -15,7 +16,7 @@ import { createKeywordSet } from '../keywords';
 import { forEachWithProgress } from '../progress';
 import type { ImportContext } from './ImportContext';
 import { listEditedFields } from './RecordWriter';
-import { parseNumberCell, type RowReader } from './RowReader';
+import type { RowReader } from './RowReader';
 
 const STATUS_KEYWORDS = createKeywordSet(PATCH_STATUSES);
 const METRE_SUFFIX = /[mｍ米]$/i;
@@ -62,7 +63,7 @@ export function readCableFields(
     !statusText && reader.getKeptValue(row, 'status', stored?.status) === 'plannedRemoval';
   const status = keepsRemoval ? 'plannedRemoval' : patchRow.status;
   const lengthM = lengthText
-    ? parseNumberCell(lengthText.replace(METRE_SUFFIX, ''))
+    ? parseDecimal(lengthText.replace(METRE_SUFFIX, ''))
     : reader.getKeptValue(row, 'lengthM', stored?.lengthM);
   const fields = { id, fromPortId, toPortId, externalLabel, status, lengthM };
   return reader.readTextFields(row, PATCH_TEXT_COLUMNS, stored, fields);
