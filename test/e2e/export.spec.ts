@@ -1,0 +1,87 @@
+import { createCsv, CsvSite } from '../support/CsvSite';
+import type { AppDriver } from './support/AppDriver';
+import { exportCsv, importFile, readSharedFile } from './support/csvSteps';
+import { expect, test } from './support/fixtures';
+
+/** Imports HQ and Lab, which one patch cable joins, and opens the Export screen. */
+async function openExportScreen(app: AppDriver) {
+  const site = new CsvSite();
+  site.addPanel('Far', { building: 'Lab' });
+  await app.openEmptyApp();
+  await importFile(app, site.addPatchCable('A-1', 'Far-1').exportText());
+  await app.tapButton('Export CSV');
+  return site;
+}
+
+test('exports everything once for a double tap, and resets the count of changes', async ({
+  app,
+}) => {
+  const site = await openExportScreen(app);
+  await expect(app.getRadio(/^Everything/)).toBeChecked();
+  const fileNames: string[] = [];
+  app.page.on('download', (download) => fileNames.push(download.suggestedFilename()));
+  await app.getButton('Export').dblclick();
+  await expect(app.getText('Exported 9 rows')).toBeVisible();
+  await expect(app.page.getByText('0 changes since the last export')).toBeAttached();
+
+  await app.page.goto('/');
+  expect(fileNames).toEqual([expect.stringMatching(/^patchline-all-\d{4}-\d\d-\d\d\.csv$/)]);
+  expect(await exportCsv(app)).toBe(site.exportText());
+});
+
+test('an export of one building counts omitted cables and is not a full export', async ({
+  app,
+}) => {
+  await openExportScreen(app);
+  await app.tapRadio('Lab');
+  const { name, text } = await readSharedFile(app, 'Export');
+  expect(name).toMatch(/^patchline-Lab-/);
+  expect(text).not.toContain('HQ');
+  await expect(app.getText('1 patch cable to another building was left out')).toBeVisible();
+  await app.tapButton('Done');
+  await expect(app.getText('1 change and no export yet')).toBeVisible();
+});
+
+test('a failed share is reported and does not count as an export', async ({ app }) => {
+  await openExportScreen(app);
+  await app.page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('Injected share failure');
+    };
+  });
+  await app.tapButton('Export');
+  await expect(app.getText('Could not share')).toBeVisible();
+  await expect(app.getButton('Export')).toBeEnabled();
+  await app.tapButton('Back');
+  await expect(app.getText('1 change and no export yet')).toBeVisible();
+});
+
+test('Export is disabled without a building', async ({ app }) => {
+  await app.page.goto('/export');
+  await expect(app.getButton('Export')).toBeDisabled();
+});
+
+test('leads with numbered parts past 20 MB, and counts the export once all are shared', async ({
+  app,
+}) => {
+  test.slow();
+  await app.openEmptyApp();
+  const notes = '配'.repeat(10_000);
+  for (const prefix of ['East', 'West']) {
+    const rows = Array.from({ length: 360 }, (_, index) => ({
+      record: 'building',
+      building: `${prefix} ${index}`,
+      notes,
+    }));
+    await importFile(app, createCsv(...rows));
+  }
+  await app.selectMenuItem('Sites', 'Export CSV');
+  await app.tapButton('Export');
+  const firstPart = await readSharedFile(app, /part-1-of-2\.csv$/);
+  await expect(app.getButton(/^Share patchline-all-[\d-]+\.csv$/)).toBeEnabled();
+  await expect(app.page.getByText('2 changes and no export yet')).toBeAttached();
+  const secondPart = await readSharedFile(app, /part-2-of-2\.csv$/);
+  expect((firstPart.text + secondPart.text).match(/^building,/gm)).toHaveLength(720);
+  await app.tapButton('Done');
+  await expect(app.page.getByText('0 changes since the last export')).toBeAttached();
+});
