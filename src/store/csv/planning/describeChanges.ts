@@ -156,6 +156,8 @@ export function* describeChanges(
           const portId = getListedPortId(before, after);
           const subject = locateRecord(plan.base, before, portId);
           const fields = listFieldChanges(plan, before, after, portId);
+          // A panel whose labels alone change is listed through its ports.
+          if (fields.length === 0) return;
           const isNewer = newerRecordIds.has('panelId' in before ? before.panelId : id);
           (isNewer ? newerChanges : otherChanges).push({
             table,
