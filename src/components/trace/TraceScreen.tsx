@@ -8,11 +8,11 @@ import { useServices } from '../../store/services/useServices';
 import { useInventoryQuery, useInventoryState } from '../../store/state/hooks';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { getPortHref } from '../navigation/routes';
+import { reportShareFailure } from '../progress/reportShareFailure';
 import { DetailScreen } from '../room/DetailScreen';
 import { showPortOnCanvas } from '../room/showPortOnCanvas';
 import { useCanvasSelection } from '../room/useCanvasSelection';
 import { IconButton } from '../ui/Button';
-import { showToast } from '../ui/Toast';
 import { describeTrace } from './describeTrace';
 import { formatTraceText } from './formatTraceText';
 import { TraceChain } from './TraceChain';
@@ -28,13 +28,8 @@ function PortTrace({ path }: { readonly path: PortPath }): ReactElement {
   const trace = useInventoryQuery(describeTrace, t, path.port.id, lengthUnit);
   useCanvasSelection({ panelId: path.panel.id, portId: path.port.id });
 
-  async function shareTrace(): Promise<void> {
-    try {
-      await services.shareText(formatTraceText(t, trace));
-    } catch (error) {
-      console.warn(error);
-      showToast({ message: t('common.couldNotShare'), isError: true });
-    }
+  function shareTrace(): void {
+    services.shareText(formatTraceText(t, trace)).catch(reportShareFailure);
   }
 
   return (

@@ -110,6 +110,13 @@ describe('conflicts and loops', () => {
     [ring, 'C-1', '(loop) C-1, D-1, A-1, B-1 (loop)'],
     [ring, 'D-1', '(loop) A-1, B-1, C-1, D-1 (loop)'],
   ]);
+
+  test('B-1 d:C-1, … B-24 d:C-1, then C-1=D-1: follows a change to the shared port', () => {
+    const records = Array.from({ length: 24 }, (_, index) => `B-${index + 1} d:C-1`);
+    const site = buildTopology(records.join(', '));
+    expectTrace(site, 'B-9', '(openEnd) B-9, C-1 (conflict)');
+    expectTrace(buildTopology('C-1=D-1', site), 'B-9', '(openEnd) B-9, C-1, D-1 (openEnd)');
+  });
 });
 
 describe('unresolved text', () => {

@@ -144,11 +144,7 @@ function markConflicts(links: MutableLink[]): void {
   }
 }
 
-/**
- * Returns the links of `portId` in the order in which a trace tries them: the physically present
- * patch cable, own destination, own source, then inbound links by the path of their far port.
- */
-export function listPortLinks(inventory: Inventory, portId: string): PortLink[] {
+function buildPortLinks(inventory: Inventory, portId: string): PortLink[] {
   const links: MutableLink[] = [];
   const cable = getPresentCable(inventory, portId);
   if (cable) {
@@ -162,5 +158,25 @@ export function listPortLinks(inventory: Inventory, portId: string): PortLink[] 
     // A port has one termination a side, so every conflict involves an inbound link.
     if (links.at(-1)?.isInbound) markConflicts(links);
   }
+  return links;
+}
+
+/**
+ * A value filled down a spreadsheet column can make thousands of terminations name one port. Each
+ * of their traces reaches that port, so its links are built once for each `Inventory`.
+ */
+const MIN_CACHED_INBOUND_COUNT = 16;
+const linkCachesByInventory = new WeakMap<Inventory, Map<string, readonly PortLink[]>>();
+
+/**
+ * Returns the links of `portId` in the order in which a trace tries them: the physically present
+ * patch cable, own destination, own source, then inbound links by the path of their far port.
+ */
+export function listPortLinks(inventory: Inventory, portId: string): readonly PortLink[] {
+  const inboundCount = inventory.terminationIdsByFarPortId.get(portId)?.size ?? 0;
+  if (inboundCount < MIN_CACHED_INBOUND_COUNT) return buildPortLinks(inventory, portId);
+  const cache = linkCachesByInventory.get(inventory) ?? new Map<string, readonly PortLink[]>();
+  const links = cache.get(portId) ?? buildPortLinks(inventory, portId);
+  linkCachesByInventory.set(inventory, cache.set(portId, links));
   return links;
 }

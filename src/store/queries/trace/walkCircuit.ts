@@ -94,7 +94,9 @@ export function walkCircuit(
     }
     deviceTermination = findOwnDeviceTermination(link) ?? deviceTermination;
     portLinks = listPortLinks(inventory, hop.portId);
-    arrivalLink = portLinks.find((portLink) => isSameLink(portLink, link));
+    arrivalLink = portLinks.find(
+      (other) => other.farPortId === link.portId && isSameLink(other, link),
+    );
   }
   return { hops, links, stopReason: 'hopLimit' };
 }
