@@ -38,7 +38,8 @@ export function usePdfSharing(createTask: CreatePrintTask): PdfSharing {
       store.runExclusiveTask((inventory) => createTask(inventory, options), taskOptions),
     );
     if (!document) return;
-    const name = getExportFileName(createdAt, document.title).replace(/csv$/, 'pdf');
+    const titleWords = document.title.replace(/[·›]/g, '');
+    const name = getExportFileName(createdAt, titleWords).replace(/csv$/, 'pdf');
     await services.sharePdf({ ...document.page, name, html: document.html });
   }
 
