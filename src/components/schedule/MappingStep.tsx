@@ -61,6 +61,7 @@ export function MappingStep({
     <Screen title={t('common.importCsv')} subtitle={t('schedule.title')} bottomBar={bottomBar}>
       <ScrollContent>
         {children}
+        <TargetFields draft={draft} onChange={(target) => onChange({ ...draft, target })} />
         <SectionHeading>{t('schedule.preview.title')}</SectionHeading>
         {finished && (
           <CircuitPreviews
@@ -88,7 +89,6 @@ export function MappingStep({
           mapping={mapping}
           onChange={(newMapping) => onChange({ ...draft, mapping: newMapping })}
         />
-        <TargetFields draft={draft} onChange={(target) => onChange({ ...draft, target })} />
       </ScrollContent>
     </Screen>
   );

@@ -62,6 +62,11 @@ export function* planSchedule(
     if (rejections.size > rejectionCount) continue;
     const importTask = planImport(inventory, context, { rows: conversion.rows }, { mode: 'merge' });
     const importPlan = yield* scaleProgress(importTask, 0.4, 1);
+    // Of a row's errors, a broken rule names the port and so says the most.
+    addRejections(
+      rejections,
+      importPlan.errors.filter(({ error }) => error.code === 'ruleViolation'),
+    );
     addRejections(rejections, importPlan.errors);
     if (rejections.size > rejectionCount) continue;
     const result = { skippedRows: listInLineOrder(rejections), errors: importPlan.errors };

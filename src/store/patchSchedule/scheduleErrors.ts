@@ -14,6 +14,7 @@ export type ScheduleErrorCode =
   | 'ambiguousName'
   | 'rackFull'
   | 'plannedTrunk'
+  | 'storedCable'
   | 'tooManyPorts'
   | 'tooManyColumns'
   | 'damagedWorkbook'

@@ -65,7 +65,7 @@ describe.each(['text', 'xlsx'])('a schedule saved as %s, with the suggested mapp
     expect(result.panels.map(({ name }) => name)).toEqual(['A', 'B']);
     expect(result.schedulePlan.skippedRows).toMatchObject([
       { line: 4, code: 'noPanel' },
-      { line: 6, conflictingLine: 2 },
+      { line: 6, conflictingLine: 2, error: { violation: { code: 'portAlreadyPatched' } } },
     ]);
     expect(result.cables.map(({ externalLabel }) => externalLabel)).toEqual([
       'Gi0/1',

@@ -30,7 +30,8 @@ function parsePhrase(phrase: string): [TargetLevel, string] | undefined {
       phrase,
     ) ?? [];
   const level = words && findLevel(words);
-  if (!level || !code) return undefined;
+  // A year or a height is no name.
+  if (!level || !code || /^(?:20\d\d|\d+(?:R?U|HE))$/.test(code)) return undefined;
   // `Rack 2` and `Panel B` keep their word; `Rack R2` is R2.
   return [level, /^(-?\d+|[A-Z])$/.test(code) || !/\s/.test(phrase) ? phrase : code];
 }

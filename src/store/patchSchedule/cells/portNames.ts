@@ -6,6 +6,7 @@ import {
   PANEL_NAME_PATTERN,
   PORT_WORDS,
   SWITCH_NAME_PATTERN,
+  UNNUMBERED_PORT_PATTERN,
 } from '../vocabulary/cellWords';
 import { HEADER_WORDS } from '../vocabulary/headerWords';
 import { createWordLookup, getWordKey, listWordKeys } from '../vocabulary/wordIndex';
@@ -23,6 +24,8 @@ const TRAILING_PORT_WORD = new RegExp(
   `(?:^|(?<![a-z]))(?:(?:front|rear) ?)?(?:${listWordKeys(PORT_WORDS).join('|')})$`,
   'i',
 );
+/** A question mark, a range that did not expand, or two numbers as in `7 or 8`. */
+const UNCERTAIN_PORT = /\d\s+(?:(?:[a-z]{1,2}|oder)\s+)?\d|[?‐-―~]/;
 /** Up to this many letters in a port name are a code, as in `A12` or `MPO1`, and not a word. */
 const MAX_CODE_LENGTH = 3;
 
@@ -66,7 +69,8 @@ export function splitPortReference(text: string): PortReference {
       return { ownerName: text.slice(0, index), portName };
   }
   const [prefix, digits] = splitTrailingDigits(text);
-  const ownerName = trimPrefix(prefix);
+  // Alone, P is one of the lettered panels, and not short for "port".
+  const ownerName = /^P\W?$/.test(prefix) ? 'P' : trimPrefix(prefix);
   // `SW-1` alone is a switch, and not port 1 of SW.
   const isWholeName = !/[\d/:]/.test(prefix) && /^[a-z]+$/i.test(ownerName) && isSwitchName(text);
   return ownerName && digits && !isWholeName ? { ownerName, portName: digits } : { portName: text };
@@ -101,9 +105,13 @@ function repeatsOwnerName(prefix: string, ownerName: string): boolean {
 function getSeriesKey(fullPrefix: string, ownerName: string): string {
   const prefix = fullPrefix && trimPrefix(fullPrefix);
   if (prefix === '' || repeatsOwnerName(prefix, ownerName)) return '';
-  return prefix
-    .replace(/^[a-z][a-z -]*/, (word) => findInterfaceType(getWordKey(word)) ?? getWordKey(word))
-    .replace(/\s/g, '');
+  return (
+    prefix
+      .replace(/^[a-z][a-z -]*/, (word) => findInterfaceType(getWordKey(word)) ?? getWordKey(word))
+      .replace(/\s/g, '')
+      // `1/0/7` is short for `Gi1/0/7`.
+      .replace(/^gi(?=\d)/, '')
+  );
 }
 
 /** Returns a parser for the port names of one panel or switch. It caches each distinct prefix. */
@@ -122,13 +130,19 @@ export function createPortNameParser(ownerName: string): (text: string) => PortN
 export function isPanelPortName(text: string, panelName: string): boolean {
   if (/^\d+$/.test(text)) return true;
   const name = foldAccents(text);
-  if (!/^(?![-+]).*\d[a-z]?$/.test(name) || /\d\s+(?:[a-z]{1,2}\s+)?\d|[?‐-―~]/.test(name)) {
+  if (!/^(?![-+]).*\d[a-z]?$/.test(name) || UNCERTAIN_PORT.test(name)) {
     return false;
   }
   const panelKey = getWordKey(panelName);
   return (name.match(/[a-z]+/g) ?? []).every(
     (word) => word.length <= MAX_CODE_LENGTH || findPrefixKind(word) || panelKey.includes(word),
   );
+}
+
+export function isSwitchPortName(text: string): boolean {
+  return /\d/.test(text)
+    ? !UNCERTAIN_PORT.test(text)
+    : UNNUMBERED_PORT_PATTERN.test(foldAccents(text));
 }
 
 /** Returns a port cell with half-width characters, and `7.0`, `'07` and `7番` as plain numbers. */

@@ -1,6 +1,11 @@
 import type { ImportCells, ImportRow } from '../../csv/importSource';
 import type { Inventory } from '../../model/inventory';
-import type { PatchStatus, TerminationSide } from '../../model/records';
+import {
+  getOppositeSide,
+  type PatchStatus,
+  type Termination,
+  type TerminationSide,
+} from '../../model/records';
 import { parseColour } from '../cells/parseColour';
 import {
   type CellLengthUnit,
@@ -21,6 +26,7 @@ import {
   takeValue,
 } from './scheduleRequest';
 import {
+  adoptStoredLinkKind,
   describesStoredFarEnd,
   findStoredCable,
   findStoredTermination,
@@ -33,7 +39,7 @@ const findStatusByWord = createWordLookup(STATUS_WORDS);
 /** A termination or patch cable while its cells are collected. */
 interface LinkRecord {
   readonly cells: ImportCells;
-  readonly storedComment?: string;
+  readonly stored?: Pick<Termination, 'id' | 'comment' | 'device' | 'panel'>;
 }
 
 function getPortNumberText({ number, text }: SchedulePort): string {
@@ -81,7 +87,8 @@ export class LinkRowWriter {
     this.lengthUnit = findHeaderLengthUnit(getFieldHeader(request, 'length')) ?? request.lengthUnit;
   }
 
-  writeCircuit(linked: LinkedCircuit): void {
+  writeCircuit(linkedCircuit: LinkedCircuit): void {
+    const linked = adoptStoredLinkKind(this.inventory, linkedCircuit);
     const { row } = linked.circuit;
     const values = { ...linked.circuit.values };
     const status = values.status ? findStatusByWord(getWordKey(values.status)) : undefined;
@@ -115,7 +122,7 @@ export class LinkRowWriter {
     if (mainRecord !== patches[0]) this.copyValue(values, 'strandPair', cableRecords);
     this.copyValue(values, 'service', records);
     const comment = this.createComment(values, row.notes);
-    mainRecord.cells.comment = mergeComments(mainRecord.storedComment, comment, this.headers);
+    mainRecord.cells.comment = mergeComments(mainRecord.stored?.comment, comment, this.headers);
   }
 
   private copyValue(
@@ -142,7 +149,7 @@ export class LinkRowWriter {
     const cells = createPortCells('termination', port);
     cells.side = side;
     this.rows.push({ line, cells });
-    return { cells, storedComment: findStoredTermination(this.inventory, port, side)?.comment };
+    return { cells, stored: findStoredTermination(this.inventory, port, side) };
   }
 
   /** Returns the ends of the trunk, the row's own first. A stored trunk keeps its direction. */
@@ -158,6 +165,10 @@ export class LinkRowWriter {
     const writeEnd = (port: SchedulePort, farPort: SchedulePort): LinkRecord => {
       const side = port === sourcePort ? 'destination' : 'source';
       const record = this.writeTermination(circuit.row.line, port, side);
+      // Merge would keep the stored device, and the trace would show it behind the trunk.
+      if (record.stored?.device && !record.stored.panel) {
+        throw new RejectedRowError({ code: 'storedCable', value: record.stored.device });
+      }
       addFarEndCells(record.cells, farPort);
       return record;
     };
@@ -166,21 +177,41 @@ export class LinkRowWriter {
     return [...records];
   }
 
+  /** A device that is stored on the port's other side stays there. A stored trunk is not extended. */
+  private writeDevice(
+    line: number,
+    port: SchedulePort,
+    side: TerminationSide,
+    device: string,
+  ): LinkRecord {
+    const opposite = findStoredTermination(this.inventory, port, getOppositeSide(side));
+    const record = this.writeTermination(
+      line,
+      port,
+      opposite?.device === device ? opposite.side : side,
+    );
+    const { stored } = record;
+    if (stored && !stored.device && this.inventory.farPortIdByTerminationId.get(stored.id)) {
+      throw new RejectedRowError({ code: 'storedCable', value: stored.panel });
+    }
+    record.cells.device = device;
+    return record;
+  }
+
   /** With both an outlet and a device, the cable ends at the outlet and the device is a comment. */
   private writeOutlets(linked: LinkedCircuit, values: RowValues): LinkRecord[] {
     const { line } = linked.circuit.row;
     const records: LinkRecord[] = [];
     if (linked.fixedDevice) {
       const { port, side } = linked.fixedDevice;
-      const record = this.writeTermination(line, linked.firstPort, side);
-      Object.assign(record.cells, { device: port.panel, devicePort: port.portName });
+      const record = this.writeDevice(line, linked.firstPort, side, port.panel);
+      record.cells.devicePort = port.portName;
       records.push(record);
       if (side === 'destination') return records;
     }
     const device = takeValue(values, 'outlet') ?? takeValue(values, 'device');
     if (!device) return records;
-    const record = this.writeTermination(line, linked.outletPort, 'destination');
-    record.cells.device = device;
+    const record = this.writeDevice(line, linked.outletPort, 'destination', device);
     if (!values.device) record.cells.devicePort = takeValue(values, 'devicePort');
     return [record, ...records];
   }
@@ -194,7 +225,7 @@ export class LinkRowWriter {
       cells.externalLabel = farEnd;
     }
     this.rows.push({ line, cells });
-    return { cells, storedComment: stored?.comment };
+    return { cells, stored };
   }
 
   /** A length that cannot be read, or that is probably the trunk's, stays for the comment. */

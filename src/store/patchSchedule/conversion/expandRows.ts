@@ -9,7 +9,7 @@ import {
 import { isFibreText } from '../cells/portKinds';
 import type { ScheduleField } from '../mapping/scheduleFields';
 import { RejectedRowError, type ScheduleErrorCode } from '../scheduleErrors';
-import { DATE_PATTERN } from '../vocabulary/cellWords';
+import { DATE_PATTERN, PORT_DATE_PATTERN } from '../vocabulary/cellWords';
 import type { ScheduleRow } from './readScheduleRows';
 import {
   getFieldHeader,
@@ -37,7 +37,6 @@ const FIBRE_HINT_FIELDS = [
 ] as const;
 const NOTATION_SAMPLE_ROW_COUNT = 2000;
 const FORMULA_ERROR = /^#[A-ZÄ¡¿/0]+[!?]$|^#N\/?[ADV]$/;
-const NUMERIC_DATE = /^\d{1,2}([./])\d{1,2}\1(?:19|20)\d\d$|^(?:19|20)\d\d\/\d{1,2}\/\d{1,2}$/;
 
 export function rejectCell(
   request: ScheduleRequest,
@@ -65,8 +64,11 @@ function validateCells(request: ScheduleRequest, values: RowValues): void {
     }
     const isPort = PORT_FIELDS.includes(field);
     if (isPort) requireValidText(value, 'text');
-    if (!/^\d/.test(value) || !(isPort || /outlet|panel|rack/.test(field))) continue;
-    if (DATE_PATTERN.test(foldAccents(value)) || (isPort && NUMERIC_DATE.test(value))) {
+    if (!isPort && !/outlet|panel|rack/.test(field)) continue;
+    if (
+      (/^\d/.test(value) && DATE_PATTERN.test(foldAccents(value))) ||
+      (isPort && PORT_DATE_PATTERN.test(value))
+    ) {
       rejectCell(request, 'dateCell', field, value);
     }
   }

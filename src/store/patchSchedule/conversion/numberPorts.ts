@@ -18,6 +18,8 @@ const SWITCH_PORT_COUNTS = [24, 48, 52, 96];
 /** For a switch's uplinks, a server's interfaces and a panel's modules. */
 const MODULE_PORT_COUNTS = { equipment: [1, 2, 4, 8, 16, 24, 48], patchPanel: [6, 12, 24, 48] };
 const MAX_STACK_MEMBER_COUNT = 9;
+/** Among plain numbers, `6-3`, `7.5` and `7a` are no further ports. */
+const MISTYPED_NUMBER = /^\d+(?:[-.]\d+|[a-z])$/i;
 
 /** Port `n` of a series is port `offset + n` of `panel`. */
 interface SeriesOrigin {
@@ -67,7 +69,8 @@ class PortNumberer {
     const { panel } = this;
     this.matchStoredLabels(panel);
     const rack = panel.node.path[RACK_DEPTH];
-    const hasSeries = Array.from(panel.ports.values()).some(({ name }) => name.seriesKey !== '');
+    const ports = Array.from(panel.ports.values());
+    const hasSeries = ports.some(({ name }) => name.seriesKey !== '');
     while (
       hasSeries &&
       this.isContinued() &&
@@ -78,9 +81,11 @@ class PortNumberer {
 
     const portsBySeries = new Map<string, SchedulePort[]>();
     const otherPorts: SchedulePort[] = [];
-    for (const port of panel.ports.values()) {
+    const hasPlainNumbers = ports.some(({ text }) => /^\d+$/.test(text));
+    for (const port of ports) {
       const { seriesKey, number = Infinity } = port.name;
       if (port.number !== undefined) continue;
+      if (seriesKey !== '' && hasPlainNumbers && MISTYPED_NUMBER.test(port.text)) continue;
       if (seriesKey === '' || number <= MAX_PANEL_PORT_COUNT)
         addToGroup(portsBySeries, seriesKey, port);
       else otherPorts.push(port);

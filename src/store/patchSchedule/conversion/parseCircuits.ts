@@ -11,6 +11,7 @@ import {
   isPanelName,
   isPanelPortName,
   isSwitchName,
+  isSwitchPortName,
   splitPortReference,
 } from '../cells/portNames';
 import { type EndSide, FIELDS_BY_SIDE, type ScheduleField } from '../mapping/scheduleFields';
@@ -103,7 +104,7 @@ class CircuitParser {
   private findRoleByName(name: string): PanelRole | null {
     let role = this.rolesByName.get(name);
     if (role === undefined) {
-      if (this.storedPanelKeys.has(normalizeName(name)) || isPanelName(name)) role = 'patchPanel';
+      if (isPanelName(name)) role = 'patchPanel';
       else role = isSwitchName(name) ? 'equipment' : null;
       this.rolesByName.set(name, role);
     }
@@ -115,7 +116,10 @@ class CircuitParser {
     const { panel, panelOrDevice } = FIELDS_BY_SIDE[side];
     const role = this.findRoleByName(name);
     if (role) return role;
-    if (this.isMapped(panelOrDevice) || isInterfaceName(portName)) return 'equipment';
+    if (isInterfaceName(portName)) return 'equipment';
+    if (this.isMapped(panelOrDevice)) {
+      return this.storedPanelKeys.has(normalizeName(name)) ? 'patchPanel' : 'equipment';
+    }
     // Split from a port cell, a word is a device, as in `Printer 2`, and a code is a panel.
     return this.isMapped(panel) || !/[a-z]{4}/i.test(name) ? 'patchPanel' : 'equipment';
   }
@@ -213,7 +217,7 @@ class CircuitParser {
       }
     }
     if (!panel) return text;
-    if (/[?‐-―~]/.test(portName))
+    if (!isSwitchPortName(portName))
       rejectCell(this.request, 'unreadablePort', fields.switchPort, text);
     const rack = takeValue(values, fields.switchRack);
     const placement = takePlacement(values, fields.switchRuPosition);

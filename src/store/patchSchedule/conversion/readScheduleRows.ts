@@ -121,7 +121,10 @@ class RowReader {
       const field = this.request.mapping.fields[index] ?? 'unmapped';
       const text = unescapeText(cells[column.cellIndex]?.trim() ?? '');
       if (text === '') return;
-      const marker = findEmptyMarker(text);
+      // A panel X or a rack NA is a name.
+      const isCode =
+        text.length <= 2 && /^[A-Z]+$/.test(text) && /building|room|rack|panel/i.test(field);
+      const marker = isCode ? undefined : findEmptyMarker(text);
       const isEmpty = marker === 'noValue' || (marker && !PROSE_FIELDS.has(field));
       if (!isEmpty) {
         result.filledCount++;

@@ -11,6 +11,7 @@ import {
   type TerminationSide,
 } from '../../model/records';
 import { createPortNameParser } from '../cells/portNames';
+import type { LinkedCircuit } from './linkCircuits';
 import type { SchedulePort } from './PanelRegistry';
 
 /** Returns an ID that matches no record if `port` is on a new panel. */
@@ -46,6 +47,27 @@ export function hasStoredTrunk(
     farPortIdByTerminationId.get(getTerminationId(sourceId, 'destination')) === destinationId ||
     farPortIdByTerminationId.get(getTerminationId(destinationId, 'source')) === sourceId
   );
+}
+
+/** Returns `linked` with the cable between its two panels as the kind that is stored for them. */
+export function adoptStoredLinkKind(inventory: Inventory, linked: LinkedCircuit): LinkedCircuit {
+  const { firstPort, secondPort, patches, trunk } = linked;
+  if (!secondPort?.panel.stored || linked.circuit.first.port.kind) return linked;
+  const cable = findStoredCable(inventory, firstPort, false);
+  const hasCable = cable && cable === findStoredCable(inventory, secondPort, false);
+  const hasTrunk =
+    hasStoredTrunk(inventory, firstPort, secondPort) ||
+    hasStoredTrunk(inventory, secondPort, firstPort);
+  const hasFreePorts = patches.length === 0;
+  if (trunk && hasCable && !hasTrunk && hasFreePorts) {
+    return { ...linked, trunk: undefined, patches: [{ port: firstPort, farEnd: secondPort }] };
+  }
+  if (trunk || hasCable || !hasTrunk) return linked;
+  return {
+    ...linked,
+    trunk: [firstPort, secondPort],
+    patches: patches.filter(({ farEnd }) => farEnd !== secondPort),
+  };
 }
 
 /** Whether `label`, such as `Gi0/1` or `SW-1`, describes the equipment port where `cable` ends. */

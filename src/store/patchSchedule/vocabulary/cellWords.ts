@@ -14,7 +14,7 @@ export const MARKER_WORDS = {
 } as const;
 
 export const TOTAL_ROW_PATTERN =
-  /^(?:(?:sub|grand )?total[es]?|summe|gesamt|insgesamt)(?![a-z])|^(?:合计|总计|小计|合計|小計)/;
+  /^(?:(?:sub|grand )?total[es]?|summe|gesamt|insgesamt)(?![a-z])|^[a-z ]*\bports\b[a-z :]*$|^(?:合计|总计|小计|合計|小計)/;
 
 export const COLOUR_WORDS: Record<PresetColour, string> = {
   blue: 'blue bleu bleue blau blu azzurro azul 蓝 蓝色 青 青色 ブルー',
@@ -26,7 +26,7 @@ export const COLOUR_WORDS: Record<PresetColour, string> = {
   white: 'white wht blanc blanche weiß bianco bianca blanco blanca 白 白色 ホワイト',
   black: 'black blk noir noire schwarz nero nera negro negra 黑 黑色 黒 黒色 ブラック',
   violet: 'violet purple violette violett lila viola violeta morado 紫 紫色 パープル',
-  aqua: 'aqua cyan turquoise türkis acqua turchese turquesa aguamarina 水蓝 水蓝色 水绿色 水色 アクア',
+  aqua: 'aqua cyan turquoise türkis acqua acquamarina turchese turquesa aguamarina 水蓝 水蓝色 水绿色 水色 アクア',
   pink: 'pink rose rosa rosado 粉 粉色 粉红 粉红色 桃 桃色 ピンク',
   brown: 'brown brn marron brun braun marrone café 棕 棕色 茶 茶色 ブラウン',
 };
@@ -74,6 +74,10 @@ export const INTERFACE_TYPE_WORDS = {
 export const INTERFACE_NAME_PATTERN =
   /^(?:(?:[a-z-]*ethernet|[a-z]*gige?|fa|fe|gi|\d*x?ge|te|ten|twe?|hu|xe|et|eth|ether|en[ops]|vmnic|nic|lan|wan|q?sfp\+?|mgmt|uplink)[ -]?\d+(?:[/:.]\d+)*|(?:g|fo)\d+(?:\/\d+)+|\d{1,2}\/[01]\/\d{1,2})$/;
 
+/** The ports of a switch that have a name and no number. */
+export const UNNUMBERED_PORT_PATTERN =
+  /^(?:mgmt|management|uplink|console|oob|wan|lan|dmz|poe|q?sfp\+?)$/;
+
 export const PANEL_NAME_PATTERN =
   /(?:^|[^a-z])(?:[cf]?pp[a-z]?|pf|odf|fdp|fdu|liu|fobot|pnl)(?![a-z])|patch|pann?el|panneau|bandeau|tiroir|spleissbox|permutatore|bandeja|配线架|パネル|成端箱/;
 
@@ -92,3 +96,7 @@ export const PORT_KIND_PATTERNS = {
 /** What a spreadsheet makes of `3-6` or `1/2`. */
 export const DATE_PATTERN =
   /^(?:(?:19|20)\d\d-[01]\d-[0-3]\d(?: [\d:]+)?|\d{1,2}[-. ]+(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|mrz|mai|okt|dez|janv|fevr|mars|avr|juin|juil|aout|sept|gen|mag|giu|lug|ago|set|ott|dic|ene|abr)\.?|\d{1,2}月\d{1,2}日)$/;
+
+/** Further spellings of dates, matched as typed. As an outlet's name, each could be intended. */
+export const PORT_DATE_PATTERN =
+  /^(?:\d{1,2}([./])\d{1,2}\1(?:19|20)\d\d|(?:19|20)\d\d\/\d{1,2}\/\d{1,2}|(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[- ]\d{1,2})$/;

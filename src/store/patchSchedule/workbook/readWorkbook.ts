@@ -2,6 +2,7 @@ import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type SheetData } from 'read-excel-file/universal';
 import type { CsvRow, CsvTable } from '../../csv/parseCsv';
 import type { ScheduleError } from '../scheduleErrors';
+import { hasEqualChecksums } from './hasEqualChecksums';
 import {
   type CellRange,
   countSpannedCells,
@@ -49,6 +50,11 @@ function sumUnpackedSizes(bytes: Uint8Array): number {
   return byteCount;
 }
 
+/** For a large compressed entry read-excel-file starts a Worker, which a phone does not have. */
+function packEntries(entries: Unzipped): Uint8Array {
+  return zipSync(entries, { level: 0 });
+}
+
 function formatCell(value: unknown): string {
   // A spreadsheet shows 15 significant digits, which hides the rounding errors of formulas.
   if (typeof value === 'number') return String(Number(value.toPrecision(15)));
@@ -87,8 +93,7 @@ async function readSheets(entries: Unzipped): Promise<WorkbookResult> {
     readEntry('xl/workbook.xml'),
     readEntry('xl/_rels/workbook.xml.rels'),
   );
-  // For a large compressed entry the library starts a Worker, which a phone does not have.
-  const workbook = await readXlsxFile(zipSync(entries, { level: 0 }));
+  const workbook = await readXlsxFile(packEntries(entries));
   const sheets = workbook.map(({ sheet, data }, index) => ({
     name: sheet,
     rows: convertSheetData(data ?? [], rangesByPath.get(paths[index] ?? '') ?? []),
@@ -104,7 +109,9 @@ export async function readWorkbook(bytes: Uint8Array): Promise<WorkbookResult> {
     if (sumUnpackedSizes(bytes) > MAX_UNPACKED_MEGABYTES * 1024 * 1024) {
       return { error: { code: 'workbookTooLarge', limit: MAX_UNPACKED_MEGABYTES } };
     }
-    return await readSheets(unzipSync(bytes, { filter: ({ name }) => isRequiredEntry(name) }));
+    const entries = unzipSync(bytes, { filter: ({ name }) => isRequiredEntry(name) });
+    const isIntact = hasEqualChecksums(bytes, packEntries(entries), Object.keys(entries).length);
+    return isIntact ? await readSheets(entries) : { error: { code: 'damagedWorkbook' } };
   } catch {
     return { error: { code: 'damagedWorkbook' } };
   }
