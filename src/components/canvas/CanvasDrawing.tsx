@@ -43,7 +43,7 @@ function TransformedScene(props: CanvasDrawingProps): ReactElement {
   return (
     <View aria-hidden style={styles.container}>
       <Animated.View testID="canvas-stage" style={[styles.layer, size, stageStyle]}>
-        <View style={[styles.layer, sceneStyle]}>
+        <View style={[styles.layer, styles.scene, sceneStyle]}>
           <SceneSvg scene={scene} />
         </View>
       </Animated.View>
@@ -58,4 +58,6 @@ export const CanvasDrawing = memo(TransformedScene, (_previous, next) => next.is
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', pointerEvents: 'none' },
   layer: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
+  // A browser then keeps the drawing as a bitmap between redraws, as iOS and Android do.
+  scene: { willChange: 'transform' },
 });

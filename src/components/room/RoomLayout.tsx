@@ -1,6 +1,14 @@
 import { type Href, router, Stack, useIsFocused, useNavigation } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getRecord } from '../../store/model/inventory';
 import { setCanvasSelection } from '../../store/state/canvasSelection';
 import { useInventoryQuery } from '../../store/state/hooks';
@@ -17,6 +25,24 @@ import {
   type RoomRoutes,
 } from './roomStack';
 import { SIDE_PANE_WIDTH, useHasSidePane } from './sidePane';
+
+interface PaneProps extends ViewProps {
+  /** The edge beside the other pane, which needs no inset for a notch. */
+  readonly innerEdge?: 'left' | 'right';
+}
+
+function Pane({ innerEdge, ...viewProps }: PaneProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const paneInsets = useMemo(
+    () => (innerEdge ? { ...insets, [innerEdge]: 0 } : insets),
+    [insets, innerEdge],
+  );
+  return (
+    <SafeAreaInsetsContext value={paneInsets}>
+      <View collapsable={false} {...viewProps} />
+    </SafeAreaInsetsContext>
+  );
+}
 
 interface RoomPanesProps {
   readonly routes: RoomRoutes;
@@ -36,6 +62,7 @@ function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactE
   const hasSidePane = useHasSidePane() && room !== undefined;
   const detailCount = countDetailRoutes(routes);
   const hasDetail = detailCount > 0;
+  const isSplit = hasDetail && hasSidePane;
   const isCanvasHidden = hasDetail && !hasSidePane;
   const isCanvasCovered = !useIsFocused() || isCanvasHidden;
   const openDetail = useCallback(
@@ -46,13 +73,16 @@ function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactE
 
   return (
     <View style={styles.layout}>
-      <View style={isCanvasHidden ? styles.hidden : styles.canvas}>
+      <Pane
+        innerEdge={isSplit ? 'right' : undefined}
+        style={isCanvasHidden ? styles.hidden : styles.canvas}
+      >
         {room ? (
           <CanvasScreen
             key={roomId}
             room={room}
             rackId={rackId}
-            visibility={isCanvasCovered ? 'covered' : hasDetail ? 'beside' : 'alone'}
+            visibility={isCanvasCovered ? 'covered' : isSplit ? 'beside' : 'alone'}
             viewportsByRoomId={viewportsByRoomId}
             onOpenDetail={openDetail}
             onBack={() => (!hasDetail && routes.length > 1 ? router.back() : onLeaveRoom(roomId))}
@@ -60,14 +90,15 @@ function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactE
         ) : (
           <NotFoundScreen />
         )}
-      </View>
+      </Pane>
       {/* An idle stack stays behind the canvas: `display: none` would destroy its iOS views. */}
-      <View
+      <Pane
+        innerEdge={isSplit ? 'left' : undefined}
         aria-hidden={!hasDetail}
-        style={hasDetail && hasSidePane ? styles.sidePane : StyleSheet.absoluteFill}
+        style={isSplit ? styles.sidePane : StyleSheet.absoluteFill}
       >
         {detailStack}
-      </View>
+      </Pane>
     </View>
   );
 }

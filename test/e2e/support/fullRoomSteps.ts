@@ -1,6 +1,5 @@
 import { buildInventory } from '../../../bench/sites/buildInventory';
-import { exportInventory } from '../../../src/store/csv/exportInventory';
-import { runTask } from '../../../src/store/model/task';
+import { formatExport } from '../../../dev/cliOutput';
 import { createFullRoom, type FullRoom } from '../../support/fullRooms';
 import type { AppDriver } from './AppDriver';
 import { getDrawing, getViewport, pinchCanvas } from './canvasSteps';
@@ -11,9 +10,8 @@ const SAMPLED_SCALES = [0.1, 0.25, 0.49, 0.51, 1.49, 1.51, 3, 8];
 
 /** Imports `room` into an empty app and opens its canvas, which fits all racks. */
 export async function openFullRoom(app: AppDriver, room: FullRoom) {
-  const { chunks } = runTask(exportInventory(buildInventory(createFullRoom(room))));
   await app.openEmptyApp();
-  await importFile(app, chunks.join(''));
+  await importFile(app, formatExport(buildInventory(createFullRoom(room))));
   await app.tapRows('HQ', 'Hall');
   await app.tapButton('View room canvas');
   await getViewport(app);

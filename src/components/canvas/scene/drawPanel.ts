@@ -3,19 +3,17 @@ import { formatPlacement } from '../../i18n/formatters';
 import { RACK_COLORS } from '../../ui/palette';
 import { NAME_STRIP_HEIGHT, PANEL_PADDING } from '../geometry/portGeometry';
 import { RAIL_WIDTH } from '../geometry/rackGeometry';
-import { getCentre, getRight } from '../geometry/rect';
+import { getCentre, getRight, inflateRect } from '../geometry/rect';
 import type { PlacedPanel } from '../geometry/roomGeometry';
 import { clampNumber, type DetailLevel } from '../viewport/viewport';
 import type { TextStyle } from './SceneBuilder';
-import type { SceneContext } from './sceneContext';
+import { getPinnedTextX, type SceneContext } from './sceneContext';
 import { measureText, truncateText } from './textMetrics';
 
 const TINT_BAR_WIDTH = 4;
 
 // These lengths are in points.
-const PINNED_NAME_INSET = 8;
 const PLACEMENT_GAP = 8;
-const MIN_PINNED_NAME_WIDTH = 120;
 const MIN_VISIBLE_FONT_SIZE = 1;
 
 export function getPanelTint({ role, type }: Panel): 'copper' | 'fibre' | 'equipment' {
@@ -35,20 +33,13 @@ function getNameFontSize({ scale, detailLevel }: SceneContext, { rect }: PlacedP
 }
 
 /** Once the rack's RU numbers leave the view, the name stays at its edge and states the RU. */
-function drawName(context: SceneContext, placedPanel: PlacedPanel): void {
+function drawName(context: SceneContext, placedPanel: PlacedPanel, fontSize: number): void {
   const { builder, scale, visibleRect, detailLevel, t } = context;
   const { panel, rect } = placedPanel;
-  const fontSize = getNameFontSize(context, placedPanel);
-  if (fontSize < MIN_VISIBLE_FONT_SIZE) return;
-
-  const right = getRight(rect) - PANEL_PADDING;
-  const isPinned =
-    visibleRect.x > rect.x - RAIL_WIDTH / 2 &&
-    (right - visibleRect.x) * scale >= MIN_PINNED_NAME_WIDTH;
-  const x = Math.max(
-    rect.x + PANEL_PADDING,
-    isPinned ? visibleRect.x + PINNED_NAME_INSET / scale : 0,
-  );
+  const textRect = inflateRect(rect, -PANEL_PADDING, 0);
+  const right = getRight(textRect);
+  const x = getPinnedTextX(context, textRect);
+  const isPinned = visibleRect.x > rect.x - RAIL_WIDTH / 2 && x > visibleRect.x;
   const y = getPanelNameY(placedPanel, detailLevel);
   const placement = isPinned ? formatPlacement(t, panel) : '';
   const placementWidth = measureText(placement, 'regular') * fontSize + 2 * PLACEMENT_GAP;
@@ -68,10 +59,13 @@ export function drawPanel(context: SceneContext, placedPanel: PlacedPanel): void
   const { panel, rect } = placedPanel;
   const tint = getPanelTint(panel);
   const { faceplate, outline } = RACK_COLORS[tint];
+  const fontSize = getNameFontSize(context, placedPanel);
+  // A panel too small for a name is all tint, since a faceplate would look like an empty RU.
+  const hasName = fontSize >= MIN_VISIBLE_FONT_SIZE;
   context.builder.addRect({ key: `faceplate-${tint}`, layer: 'faceplate', fill: faceplate }, rect);
   context.builder.addRect(
     { key: `tint-${tint}`, layer: 'port', fill: outline },
-    { ...rect, width: TINT_BAR_WIDTH },
+    { ...rect, width: hasName ? TINT_BAR_WIDTH : rect.width },
   );
-  drawName(context, placedPanel);
+  if (hasName) drawName(context, placedPanel, fontSize);
 }

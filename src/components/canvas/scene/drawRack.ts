@@ -6,10 +6,10 @@ import {
   RAIL_WIDTH,
   RU_HEIGHT,
 } from '../geometry/rackGeometry';
-import { getBottom, getCentre, intersectsRect } from '../geometry/rect';
+import { getBottom, getCentre, getRight, intersectsRect } from '../geometry/rect';
 import type { PlacedRack } from '../geometry/roomGeometry';
 import type { PathStyle, TextStyle } from './SceneBuilder';
-import type { SceneContext } from './sceneContext';
+import { getPinnedTextX, type SceneContext } from './sceneContext';
 import { measureText, truncateText } from './textMetrics';
 
 const FRAME_STYLE: PathStyle = { key: 'frame', layer: 'frame', fill: RACK_COLORS.frame };
@@ -35,17 +35,18 @@ function drawCaption(context: SceneContext, { rack, rect }: PlacedRack): void {
   if ((rect.x / RACK_PITCH) % rackStep !== 0 || rect.y < drawnRect.y || y > getBottom(drawnRect))
     return;
 
-  const maxWidth = ((rackStep - 1) * RACK_PITCH + rect.width) * scale;
+  const x = getPinnedTextX(context, rect);
+  const maxWidth = ((rackStep - 1) * RACK_PITCH + getRight(rect) - x) * scale;
   const fontSize = maxWidth < MIN_FULL_CAPTION_WIDTH ? 11 : 15;
   const name = truncateText(rack.name, 'semibold', maxWidth / fontSize);
   const nameStyle: TextStyle = { font: 'semibold', fontSize, fill: colors.text };
-  builder.addText(`${rack.id}:name`, nameStyle, name, { x: rect.x, y });
+  builder.addText(`${rack.id}:name`, nameStyle, name, { x, y });
 
   const height = `· ${t('common.ruCount', { value: rack.heightRU })}`;
   const heightStyle: TextStyle = { font: 'regular', fontSize: 13, fill: colors.secondaryText };
   const offset = measureText(name, 'semibold') * fontSize + CAPTION_GAP;
   if (offset + measureText(height, 'regular') * heightStyle.fontSize > maxWidth) return;
-  builder.addText(`${rack.id}:height`, heightStyle, height, { x: rect.x + offset / scale, y });
+  builder.addText(`${rack.id}:height`, heightStyle, height, { x: x + offset / scale, y });
 }
 
 function drawRackUnits(context: SceneContext, { rack, rect }: PlacedRack): void {

@@ -53,7 +53,9 @@ export function getRackViewport(
 ): Viewport {
   const area = getInsetRect(size);
   const scale = clampNumber(area.width / rackRect.width, MIN_PORTS_SCALE, MAX_PORTS_SCALE);
-  const centred = alignViewport(getCentre(rackRect), getCentre(area), scale);
+  // On a screen narrower than the rack, the side with the RU numbers stays in view.
+  const centreX = Math.max(size.width, rackRect.width * scale) / 2;
+  const centred = alignViewport(getCentre(rackRect), { ...getCentre(area), x: centreX }, scale);
   if (rackRect.height * scale <= area.height) return centred;
   const rackTopY = area.y - rackRect.y * scale;
   if (panels.length === 0) return { ...centred, y: rackTopY };
