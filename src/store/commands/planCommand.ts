@@ -3,6 +3,7 @@ import type { ChangeSet, TablePatch } from '../model/changeSet';
 import { ChangeSetBuilder, type CommandContext } from '../model/ChangeSetBuilder';
 import type { ChangeDescription } from '../model/history';
 import type { Inventory } from '../model/inventory';
+import { updateRevisions } from '../model/revisions';
 import { forEachInBatches, type Task } from '../model/task';
 import { validateChangeSet } from '../model/validateChangeSet';
 import { RejectedCommandError, type RuleViolation } from '../model/validationErrors';
@@ -32,7 +33,9 @@ export type CommandPlan = (ValidPlan & { readonly description: ChangeDescription
 function* applyEdits(builder: ChangeSetBuilder): Task<ValidPlan> {
   const base = builder.inventory;
   const changeSet = builder.build();
-  return { status: 'valid', base, changeSet, draft: yield* applyChangeSet(base, changeSet) };
+  const draft = yield* applyChangeSet(base, changeSet);
+  yield* updateRevisions(draft, changeSet);
+  return { status: 'valid', base, changeSet, draft };
 }
 
 /** Completes the edits in `builder` and validates their final state. It writes nothing. */

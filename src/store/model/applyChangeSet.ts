@@ -14,7 +14,6 @@ import {
   TABLE_NAMES,
 } from './records';
 import { updateReferenceIndexes } from './referenceIndexes';
-import { updateRevisions } from './revisions';
 import { forEachInBatches, type Task } from './task';
 
 /** A unique key stays with its first holder, which is how validation detects the second. */
@@ -89,6 +88,5 @@ export function* applyChangeSet(base: Inventory, changeSet: ChangeSet): Task<Inv
   yield* reindexRecords(draft, changeSet.patchCables, indexPatchCable);
   yield* reindexPortLabels(draft, changeSet);
   yield* updateReferenceIndexes(base, draft, changeSet);
-  yield* updateRevisions(draft, changeSet);
   return draft;
 }

@@ -4,9 +4,6 @@ import type { Task } from './task';
 
 type Tables = { readonly [Table in TableName]: LayeredMap<RecordTypes[Table]> };
 
-/** An empty object whose identity is a cache key: it is replaced when its records change. */
-export type Revision = Readonly<Record<string, never>>;
-
 interface Indexes {
   readonly childIdsByParentId: GroupIndex;
   /** Keyed by `getNameKey`. */
@@ -23,8 +20,8 @@ interface Indexes {
   readonly terminationIdsByReferenceKey: GroupIndex;
   readonly farPortIdByTerminationId: LayeredMap<string>;
   readonly terminationIdsByFarPortId: GroupIndex;
-  /** A panel ID covers its ports with their terminations and cables; `ROOT_ID`, the hierarchy. */
-  readonly revisionById: LayeredMap<Revision>;
+  /** The `Revision` of each panel, and of `ROOT_ID`, that has been edited since the load. */
+  readonly revisionById: LayeredMap<object>;
 }
 
 /**

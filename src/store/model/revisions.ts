@@ -3,10 +3,23 @@ import type { Inventory } from './inventory';
 import { HIERARCHY_TABLES, listCablePortIds, parsePortId, ROOT_ID } from './records';
 import { forEachInBatches, type Task } from './task';
 
-/** Replaces each `Revision` of `draft` that covers a record in `changeSet`. */
+/** An object whose identity is a cache key: it is replaced when the records it covers change. */
+export type Revision = object;
+
+/** Covers all buildings, rooms, racks and panels of a fully loaded `inventory`. */
+export function getHierarchyRevision(inventory: Inventory): Revision {
+  return inventory.revisionById.get(ROOT_ID) ?? inventory.buildings;
+}
+
+/** Covers the ports of `panelId`, with their terminations and patch cables, once they are loaded. */
+export function getPanelRevision(inventory: Inventory, panelId: string): Revision {
+  return inventory.revisionById.get(panelId) ?? inventory.panels.get(panelId) ?? {};
+}
+
+/** Replaces each `Revision` of `draft` that covers a record in `changeSet`. Loading needs none. */
 export function* updateRevisions(draft: Inventory, changeSet: ChangeSet): Task {
   if (HIERARCHY_TABLES.some((table) => changeSet[table].length > 0)) {
-    draft.revisionById.set(ROOT_ID, draft.childIdsByParentId.get(ROOT_ID) && {});
+    draft.revisionById.set(ROOT_ID, {});
   }
 
   const panelIds = new Set<string>();
@@ -22,6 +35,6 @@ export function* updateRevisions(draft: Inventory, changeSet: ChangeSet): Task {
     if (after) listCablePortIds(after).forEach(addPanelOfPort);
   });
   yield* forEachInBatches(panelIds, (panelId) =>
-    draft.revisionById.set(panelId, draft.panels.get(panelId)?.portCount ? {} : undefined),
+    draft.revisionById.set(panelId, draft.panels.get(panelId) && {}),
   );
 }

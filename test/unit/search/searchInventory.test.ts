@@ -3,6 +3,7 @@ import { addSampleSite } from '../../../dev/sample/sampleSite';
 import { deleteRecord, saveRecord } from '../../../src/store/commands/hierarchy';
 import { savePatchCable } from '../../../src/store/commands/patchCables';
 import { savePortLabel } from '../../../src/store/commands/ports';
+import { deleteTermination } from '../../../src/store/commands/terminations';
 import type { Inventory } from '../../../src/store/model/inventory';
 import { getPresentCable } from '../../../src/store/model/lookups';
 import { formatPortTitle, formatRecordPath, getPortPath } from '../../../src/store/model/paths';
@@ -189,10 +190,24 @@ describe('the index', () => {
     expect(searchTitles(store, 'desk')).toEqual(['P-1']);
   });
 
+  test('follows the first edit after a restart', async () => {
+    const site = createSiteWithDevices('Desk');
+    const { store: firstStore, database } = await openTestStore();
+    await firstStore.executeCommand(createCopyCommand(site.inventory));
+    const { store } = await openTestStore(database);
+    expect(searchTitles(store, 'desk')).toEqual(['P-1']);
+    await store.executeCommand((builder) =>
+      deleteTermination(builder, site.getPortId('P-1'), 'destination'),
+    );
+    expect(searchTitles(store, 'desk')).toEqual([]);
+  });
+
   test('reads only the edited panel again', () => {
     const site = new TestSite().labelPort('A-1', 'a').labelPort('B-1', 'b');
     const before = runTask(buildSearchIndex(site.inventory));
-    const after = runTask(buildSearchIndex(site.labelPort('B-2', 'c').inventory));
+    const after = runTask(
+      buildSearchIndex(site.addTermination('B-2', 'source', { device: 'c' }).inventory),
+    );
     expect(after.hierarchyBlocks).toBe(before.hierarchyBlocks);
     expect(after.portBlocks[0]).toBe(before.portBlocks[0]);
     expect(after.portBlocks[1]!.entries).toHaveLength(2);

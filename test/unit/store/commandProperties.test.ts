@@ -65,7 +65,8 @@ function listSortedEntries(map: LayeredMap<unknown>) {
 function describeInventory(inventory: Inventory) {
   const maps = Object.entries(inventory).map(([mapName, map]) => [mapName, listSortedEntries(map)]);
   const searchResults = RANDOM_NAMES.map((name) => searchInventory(inventory, name));
-  return { ...Object.fromEntries(maps), searchResults };
+  // Revisions are cache keys that exist only after an edit; `searchResults` depends on them.
+  return { ...Object.fromEntries(maps), revisionById: undefined, searchResults };
 }
 
 async function expectDatabaseToEqualStore(database: FakeDatabase, store: InventoryStore) {

@@ -27,7 +27,7 @@ function listPortRecords(inventory: Inventory, port: Port): PortRecord[] {
   ].filter((record) => record !== undefined);
 }
 
-export interface PortField {
+interface PortField {
   readonly name: PortFieldName;
   readonly value: string;
 }

@@ -1,6 +1,7 @@
-import type { Inventory, Revision } from '../../model/inventory';
+import type { Inventory } from '../../model/inventory';
 import { listChildren, listPorts } from '../../model/lookups';
 import { HIERARCHY_TABLES, type HierarchyTable, ROOT_ID } from '../../model/records';
+import { getHierarchyRevision, getPanelRevision, type Revision } from '../../model/revisions';
 import { forEachInBatches, type Task } from '../../model/task';
 import { listPortFields } from './portFields';
 import { foldSearchText, joinFields, RECORD_SEPARATOR } from './searchText';
@@ -124,7 +125,7 @@ function buildPortBlock(inventory: Inventory, panelId: string, pathText: string)
 }
 
 function getPortBlock(inventory: Inventory, panel: HierarchyEntry): SearchBlock {
-  const revision = inventory.revisionById.get(panel.id) ?? {};
+  const revision = getPanelRevision(inventory, panel.id);
   const cachedBlock = portBlockCache.get(revision);
   if (cachedBlock?.pathText === panel.childPathText) return cachedBlock;
   const block = buildPortBlock(inventory, panel.id, panel.childPathText);
@@ -133,14 +134,15 @@ function getPortBlock(inventory: Inventory, panel: HierarchyEntry): SearchBlock 
 }
 
 /**
- * Returns the index of `inventory`, reading again only the panels that changed since an earlier
- * call. A commit may interleave with this task: that result is then outdated, but no later one is.
+ * Returns the index of a fully loaded `inventory`, reading again only the ports of panels that
+ * changed since an earlier call. If a commit interleaves with this task, its result is outdated,
+ * but no later one is.
  */
 export function* buildSearchIndex(inventory: Inventory): Task<SearchIndex> {
   const cachedIndex = indexCache.get(inventory);
   if (cachedIndex) return cachedIndex;
 
-  const revision = inventory.revisionById.get(ROOT_ID) ?? {};
+  const revision = getHierarchyRevision(inventory);
   const hierarchyIndex =
     hierarchyIndexCache.get(revision) ?? (yield* buildHierarchyIndex(inventory));
   hierarchyIndexCache.set(revision, hierarchyIndex);
