@@ -3,6 +3,7 @@ import type { LineError } from '../csv/lineErrors';
 /** Components translate a code as `schedule.errors.<code>`. */
 export type ScheduleErrorCode =
   | 'noPanel'
+  | 'otherHeader'
   | 'missingPort'
   | 'missingName'
   | 'unreadablePort'

@@ -58,6 +58,8 @@ export interface PortReference {
   /** The panel or equipment, if the cell names one. */
   readonly ownerName?: string;
   readonly portName: string;
+  /** Whether a word for "port" separates the two, which leaves no doubt about the split. */
+  readonly hasPortWord?: boolean;
 }
 
 /** Splits a cell that may name its own panel or switch: `A12`, `1A-B07`, `SW-1 Gi1/0/7`. */
@@ -71,6 +73,9 @@ export function splitPortReference(text: string): PortReference {
   const [prefix, digits] = splitTrailingDigits(text);
   // Alone, P is one of the lettered panels, and not short for "port".
   const ownerName = /^P\W?$/.test(prefix) ? 'P' : trimPrefix(prefix);
+  if (ownerName && digits && /[^\W\d]{2}/.test(prefix.slice(ownerName.length))) {
+    return { ownerName, portName: digits, hasPortWord: true };
+  }
   // `SW-1` alone is a switch, and not port 1 of SW.
   const isWholeName = !/[\d/:]/.test(prefix) && /^[a-z]+$/i.test(ownerName) && isSwitchName(text);
   return ownerName && digits && !isWholeName ? { ownerName, portName: digits } : { portName: text };

@@ -26,8 +26,13 @@ function listFillRules(request: ScheduleRequest): FillRule[] {
   return END_SIDES.flatMap((side) => {
     const fields = FIELDS_BY_SIDE[side];
     const { building, room, rack, panel, panelOrDevice, ruPosition, port } = fields;
-    const switchFields = [fields.switchRack, fields.switch, fields.switchRuPosition];
-    const panelFields = [building, room, rack, panel, panelOrDevice, ruPosition];
+    const switchFields = [
+      fields.switchRack,
+      fields.switch,
+      fields.switchRuPosition,
+      fields.switchModule,
+    ];
+    const panelFields = [building, room, rack, panel, panelOrDevice, ruPosition, fields.module];
     const rules = [
       ...panelFields.map((field, index) => ({
         field,

@@ -1,4 +1,5 @@
 import { validateText } from '../../model/fieldRules';
+import { MAX_TEXT_LENGTHS } from '../../model/limits';
 import { foldAccents } from '../../model/names';
 import {
   DEFAULT_NOTATION,
@@ -7,16 +8,11 @@ import {
   type RangeNotation,
 } from '../cells/expandRange';
 import { isFibreText } from '../cells/portKinds';
-import type { ScheduleField } from '../mapping/scheduleFields';
+import { MODULE_FIELDS, PORT_FIELDS, type ScheduleField } from '../mapping/scheduleFields';
 import { RejectedRowError, type ScheduleErrorCode } from '../scheduleErrors';
 import { DATE_PATTERN, PORT_DATE_PATTERN } from '../vocabulary/cellWords';
 import type { ScheduleRow } from './readScheduleRows';
-import {
-  getFieldHeader,
-  PORT_FIELDS,
-  type RowValues,
-  type ScheduleRequest,
-} from './scheduleRequest';
+import { getFieldHeader, type RowValues, type ScheduleRequest, takeValue } from './scheduleRequest';
 
 /** These are paired with a range of ports if they list as many names, and otherwise repeated. */
 const PAIRED_FIELDS = [
@@ -63,7 +59,7 @@ function validateCells(request: ScheduleRequest, values: RowValues): void {
       rejectCell(request, 'formulaError', field, value);
     }
     const isPort = PORT_FIELDS.includes(field);
-    if (isPort) requireValidText(value, 'text');
+    if (value.length > MAX_TEXT_LENGTHS.text) requireValidText(value, 'text');
     if (!isPort && !/outlet|panel|rack/.test(field)) continue;
     if (
       (/^\d/.test(value) && DATE_PATTERN.test(foldAccents(value))) ||
@@ -124,4 +120,14 @@ export function createRowExpander(
       ...Object.fromEntries(lists.map(([field, names]) => [field, names[index]])),
     }));
   };
+}
+
+/** Makes port 7 of slot 2 the port `2/7`, so that it differs from port 7 of every other slot. */
+export function prefixModules(values: RowValues): RowValues {
+  MODULE_FIELDS.forEach((moduleField, portField) => {
+    if (values[moduleField] && /^\d+$/.test(values[portField] ?? '')) {
+      values[portField] = `${takeValue(values, moduleField)}/${values[portField]}`;
+    }
+  });
+  return values;
 }

@@ -16,7 +16,7 @@ import {
 } from '../cells/portNames';
 import { type EndSide, FIELDS_BY_SIDE, type ScheduleField } from '../mapping/scheduleFields';
 import { collectRejection, RejectedRowError, type RejectionsByLine } from '../scheduleErrors';
-import { createRowExpander, rejectCell } from './expandRows';
+import { createRowExpander, prefixModules, rejectCell } from './expandRows';
 import type { ScheduleRow } from './readScheduleRows';
 import { type RowValues, type ScheduleRequest, takeValue } from './scheduleRequest';
 
@@ -210,7 +210,12 @@ class CircuitParser {
     if (!panel) {
       const reference = splitPortReference(text);
       const { ownerName } = reference;
-      if (ownerName && (this.findRoleByName(ownerName) || isInterfaceName(reference.portName))) {
+      if (
+        ownerName &&
+        (reference.hasPortWord ||
+          this.findRoleByName(ownerName) ||
+          isInterfaceName(reference.portName))
+      ) {
         [panel, portName] = [ownerName, reference.portName];
       } else if (side === 'near' && /\d/.test(text)) {
         panel = row.target.switch;
@@ -243,7 +248,9 @@ export function* parseCircuits(
   yield* forEachWithProgress(rows, (row) => {
     if (circuits.length > MAX_CIRCUIT_COUNT) return;
     collectRejection(rejections, row.line, () => {
-      circuits.push(...expandRow(row.values).map((values) => parser.parseCircuit(row, values)));
+      circuits.push(
+        ...expandRow(row.values).map((values) => parser.parseCircuit(row, prefixModules(values))),
+      );
     });
   });
   return circuits.length > MAX_CIRCUIT_COUNT ? undefined : circuits;

@@ -9,15 +9,20 @@ import { normalizePortCell } from '../cells/portNames';
 import { listSampleCells } from '../mapping/columnProfiles';
 import {
   LOCATION_LEVELS,
+  PORT_FIELDS,
   type ScheduleField,
   type ScheduleTarget,
   TARGET_LEVELS,
 } from '../mapping/scheduleFields';
-import { createRepeatedHeaderTest, listFilledCells } from '../mapping/scheduleTable';
+import {
+  createRepeatedHeaderTest,
+  isPortHeaderRow,
+  listFilledCells,
+} from '../mapping/scheduleTable';
 import type { RejectionsByLine } from '../scheduleErrors';
 import { TOTAL_ROW_PATTERN } from '../vocabulary/cellWords';
 import { FillDownState } from './FillDownState';
-import { formatNote, PORT_FIELDS, type RowValues, type ScheduleRequest } from './scheduleRequest';
+import { formatNote, type RowValues, type ScheduleRequest } from './scheduleRequest';
 
 export interface ScheduleRow {
   readonly line: number;
@@ -47,6 +52,8 @@ class RowReader {
   /** A row with one cell that is a section's name if the port numbers start again below it. */
   private pendingTitle?: { line: number; text: string; values: RowValues };
   private sectionStart?: 'named' | 'unnamed';
+  /** The line of a header whose columns differ from the mapped ones. */
+  private otherHeaderLine?: number;
   private sectionCount = 1;
   private previousPortNumber = Infinity;
 
@@ -66,8 +73,10 @@ class RowReader {
   readRow(row: CsvRow): void {
     if (this.isRepeatedHeader(row)) {
       this.sectionStart ??= 'unnamed';
+      this.otherHeaderLine = undefined;
       return;
     }
+    if (isPortHeaderRow(row)) this.otherHeaderLine = row.line;
     const { values, notes, filledCount, firstText } = this.readCells(row);
     if (filledCount === 0) return;
     const isTitle = filledCount === 1 && !this.isPortText(values.port);
@@ -77,7 +86,14 @@ class RowReader {
     ) {
       return;
     }
-    if (firstText !== values.outlet && TOTAL_ROW_PATTERN.test(foldAccents(firstText))) {
+    if (this.otherHeaderLine) {
+      const { line } = row;
+      this.rejections.set(line, {
+        line,
+        code: 'otherHeader',
+        conflictingLine: this.otherHeaderLine,
+      });
+    } else if (firstText !== values.outlet && TOTAL_ROW_PATTERN.test(foldAccents(firstText))) {
       this.rejectRow(row.line, firstText);
     } else if (isTitle) {
       this.rejectPendingTitle();

@@ -22,13 +22,6 @@ export interface ScheduleRequest {
 
 export type RowValues = Partial<Record<ScheduleField, string>>;
 
-export const PORT_FIELDS: readonly ScheduleField[] = [
-  'port',
-  'far.port',
-  'switchPort',
-  'far.switchPort',
-];
-
 /** Removes and returns a value. The values that no record takes go to the comment. */
 export function takeValue(values: RowValues, field: ScheduleField): string | undefined {
   const value = values[field];

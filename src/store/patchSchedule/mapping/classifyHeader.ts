@@ -32,6 +32,8 @@ const SUBJECT_RULES = [
   ['cableType', 'type'],
   ['switchPort', 'switch', 'port'],
   ['switchPort', 'switch', 'interface'],
+  ['port', 'module', 'port'],
+  ['module', 'module'],
   ['switchRuPosition', 'switch', 'ruPosition'],
   ['switchRack', 'switch', 'rack'],
   ['unmapped', 'switch', 'room'],

@@ -60,9 +60,12 @@ function refineEndColumn(columns: Columns, column: ColumnProfile): HeaderSubject
   const hasPort = filterBySubject(sideColumns, ...PORT_SUBJECTS).length > 0;
   const hasOwner = filterBySubject(sideColumns, 'panel', 'device', 'switch').length > 0;
   if (hasPort || hasOwner) return hasOwner ? (hasPort ? 'unmapped' : 'port') : 'device';
+  const nextColumn = columns[column.index + 1];
+  const hasOtherPort = filterBySubject(columns, ...PORT_SUBJECTS).length > 1;
+  if (hasOtherPort && hasSubject(nextColumn, 'port', 'interface') && !nextColumn?.side)
+    return 'device';
   if (columns.some(({ side }) => side && side !== column.side)) return 'panelPort';
   if (holdsMostly(column, isSwitchPort)) return 'switchPort';
-  if (hasSubject(columns[column.index + 1], 'port', 'interface')) return 'device';
   if (holdsMostly(column, isSwitchName)) return 'switch';
   const namesPanel = (value: string): boolean => isPanelName(value) && isPanelAndPort(value);
   return holdsMostly(column, namesPanel) ? 'panelPort' : 'device';
@@ -70,9 +73,10 @@ function refineEndColumn(columns: Columns, column: ColumnProfile): HeaderSubject
 
 /** Returns the panel, switch, device or outlet column that a plain `Port` column follows. */
 function findPortOwner(columns: Columns, column: ColumnProfile): ColumnProfile | undefined {
-  const sideColumns = column.side ? columns.filter(({ side }) => side === column.side) : columns;
+  const sideColumns = columns.filter(({ side }) => !side || !column.side || side === column.side);
   const owners = filterBySubject(sideColumns, 'panel', 'switch', 'device', 'outlet');
-  if (column.side && owners.length === 1) return owners[0];
+  const sideOwners = owners.filter(({ side }) => side && side === column.side);
+  if (sideOwners.length === 1) return sideOwners[0];
   const previousColumn = sideColumns
     .filter((other) => other.index < column.index)
     .filter((other) => owners.includes(other) || hasSubject(other, ...PORT_SUBJECTS))
@@ -106,7 +110,7 @@ function refinePortColumn(columns: Columns, column: ColumnProfile): HeaderSubjec
     return 'devicePort';
   }
   if (hasSubject(owner, 'panel') && (!hasInterfaces || column.side)) return 'panelPort';
-  if (hasInterfaces && (hasPanel || !column.side)) return 'switchPort';
+  if (hasInterfaces && (hasPanel || hasOtherPanelPort || !column.side)) return 'switchPort';
   if (column.side || !hasOtherPanelPort) return 'panelPort';
   if (hasSubject(owner, 'outlet')) return 'outletPort';
   return hasSwitchPort ? 'panelPort' : 'switchPort';
@@ -115,11 +119,12 @@ function refinePortColumn(columns: Columns, column: ColumnProfile): HeaderSubjec
 /** Finds the panel's port among columns whose headers do not say "port". */
 function findMissingPanelPort(columns: Columns): ColumnProfile | undefined {
   const panels = filterBySubject(columns, 'panel');
-  const numbers = filterBySubject(columns, 'number', 'portLabel', 'strandPair').filter((column) =>
-    holdsMostly(column, isPlainPort),
+  const numbers = filterBySubject(columns, 'number', 'portLabel', 'strandPair', 'module').filter(
+    (column) => holdsMostly(column, isPlainPort),
   );
   const holdsPorts = (column: ColumnProfile): boolean =>
     hasDistinctValues(column) && holdsMostly(column, (value) => /\d[a-z]?$/i.test(value));
+  const isSchedule = filterBySubject(columns, 'panel', 'outlet', 'switch', 'switchPort').length > 0;
   const unnamedColumns = filterBySubject(columns, undefined, 'name', 'label', 'portLabel');
   return (
     panels.find((panel) => holdsPorts(panel) && panel.values.length * 2 > panel.cells.length) ??
@@ -128,7 +133,7 @@ function findMissingPanelPort(columns: Columns): ColumnProfile | undefined {
     filterBySubject(columns, 'patchCableId').find(holdsPorts) ??
     unnamedColumns.find((column) => holdsPorts(column) && holdsMostly(column, isPanelAndPort)) ??
     numbers[0] ??
-    unnamedColumns.find((column) => holdsMostly(column, isPlainPort)) ??
+    unnamedColumns.find((column) => isSchedule && holdsMostly(column, isPlainPort)) ??
     panels.find(holdsPorts) ??
     filterBySubject(columns, 'outlet', 'cableId').find((column) =>
       holdsMostly(column, panels.length > 0 ? isPlainPort : isPanelAndPort),

@@ -9,9 +9,11 @@ export const END_FIELDS = [
   'ruPosition',
   'panel',
   'panelOrDevice',
+  'module',
   'port',
   'portKind',
   'switch',
+  'switchModule',
   'switchPort',
   'switchRack',
   'switchRuPosition',
@@ -50,6 +52,16 @@ function mapEndFields(prefix: '' | 'far.'): Record<EndField, ScheduleField> {
 
 export const FIELDS_BY_SIDE = { near: mapEndFields(''), far: mapEndFields('far.') } as const;
 export const END_SIDES = ['near', 'far'] as const;
+
+/** Each port field with the field of the slot, cassette or stack member that it is numbered in. */
+export const MODULE_FIELDS: ReadonlyMap<ScheduleField, ScheduleField> = new Map([
+  ['port', 'module'],
+  ['far.port', 'far.module'],
+  ['switchPort', 'switchModule'],
+  ['far.switchPort', 'far.switchModule'],
+] as const);
+
+export const PORT_FIELDS: readonly ScheduleField[] = Array.from(MODULE_FIELDS.keys());
 
 /** How a row that names two panel ports joins them. */
 export const LINK_KINDS = ['automatic', 'patchCable', 'trunk'] as const;

@@ -48,6 +48,13 @@ export function scoreHeaderRow(row: CsvRow): number {
   return score;
 }
 
+/** Whether `row` is a complete header: it has no number, and names a port among other columns. */
+export function isPortHeaderRow(row: CsvRow | undefined): boolean {
+  if (!row || row.cells.some((cell) => /[\d:：]/.test(cell))) return false;
+  const namesPort = (cell: string): boolean => /port$/i.test(classifyHeader(cell).subject ?? '');
+  return scoreHeaderRow(row) >= 2 && listFilledCells(row).some(namesPort);
+}
+
 /** Whether `row` can be one of the two rows of a header, such as `A end | Z end`. */
 function isHeaderPart(row: CsvRow | undefined): row is CsvRow {
   if (!row) return false;
@@ -66,7 +73,10 @@ export function suggestHeaderIndex(rows: readonly CsvRow[]): number {
     const isText = rows[index]?.cells.every((cell) => !/\d/.test(cell));
     return isText && index < HEADER_SEARCH_ROW_COUNT ? index : NO_HEADER_INDEX;
   }
-  const index = scores.indexOf(bestScore);
+  // A later section may have more columns, but the rows above it must not become titles.
+  const index = scores.findIndex(
+    (score, other) => score === bestScore || (score >= 2 && isPortHeaderRow(rows[other])),
+  );
   const nextRow = rows[index + 1];
   return isHeaderPart(nextRow) && listFilledCells(nextRow).length > 1 ? index + 1 : index;
 }
@@ -157,13 +167,8 @@ export function* buildScheduleTable(source: CsvTable, headerIndex: number): Task
 
 /** Returns a test for rows that repeat a header row, as at the top of each printed page. */
 export function createRepeatedHeaderTest(table: ScheduleTable): (row: CsvRow) => boolean {
-  const getCellKeys = ({ cells }: CsvRow): string[] =>
-    table.columns.map(({ cellIndex }) => cells[cellIndex]?.trim().toLowerCase() ?? '');
-  const headerKeys = table.headerRows.map(getCellKeys);
+  const getCellKey = (cell = ''): string => cell.trim().toLowerCase();
+  const headerKeys = table.headerRows.map(({ cells }) => cells.map(getCellKey));
   return ({ cells }) =>
-    headerKeys.some((keys) =>
-      table.columns.every(
-        ({ cellIndex }, index) => (cells[cellIndex]?.trim().toLowerCase() ?? '') === keys[index],
-      ),
-    );
+    headerKeys.some((keys) => keys.every((key, index) => !key || key === getCellKey(cells[index])));
 }

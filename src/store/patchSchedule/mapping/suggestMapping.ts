@@ -12,7 +12,13 @@ import {
   holdsMostly,
 } from './columnProfiles';
 import { refineSubjects } from './refineSubjects';
-import { END_SIDES, type EndSide, FIELDS_BY_SIDE, type ScheduleMapping } from './scheduleFields';
+import {
+  END_SIDES,
+  type EndSide,
+  FIELDS_BY_SIDE,
+  MODULE_FIELDS,
+  type ScheduleMapping,
+} from './scheduleFields';
 import type { ScheduleTable } from './scheduleTable';
 
 type Columns = readonly ColumnProfile[];
@@ -101,18 +107,43 @@ function claimSwitches(columns: Columns): void {
       claimField(columns, FIELDS_BY_SIDE[side][subject], listSideColumns(columns, side, subject));
     }
   }
-  const hasSwitchInterfaces = filterBySubject(columns, 'devicePort').some(
-    (column) => !column.field && holdsMostly(column, isSwitchInterfaceName),
-  );
-  const switches = filterBySubject(columns, 'device').filter(
-    (column) =>
-      !column.field &&
-      (holdsMostly(column, isSwitchName) ||
-        (hasSwitchInterfaces && hasSubject(columns[column.index + 1], 'devicePort'))),
-  );
-  if (switches.length === 0 || findByField(columns, 'switch')) return;
-  claimField(columns, 'switch', switches);
-  claimField(columns, 'switchPort', filterBySubject(columns, 'devicePort'));
+}
+
+/** A device column holds switches if its values say so. Beside two panels, both are equipment. */
+function claimEquipment(columns: Columns): void {
+  const devices = filterBySubject(columns, 'device').filter(({ field }) => !field);
+  const hasFarEnd = findByField(columns, 'far.port') !== undefined;
+  const isAtBothEnds =
+    hasFarEnd && END_SIDES.every((side) => devices.some((column) => column.side === side));
+  for (const device of devices) {
+    const ports = filterBySubject(columns, 'devicePort').filter(
+      ({ field, side, index }) =>
+        !field && (side && device.side ? side === device.side : index > device.index),
+    );
+    const [port] = ports;
+    const hasSwitchInterfaces =
+      port?.index === device.index + 1 && holdsMostly(port, isSwitchInterfaceName);
+    if (!isAtBothEnds && !hasSwitchInterfaces && !holdsMostly(device, isSwitchName)) continue;
+    const fields = FIELDS_BY_SIDE[(hasFarEnd && device.side) || 'near'];
+    claimField(columns, fields.switch, [device]);
+    if (device.field) claimField(columns, fields.switchPort, ports);
+  }
+}
+
+/** A slot, cassette or stack member belongs to the next port column, or else to the last one. */
+function claimModules(columns: Columns): void {
+  const ports = columns.filter(({ field }) => field && MODULE_FIELDS.has(field));
+  const isMemberNumber = (column: ColumnProfile): boolean =>
+    holdsMostly(column, (value) => /^\d$/.test(value));
+  const modules = [
+    ...filterBySubject(columns, 'module'),
+    ...filterBySubject(columns, 'switch', 'lengthUnit').filter(isMemberNumber),
+  ];
+  for (const column of modules) {
+    const portField = (ports.find(({ index }) => index > column.index) ?? ports.at(-1))?.field;
+    const field = portField && MODULE_FIELDS.get(portField);
+    if (field) claimField(columns, field, [column]);
+  }
 }
 
 function fillDown(cells: readonly string[]): string[] {
@@ -196,6 +227,8 @@ export function suggestMapping(table: ScheduleTable): ScheduleMapping {
   assignSides(columns);
   for (const side of END_SIDES) claimEnd(columns, side);
   claimSwitches(columns);
+  claimEquipment(columns);
+  claimModules(columns);
   for (const subject of DIRECT_SUBJECTS) {
     claimField(columns, subject, filterBySubject(columns, subject));
   }

@@ -20,6 +20,8 @@ export const HEADER_WORDS = {
     パッチパネル パネル 成端箱 パッチ盤`,
   port: `port ports prt position pos termination anschluss buchse porta porte puerto puertos boca
     端口 端子 口 ポート`,
+  module: `module slot cassette tray blade card member stack-member stack-unit switch-unit carte modul
+    kassette einschub modulo cassetta scheda casete tarjeta ranura 模块 槽位 槽 スロット モジュール カセット`,
   interface: `interface intf iface int nic schnittstelle interfaccia interfaz 接口 インターフェース
     インタフェース インターフェイス`,
   switch: `switch sw hub stack commutateur actif commutatore conmutador 交换机 スイッチ ハブ
@@ -31,7 +33,7 @@ export const HEADER_WORDS = {
     desk workstation prise prise-murale dose dosen datendose netzwerkdose anschlussdose wanddose presa
     presa-utente borchia pdl postazione toma toma-de-red roseta punto puesto 信息插座 信息点 点位 插座
     面板 工位 情報コンセント コンセント アウトレット ローゼット モジュラージャック`,
-  cable: `cable cabling run link wire liaison kabel leitung cavo enlace 线缆 电缆 网线 光缆 线 ケーブル 配線`,
+  cable: `cable cabling run link circuit wire liaison kabel leitung cavo enlace 线缆 电缆 网线 光缆 线 ケーブル 配線`,
   patchCable: `patch patched patching cord lead jumper cordon jarretière brassage brassé gepatcht
     rangierkabel bretella permuta permutazione latiguillo parcheo 跳线 跳纤 パッチコード パッチ`,
   trunk: `trunk backbone riser tie rocade steigleitung dorsale troncal 主干 幹線`,

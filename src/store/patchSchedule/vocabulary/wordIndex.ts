@@ -1,8 +1,8 @@
 import { foldAccents } from '../../model/names';
 
-/** Returns `text` without case, accents, spaces and ASCII punctuation. */
+/** Returns `text` without case, accents, spaces and punctuation. */
 export function getWordKey(text: string): string {
-  return foldAccents(text).replace(/[\s!-/:-@[-`{-~’]/g, '');
+  return foldAccents(text).replace(/[\s!-/:-@[-`{-~’‐-―（）]/g, '');
 }
 
 /** Returns the keys of a whitespace-separated word list. A phrase is written with hyphens. */
