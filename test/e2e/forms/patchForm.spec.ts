@@ -117,6 +117,18 @@ test('a planned move offers patched ports and marks reserved ones', async ({ app
   await expect(getPortChoice(app, 7)).toBeChecked();
 });
 
+test('a reserved port can be patched but not planned twice', async ({ app }) => {
+  await patchPort(app, { port: 9 }, {}, 'Planned');
+  await app.tapButton('Add patch cable');
+  await pickPort(app, { port: 10 });
+  await app.tapRadio('Planned');
+  await app.tapButton('Save');
+  await expect(app.getText('A-4 is already reserved by a planned cable')).toBeInViewport();
+  await app.tapRadio('Installed');
+  await app.saveForm();
+  await expect(getPortSection(app, 'Patch cable')).toContainText('B-10');
+});
+
 test('a failed write keeps the input, and leaving asks first', async ({ app, page }) => {
   await app.tapButton('Add patch cable');
   await pickPort(app, { port: 8 });

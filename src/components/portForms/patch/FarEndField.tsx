@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPlannedCable, getPresentCable } from '../../../store/model/lookups';
@@ -39,9 +39,12 @@ function OtherCableWarning({
 export function FarEndField({ form, target }: PatchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { control, clearErrors } = form;
-  const externalLabel = useWatch({ control, name: 'externalLabel' });
+  const labelController = useController({ control, name: 'externalLabel' });
+  const externalLabel = labelController.field.value;
   const { field, fieldState } = useController({ control, name: 'toPortId' });
   const [kind, setKind] = useState<FarEndKind>(externalLabel.trim() ? 'externalLabel' : 'toPortId');
+  const error =
+    fieldState.error ?? (kind === 'toPortId' ? labelController.fieldState.error : undefined);
   const portName = usePortName(field.value);
   const isPlanningMove = target.intent === 'planMove';
   const label = t(isPlanningMove ? 'portForms.patch.newFarEnd' : 'common.fields.farEnd');
@@ -66,9 +69,9 @@ export function FarEndField({ form, target }: PatchFieldProps): ReactElement {
           value={kind}
           onChange={setKind}
         />
-        {!!fieldState.error?.message && (
-          <Banner tone="error" title={fieldState.error.message}>
-            {fieldState.error.type === 'farEndConflict' && (
+        {!!error?.message && (
+          <Banner tone="error" title={error.message}>
+            {error.type === 'farEndConflict' && (
               <Row isWrapping gap={0} style={styles.clearButtons}>
                 <TextButton
                   size="small"

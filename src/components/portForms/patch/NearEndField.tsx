@@ -3,17 +3,23 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatPortName } from '../../../store/model/paths';
 import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
 import { RowGroup } from '../../ui/Card';
 import { Field } from '../../ui/Field';
 import { ListRow } from '../../ui/ListRow';
 import { CableEndPicker, type PatchFieldProps } from './CableEndPicker';
 
-/** The end from which the form was opened. It becomes a picker when the user moves it. */
-export function NearEndField({ form, target }: PatchFieldProps): ReactElement {
+/** The end from which the form was opened. A fixed end is shown only when it has an error. */
+export function NearEndField({
+  form,
+  target,
+  isMovable,
+}: PatchFieldProps & { readonly isMovable: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { error } = useController({ control: form.control, name: 'fromPortId' }).fieldState;
   const [isMoving, setIsMoving] = useState(false);
   const label = t('portForms.patch.nearEnd');
+  if (!isMovable) return error?.message ? <Banner tone="error" title={error.message} /> : null;
   return (
     <Field label={label} error={error?.message}>
       {isMoving ? (

@@ -8,7 +8,7 @@ import { LengthField } from '../LengthField';
 import { SuggestionField } from '../SuggestionField';
 import type { PatchFieldProps } from './CableEndPicker';
 
-function StatusField({ form: { control }, target }: PatchFieldProps): ReactElement {
+function StatusField({ form: { control, clearErrors }, target }: PatchFieldProps): ReactElement {
   const { t } = useTranslation();
   const status = useWatch({ control, name: 'status' });
   const pendingStatus = target.cable?.status === 'plannedRemoval' ? 'plannedRemoval' : 'planned';
@@ -19,6 +19,7 @@ function StatusField({ form: { control }, target }: PatchFieldProps): ReactEleme
       name="status"
       label={t('common.fields.status')}
       hint={status === 'planned' ? t('portForms.patch.plannedHint') : undefined}
+      onValueChange={() => clearErrors(['fromPortId', 'toPortId'])}
       options={statuses.map((value) => ({ value, label: t(`common.patchStatuses.${value}`) }))}
     />
   );

@@ -87,7 +87,7 @@ function PatchForm({ target, onContinue }: PatchFormProps): ReactElement {
       }
     >
       {intent === 'planMove' && <PlannedMoveNotice {...target} />}
-      {editedCable && <NearEndField form={form} target={target} />}
+      <NearEndField form={form} target={target} isMovable={!!editedCable} />
       <FarEndField form={form} target={target} />
       <PatchDetailFields form={form} target={target} />
     </FormScreen>
