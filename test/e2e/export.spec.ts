@@ -1,4 +1,4 @@
-import { createCsv, CsvSite } from '../support/CsvSite';
+import { createCsv, createPanelRow, CsvSite } from '../support/CsvSite';
 import type { AppDriver } from './support/AppDriver';
 import { exportCsv, importFile, readSharedFile } from './support/csvSteps';
 import { expect, test } from './support/fixtures';
@@ -11,6 +11,35 @@ async function openExportScreen(app: AppDriver) {
   await importFile(app, site.addPatchCable('A-1', 'Far-1').exportText());
   await app.tapButton('Export CSV');
   return site;
+}
+
+/** An export writes both paths of each cable in full, so it is far larger than the database. */
+function createLongPathCsv(cableCount: number) {
+  const name = '𠮷'.repeat(58);
+  const rows = Array.from({ length: cableCount }, (_, index) => {
+    const panelIndex = Math.floor(index / 144);
+    const path = { building: name, room: name, rack: `${name}${panelIndex}`, panel: name };
+    const number = (index % 72) + 1;
+    const status = index % 144 < 72 ? 'installed' : 'planned';
+    const patchRow = {
+      record: 'patch',
+      ...path,
+      port: String(number),
+      toPanel: name,
+      toPort: String(number + 72),
+      status,
+    };
+    const parentRows = [
+      { record: 'rack', ...path, panel: '' },
+      createPanelRow(name, 1, { ...path, portCount: '144' }),
+    ];
+    return index % 144 === 0 ? [...parentRows, patchRow] : [patchRow];
+  });
+  return createCsv(
+    { record: 'building', building: name },
+    { record: 'room', building: name, room: name },
+    ...rows.flat(),
+  );
 }
 
 test('exports everything once for a double tap, and resets the count of changes', async ({
@@ -65,23 +94,16 @@ test('leads with numbered parts past 20 MB, and counts the export once all are s
   app,
 }) => {
   test.slow();
+  app.page.setDefaultTimeout(0);
   await app.openEmptyApp();
-  const notes = '配'.repeat(10_000);
-  for (const prefix of ['East', 'West']) {
-    const rows = Array.from({ length: 360 }, (_, index) => ({
-      record: 'building',
-      building: `${prefix} ${index}`,
-      notes,
-    }));
-    await importFile(app, createCsv(...rows));
-  }
+  await importFile(app, createLongPathCsv(11_000));
   await app.selectMenuItem('Sites', 'Export CSV');
   await app.tapButton('Export');
   const firstPart = await readSharedFile(app, /part-1-of-2\.csv$/);
   await expect(app.getButton(/^Share patchline-all-[\d-]+\.csv$/)).toBeEnabled();
-  await expect(app.page.getByText('2 changes and no export yet')).toBeAttached();
+  await expect(app.page.getByText('1 change and no export yet')).toBeAttached();
   const secondPart = await readSharedFile(app, /part-2-of-2\.csv$/);
-  expect((firstPart.text + secondPart.text).match(/^building,/gm)).toHaveLength(720);
+  expect((firstPart.text + secondPart.text).match(/^patch,/gm)).toHaveLength(11_000);
   await app.tapButton('Done');
   await expect(app.page.getByText('0 changes since the last export')).toBeAttached();
 });

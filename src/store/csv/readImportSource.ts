@@ -76,6 +76,8 @@ export function* readImportTable(table: CsvTable): Task<ImportSource> {
   const errors = listDuplicateColumnErrors(header, columns).concat(
     table.errors.filter(({ line = Infinity }) => line >= header.line),
   );
+  const headings = header.cells.map((text) => text.trim());
+  const recordHeading = headings[columns.indexOf('record')];
   const rows: ImportRow[] = [];
   const filledUnknownIndexes = new Set<number>();
 
@@ -96,12 +98,16 @@ export function* readImportTable(table: CsvTable): Task<ImportSource> {
         break;
       }
     }
-    rows.push({ line, cells });
+    // Files that were joined end to end repeat the header.
+    const isRepeatedHeader =
+      cells.record === recordHeading &&
+      texts.every((text, index) => text.trim() === headings[index]);
+    if (!isRepeatedHeader) rows.push({ line, cells });
   });
 
-  const unknownColumns = header.cells.flatMap((heading, index) => {
+  const unknownColumns = headings.flatMap((heading, index) => {
     if (columns[index]) return [];
-    return heading.trim() || (filledUnknownIndexes.has(index) ? `#${index + 1}` : []);
+    return heading || (filledUnknownIndexes.has(index) ? `#${index + 1}` : []);
   });
   const knownColumns = new Set(columns.filter((column) => column !== undefined));
   return { rows, columns: knownColumns, unknownColumns, errors };

@@ -34,6 +34,7 @@ test.each(
     tabs: replaceText(',', '\t'),
     'a sep= line': `sep=;\n${replaceText(',', ';')}`,
     'title rows': `Patch record, January\n"HQ" survey\nrecord\n\n${replaceText(',', ';')}`,
+    'a repeated header': CLEAN_TEXT.replace('\npatch,', `\n\ufeff${HEADER}\npatch,`),
     'empty rows': replaceText('\n', '\n\n,,,\n \n'),
     'empty leading and trailing columns': mapLines((line) => `,,${line},,`),
     'short rows': mapLines((line) => line.replace(/,+$/, '')),
