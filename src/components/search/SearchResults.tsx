@@ -1,8 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SearchIndex } from '../../store/queries/search/searchIndex';
+import { type FlatList, Keyboard } from 'react-native';
+import type { SearchHit, SearchIndex } from '../../store/queries/search/searchIndex';
 import { DEFAULT_HIT_LIMIT, querySearchIndex } from '../../store/queries/search/searchInventory';
 import { SectionHeading } from '../ui/AppText';
 import { TextButton } from '../ui/Button';
@@ -22,22 +23,33 @@ function ResultList({
   queryText,
 }: QueryProps & { readonly index: SearchIndex }): ReactElement {
   const { t } = useTranslation();
-  const [limit, setLimit] = useState(DEFAULT_HIT_LIMIT);
+  const listRef = useRef<FlatList<SearchHit>>(null);
+  const [extension, setExtension] = useState<QueryProps & { readonly limit: number }>();
+  const limit = extension?.queryText === queryText ? extension.limit : DEFAULT_HIT_LIMIT;
   const { hits, hasMore } = useMemo(
     () => querySearchIndex(index, queryText, limit),
     [index, queryText, limit],
   );
   const summary = t(hasMore ? 'search.bestResults' : 'search.results', { count: hits.length });
   useAnnouncement(summary);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [queryText]);
   return (
     <CardList
+      ref={listRef}
       items={hits}
+      // Keyed by position, a keystroke changes the text of the rows instead of replacing their views.
+      keyExtractor={(_hit, position) => String(position)}
       renderRow={(hit) => <SearchResultRow hit={hit} queryText={queryText} />}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       header={hits.length > 0 && <SectionHeading>{summary}</SectionHeading>}
       footer={
         hasMore ? (
-          <TextButton label={t('search.showMore')} onPress={() => setLimit(limit * 2)} />
+          <TextButton
+            label={t('search.showMore')}
+            onPress={() => setExtension({ queryText, limit: limit * 2 })}
+          />
         ) : undefined
       }
       emptyState={
@@ -55,8 +67,7 @@ function ResultList({
 export const SearchResults = memo(function SearchResults({ queryText }: QueryProps): ReactElement {
   const { t } = useTranslation();
   const { index, progress } = useSearchIndex();
-  // The key returns a new query to the top of its first page.
-  if (queryText && index) return <ResultList key={queryText} index={index} queryText={queryText} />;
+  if (queryText && index) return <ResultList index={index} queryText={queryText} />;
   return (
     <ScrollContent>
       <EmptyState

@@ -52,13 +52,14 @@ export function ScrollContent({ children, ref }: ScrollContentProps): ReactEleme
 
 interface CardListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'keyExtractor' | 'keyboardDismissMode'
+  'keyExtractor' | 'onScrollBeginDrag'
 > {
   readonly items: readonly Item[];
   readonly renderRow: (item: Item, index: number) => ReactNode;
   readonly header?: ReactNode;
   readonly footer?: ReactElement;
   readonly emptyState?: ReactElement;
+  readonly ref?: Ref<FlatList<Item>>;
 }
 
 /** A virtualised list whose rows form one card. Items are keyed by `key` or `id` by default. */
