@@ -28,9 +28,19 @@ export interface PrintDocument {
 
 export const PRINT_COLORS = THEME_COLORS.light;
 
+/** A document repeats a few lengths, colours and reasons in thousands of rows. */
+function memoizeTranslations(t: TFunction): TFunction {
+  const textsByCall = new Map<string, unknown>();
+  return ((...parameters: Parameters<TFunction>) => {
+    const callKey = JSON.stringify(parameters);
+    if (!textsByCall.has(callKey)) textsByCall.set(callKey, t(...parameters));
+    return textsByCall.get(callKey);
+  }) as TFunction;
+}
+
 export function createPrintContext(options: PrintOptions, orientation: Orientation): PrintContext {
   const page = getPageLayout(options.paperSize, orientation);
-  return { ...options, t: i18n.getFixedT(options.language), page };
+  return { ...options, t: memoizeTranslations(i18n.getFixedT(options.language)), page };
 }
 
 /**

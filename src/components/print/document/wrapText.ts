@@ -8,7 +8,6 @@ const UNBREAKABLE_RUN = /[^ \-\u3000-\u9fff]+-? *|[^] */gu;
 
 function wrapParagraph(paragraph: string, font: SceneFont, maxWidthEm: number): string[] {
   const fitsLine = (text: string): boolean => measureText(text.trimEnd(), font) <= maxWidthEm;
-  if (fitsLine(paragraph)) return [paragraph];
   const runs = paragraph.match(UNBREAKABLE_RUN) ?? [];
   const lines: string[] = [];
   let line = '';
@@ -27,7 +26,9 @@ function wrapParagraph(paragraph: string, font: SceneFont, maxWidthEm: number): 
 
 /** Breaks `text` into lines of at most `maxWidthEm`, and inside a word only if it fills a line. */
 export function wrapText(text: string, font: SceneFont, maxWidthEm: number): string[] {
-  return text
-    .split('\n')
-    .flatMap((paragraph) => wrapParagraph(paragraph, font, maxWidthEm / FONT_WIDTH_TOLERANCE));
+  const safeWidthEm = maxWidthEm / FONT_WIDTH_TOLERANCE;
+  // No character is wider than one em, so most text needs no measuring.
+  const fitsLine = text.length <= safeWidthEm || measureText(text, font) <= safeWidthEm;
+  if (fitsLine && !text.includes('\n')) return [text];
+  return text.split('\n').flatMap((paragraph) => wrapParagraph(paragraph, font, safeWidthEm));
 }
