@@ -71,6 +71,12 @@ test.each([
     'A-1=B-2 #z',
   ],
   [
+    'completes a planned move with the details of the moved cable',
+    'A-1=B-1 #x, A-1=B-2 planned',
+    'A-1=B-2',
+    'A-1=B-2 #x',
+  ],
+  [
     'completes a planned swap',
     'A-1=B-1, A-2=B-2, A-1=B-2 #x planned, A-2=B-1 #y planned',
     'A-1=B-2, A-2=B-1',

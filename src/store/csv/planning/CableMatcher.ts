@@ -3,6 +3,7 @@ import type { Inventory } from '../../model/inventory';
 import { getPlannedCable } from '../../model/lookups';
 import type { PatchCable } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
+import { listWorkItems } from '../../queries/work/workItems';
 import { getMatchableCable, hasSameEnds, type PatchRow } from './readPatchRows';
 
 /** Decides which stored cable each patch row edits. A row without one adds a cable. */
@@ -13,6 +14,7 @@ export class CableMatcher {
   /** The stored cables that a row edits or displaces. */
   readonly matchedCableIds = new Set<string>();
   private readonly movedCableIds = new Set<string>();
+  private workCablesById?: Map<string, PatchCable>;
 
   constructor(private readonly inventory: Inventory) {}
 
@@ -20,6 +22,18 @@ export class CableMatcher {
   *matchRows(patchRows: readonly PatchRow[]): Task {
     yield* this.matchGroup(patchRows.filter(({ status }) => status === 'planned'));
     yield* this.matchGroup(patchRows.filter(({ status }) => status !== 'planned'));
+  }
+
+  /** Returns the values that `patchRow` starts from: for a plan, those that the work list installs. */
+  getInitialValues(patchRow: PatchRow): PatchCable | undefined {
+    const stored = this.cablesByRow.get(patchRow);
+    if (!stored || !this.displacedCablesByRow.has(patchRow)) return stored;
+    this.workCablesById ??= new Map(
+      listWorkItems(this.inventory)
+        .flatMap(({ pendingCables }) => pendingCables)
+        .map(({ cable }) => [cable.id, cable]),
+    );
+    return this.workCablesById.get(stored.id);
   }
 
   private *matchGroup(patchRows: readonly PatchRow[]): Task {

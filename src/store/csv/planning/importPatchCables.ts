@@ -19,12 +19,13 @@ function writeCable(
   patchRow: PatchRow,
 ): void {
   const stored = matcher.cablesByRow.get(patchRow);
-  const fields = readCableFields(reader, patchRow, stored?.id ?? builder.generateId(), stored);
+  const id = stored?.id ?? builder.generateId();
+  const fields = readCableFields(reader, patchRow, id, matcher.getInitialValues(patchRow));
   const displacedCables = matcher.displacedCablesByRow.get(patchRow);
   const displacedUpdatedAt =
     displacedCables && Math.max(...displacedCables.map(({ updatedAt }) => updatedAt));
   if (writer.writeRecord('patchCables', patchRow.row, stored, fields, displacedUpdatedAt)) {
-    displacedCables?.forEach(({ id }) => builder.remove('patchCables', id));
+    displacedCables?.forEach((cable) => builder.remove('patchCables', cable.id));
   }
 }
 
