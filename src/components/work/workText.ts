@@ -42,7 +42,9 @@ export function formatWorkStep(
   const nearEnd = formatRelativePortName(path, origin);
   const farEnd = farPath ? formatRelativePortName(farPath, origin) : (cable.externalLabel ?? '');
   const instruction = t(`work.actions.${action}`, { port: nearEnd });
-  if (action === 'unplugFarEnd') return { ports: farEnd, instruction, details: '' };
+  if (action === 'unplugFarEnd') {
+    return { ports: farEnd, instruction, details: formatColour(t, cable.colour ?? '') };
+  }
   const specification = formatCableSpecification(t, cable, lengthUnit);
   const details = joinDetails(cable.cableId, specification, cable.service, cable.comment);
   return { ports: `${nearEnd} → ${farEnd}`, instruction, details };
