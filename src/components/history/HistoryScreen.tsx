@@ -49,6 +49,8 @@ export function HistoryScreen(): ReactElement {
       <CardList
         items={[...history.entries].reverse()}
         keyExtractor={({ id }) => String(id)}
+        // No row is a control, so a keyboard scrolls the list by focusing it.
+        tabIndex={0}
         renderRow={(entry) => <HistoryRow entry={entry} isNextUndo={entry === undoEntry} />}
         header={hasEntries && <Caption>{t('history.explanation')}</Caption>}
         emptyState={

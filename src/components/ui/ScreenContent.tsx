@@ -52,7 +52,7 @@ export function ScrollContent({ children, ref }: ScrollContentProps): ReactEleme
 
 interface CardListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'keyExtractor' | 'onScrollBeginDrag'
+  'keyExtractor' | 'onScrollBeginDrag' | 'tabIndex'
 > {
   readonly items: readonly Item[];
   readonly renderRow: (item: Item, index: number) => ReactNode;

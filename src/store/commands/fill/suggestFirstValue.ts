@@ -15,7 +15,7 @@ export const VALUE_READERS = {
 } satisfies Record<string, (inventory: Inventory, port: Port) => string | undefined>;
 
 export type CountedMode = keyof typeof VALUE_READERS;
-export type SuggestedValue = Required<Pick<CountedRange, 'firstValue' | 'socketCount'>>;
+type SuggestedValue = Required<Pick<CountedRange, 'firstValue' | 'socketCount'>>;
 
 /** Returns the panels like `panel` in the rack before its own and in its own, from the top down. */
 function listNumberedPanels(inventory: Inventory, panel: Panel): Panel[] {
