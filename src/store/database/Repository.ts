@@ -21,6 +21,16 @@ import type { SqlDriver } from './SqlDriver';
 import { wrapStorageErrors } from './StorageError';
 import { runTransaction } from './transaction';
 
+/**
+ * None of these writes to an existing file. The page cache (in KiB) holds an import of 50,000
+ * ports, and in-memory statement journals need no temporary directory, which Android lacks.
+ */
+const CONNECTION_PRAGMAS = `
+PRAGMA foreign_keys = ON;
+PRAGMA page_size = 16384;
+PRAGMA cache_size = -32768;
+PRAGMA temp_store = MEMORY`;
+
 export type StoredValues = Settings & { readonly history: History };
 
 /** The history entry that a change set's inverse is stored under. */
@@ -38,7 +48,7 @@ export class Repository {
     return wrapStorageErrors('openFailed', async () => {
       const driver = await openDatabase();
       try {
-        await driver.executeScript('PRAGMA foreign_keys = ON');
+        await driver.executeScript(CONNECTION_PRAGMAS);
         await migrateDatabase(driver);
         return new Repository(driver);
       } catch (error) {

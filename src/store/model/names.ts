@@ -1,13 +1,30 @@
 const PRINTABLE_ASCII = /^[\x20-\x7e]*$/;
 
-/** Returns the comparison key for uniqueness, matching and search. It is independent of locale. */
-export function normalizeName(text: string): string {
+const MAX_CACHED_NAME_COUNT = 4096;
+const MAX_CACHED_NAME_LENGTH = 120;
+
+const nameKeyCache = new Map<string, string>();
+
+function computeNameKey(text: string): string {
   // On Android, Hermes calls into Java for `normalize`, so ASCII text skips it.
   // The round trip through upper case applies the multi-character foldings, such as ß to ss.
   const foldedText = PRINTABLE_ASCII.test(text)
     ? text.toLowerCase()
     : text.normalize('NFKC').toLowerCase().toUpperCase().toLowerCase().replace(/ς/g, 'σ');
   return foldedText.trim().replace(/\s+/g, ' ');
+}
+
+/** Returns the comparison key for uniqueness, matching and search. It is independent of locale. */
+export function normalizeName(text: string): string {
+  if (text.length > MAX_CACHED_NAME_LENGTH) return computeNameKey(text);
+  // Loading and importing meet the same few path names in thousands of consecutive records.
+  let nameKey = nameKeyCache.get(text);
+  if (nameKey === undefined) {
+    if (nameKeyCache.size >= MAX_CACHED_NAME_COUNT) nameKeyCache.clear();
+    nameKey = computeNameKey(text);
+    nameKeyCache.set(text, nameKey);
+  }
+  return nameKey;
 }
 
 /** Returns `normalizeName(text)` without Latin accents. Kana voicing marks are kept. */

@@ -11,8 +11,9 @@ export type Resolution =
   /** `incomplete` means that the text lacks `panel` or `port`. */
   | { readonly status: 'incomplete' | 'unmatched' | 'ambiguous' };
 
+/** Each name is normalized; `room` and `rack` are empty where the text omits them. */
 function joinReferenceKey(building: string, room: string, rack: string, panel: string): string {
-  return [building, room, rack, panel].map(normalizeName).join('\0');
+  return `${building}\0${room}\0${rack}\0${panel}`;
 }
 
 /** Returns the key of the panels that `reference` names, or undefined if it is incomplete. */
@@ -22,19 +23,28 @@ export function getReferenceKey(
 ): string | undefined {
   if (!reference.panel || !reference.port) return undefined;
   const building = reference.building || getPortPath(inventory, reference.portId)?.building.name;
-  const { room = '', rack = '', panel } = reference;
-  return joinReferenceKey(building ?? '', room, rack, panel);
+  return joinReferenceKey(
+    normalizeName(building ?? ''),
+    normalizeName(reference.room ?? ''),
+    normalizeName(reference.rack ?? ''),
+    normalizeName(reference.panel),
+  );
 }
 
 /** Returns the keys that name `panelId`: with and without its room, with and without its rack. */
 export function listPanelReferenceKeys(inventory: Inventory, panelId: string): string[] {
   const path = getPanelPath(inventory, panelId);
   if (!path) return [];
-  return [path.room.name, ''].flatMap((room) =>
-    [path.rack.name, ''].map((rack) =>
-      joinReferenceKey(path.building.name, room, rack, path.panel.name),
-    ),
-  );
+  const building = normalizeName(path.building.name);
+  const room = normalizeName(path.room.name);
+  const rack = normalizeName(path.rack.name);
+  const panel = normalizeName(path.panel.name);
+  return [
+    joinReferenceKey(building, room, rack, panel),
+    joinReferenceKey(building, room, '', panel),
+    joinReferenceKey(building, '', rack, panel),
+    joinReferenceKey(building, '', '', panel),
+  ];
 }
 
 /** Returns the IDs of the ports that `reference` matches, stopping once `limit` are found. */
@@ -51,10 +61,11 @@ export function listMatchingPortIds(
     if (isPortNumber) {
       const port = inventory.ports.get(getPortId(panelId, Number(portKey)));
       if (port) portIds.push(port.id);
-    } else {
-      inventory.labelKeysByPanelId.get(panelId)?.forEach((labelKey, index) => {
-        if (labelKey !== '' && labelKey === portKey) portIds.push(getPortId(panelId, index + 1));
-      });
+    } else if (portKey !== '') {
+      const labelKeys = inventory.labelKeysByPanelId.get(panelId) ?? [];
+      for (let number = 0; (number = labelKeys.indexOf(portKey, number) + 1) > 0;) {
+        portIds.push(getPortId(panelId, number));
+      }
     }
     if (portIds.length >= limit) break;
   }
