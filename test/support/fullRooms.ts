@@ -12,11 +12,14 @@ export interface FullRoom {
 export const TEN_RACKS = { rackCount: 10, heightRU: 42, portCount: 24, maxElementCount: 1000 };
 export const DENSE_RACK = { rackCount: 1, heightRU: 60, portCount: 144, maxElementCount: 1500 };
 
-/** Writes HQ › Hall with the racks R1, R2 and so on. Each port has a coloured, labelled cable. */
-export function createFullRoom({ rackCount, heightRU, portCount }: FullRoom): Command {
+/** Writes a room of HQ with the racks R1, R2 and so on. Each port has a coloured, labelled cable. */
+export function createFullRoom(
+  { rackCount, heightRU, portCount }: FullRoom,
+  roomName = 'Hall',
+): Command {
   return (builder) => {
     const writer = new SiteWriter(builder);
-    const room = writer.addRoom(writer.addBuilding('HQ'), 'Hall');
+    const room = writer.addRoom(writer.addBuilding('HQ'), roomName);
     let cableCount = 0;
     for (let rackNumber = 1; rackNumber <= rackCount; rackNumber++) {
       const rack = writer.addRack(room, `R${rackNumber}`, heightRU);
@@ -33,6 +36,6 @@ export function createFullRoom({ rackCount, heightRU, portCount }: FullRoom): Co
         }
       }
     }
-    return { action: 'importMerge', subject: 'Hall' };
+    return { action: 'importMerge', subject: roomName };
   };
 }

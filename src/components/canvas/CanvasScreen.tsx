@@ -78,6 +78,7 @@ export function CanvasScreen({ room, onBack, ...options }: CanvasScreenProps): R
 
   return (
     <Screen
+      isKeyboardIgnored
       title={record.name}
       subtitle={useInventoryQuery(formatRecordPath, getParentId(record))}
       onBack={onBack}

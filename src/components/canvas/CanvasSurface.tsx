@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { listUnsortedChildren } from '../../store/model/lookups';
 import { countChildren } from '../../store/queries/childCounts';
@@ -17,14 +17,14 @@ import { getDrawingMargin } from './viewport/drawingArea';
 import { getFitViewport, getRackViewport, getViewportLimits } from './viewport/targetViewports';
 import { useViewport } from './viewport/useViewport';
 import { type CanvasVisibility, useViewportTracking } from './viewport/useViewportTracking';
-import type { Viewport } from './viewport/viewport';
+import { panViewport, type Viewport } from './viewport/viewport';
 
 export interface CanvasOptions {
   readonly roomId: string;
   /** The rack to open on. Without it the canvas opens on the selection, or on the whole room. */
   readonly rackId?: string;
   readonly visibility: CanvasVisibility;
-  /** Keeps each room's viewport while a trace leads through other rooms. */
+  /** Keeps each room's viewport during a hop to another. `x` is from the centre of the view. */
   readonly viewportsByRoomId: Map<string, Viewport>;
   readonly onOpenDetail: OpenDetail;
 }
@@ -73,22 +73,31 @@ export function CanvasSurface({
   const selection = useCanvasSelectionState((state) => state.selection);
   const limits = useMemo(() => getViewportLimits(geometry.bounds, size), [geometry, size]);
   const margin = useMemo(() => getDrawingMargin(size, PixelRatio.get()), [size]);
-  const [initialViewport] = useState(
-    () =>
-      viewportsByRoomId.get(roomId) ??
-      getInitialViewport({ inventory, geometry, size }, rackId, selection),
+  const [initialViewport] = useState(() => {
+    const savedViewport = viewportsByRoomId.get(roomId);
+    return savedViewport
+      ? panViewport(savedViewport, size.width / 2, 0)
+      : getInitialViewport({ inventory, geometry, size }, rackId, selection);
+  });
+  const updateFocusedRack = useCallback(
+    (viewport: Viewport) => onFocusRack(findFocusedRack({ geometry, viewport, size })?.id),
+    [onFocusRack, geometry, size],
   );
-  const [viewport, controller] = useViewport(initialViewport, limits, margin);
+  const [viewport, controller] = useViewport(initialViewport, limits, margin, updateFocusedRack);
   useEffect(
-    () => void viewportsByRoomId.set(roomId, viewport),
-    [viewportsByRoomId, roomId, viewport],
+    () =>
+      function saveViewport(): void {
+        viewportsByRoomId.set(
+          roomId,
+          panViewport(controller.getRestingViewport(), -size.width / 2, 0),
+        );
+      },
+    [viewportsByRoomId, roomId, controller, size],
   );
 
   const view = { inventory, geometry, viewport, size };
   useViewportTracking(controller, selection && findSelectedRect(view, selection), visibility);
   const pressHandlers = usePressHandlers(geometry, controller, onOpenDetail);
-  const focusedRackId = findFocusedRack(view)?.id;
-  useEffect(() => onFocusRack(focusedRackId), [onFocusRack, focusedRackId]);
 
   const isCovered = visibility === 'covered';
   const racksInView = isCovered ? [] : listRacksInView(view);

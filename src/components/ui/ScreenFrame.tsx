@@ -39,10 +39,17 @@ export interface ScreenFrameProps {
   readonly header: ReactNode;
   /** The primary action. It stays above the keyboard and the safe area. */
   readonly bottomBar?: ReactNode;
+  /** Keeps the layout unchanged while a form above this screen shows the keyboard. */
+  readonly isKeyboardIgnored?: boolean;
   readonly children?: ReactNode;
 }
 
-export function ScreenFrame({ header, bottomBar, children }: ScreenFrameProps): ReactElement {
+export function ScreenFrame({
+  header,
+  bottomBar,
+  isKeyboardIgnored,
+  children,
+}: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
@@ -51,6 +58,7 @@ export function ScreenFrame({ header, bottomBar, children }: ScreenFrameProps): 
     // The keyboard covers the bottom inset, so that much of its height needs no padding.
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={!isKeyboardIgnored}
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >

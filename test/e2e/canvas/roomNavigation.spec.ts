@@ -187,6 +187,8 @@ test.describe('on a tablet', () => {
     await tapPort(app, 'PP-A', 23);
     await app.tapButton('Next port');
     await expect(app.getHeading('PP-A · Port 24')).toBeVisible();
+    // At rest, the drawing starts a quarter of the 790 pt canvas to its left.
+    await expect.poll(async () => (await getDrawing(app).boundingBox())!.x).toBeCloseTo(-197, 0);
     await expect(getSelectionOutline(app)).toBeInViewport({ ratio: 0.99 });
   });
 

@@ -16,6 +16,7 @@ const mockGestureCallbacks: unknown[] = [];
 
 jest.mock('react', () => ({
   useEffect: (runEffect: () => void) => runEffect(),
+  useCallback: (callback: unknown) => callback,
   useEffectEvent: (callback: unknown) => callback,
   useRef: (current: unknown) => ({ current }),
   useMemo: (createValue: () => unknown) => createValue(),
@@ -61,7 +62,7 @@ function listUncallableNames(name: string, value: unknown): string[] {
 test('the UI thread reaches only worklets, and the callbacks that it passes to scheduleOnRN', () => {
   const size = { width: 390, height: 783 };
   const limits = { size, bounds: { x: 0, y: 0, ...size }, minScale: 0.25 };
-  const [, controller] = useViewport({ x: 0, y: 0, scale: 1 }, limits, { x: 0, y: 0 });
+  const [, controller] = useViewport({ x: 0, y: 0, scale: 1 }, limits, { x: 0, y: 0 }, jest.fn());
   useCanvasGesture(controller, { onTap: jest.fn(), onLongPress: jest.fn() });
   useViewportTracking(controller, limits.bounds, 'beside');
 
@@ -71,6 +72,6 @@ test('the UI thread reaches only worklets, and the callbacks that it passes to s
     jest.mocked(scheduleOnUI).mock.calls[0],
   ];
   expect(new Set(listUncallableNames('callbacks', callbacks))).toEqual(
-    new Set(['onTap', 'onLongPress', 'setDrawnViewport']),
+    new Set(['onTap', 'onLongPress', 'redrawAt']),
   );
 });

@@ -22,7 +22,7 @@ export interface RoomGeometry {
   readonly bounds: Rect;
 }
 
-export function createRoomGeometry(sortedRacks: readonly Rack[]): RoomGeometry {
+function createRoomGeometry(sortedRacks: readonly Rack[]): RoomGeometry {
   const racks = sortedRacks.map((rack, index) => ({ rack, rect: getRackRect(rack, index) }));
   const height = racks.reduce((maxHeight, { rect }) => Math.max(maxHeight, rect.height), 0);
   return {

@@ -41,7 +41,7 @@ interface DrawnPort {
 }
 
 /** Returns the service on `portId`, or else its cable ID, or else the port's own label. */
-export function getShortLabel(inventory: Inventory, portId: string): string | undefined {
+function getShortLabel(inventory: Inventory, portId: string): string | undefined {
   const records = [
     getPresentCable(inventory, portId),
     ...listTerminations(inventory, portId),

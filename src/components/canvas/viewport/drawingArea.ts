@@ -2,7 +2,7 @@ import type { Point, Size } from '../geometry/rect';
 import { clampNumber, getDetailLevel, getVisibleRect, type Viewport } from './viewport';
 
 /** Android rasterises an `Svg` into one bitmap of four bytes a pixel, and fails near 100 MB. */
-export const MAX_BITMAP_PIXEL_COUNT = 10_000_000;
+const MAX_BITMAP_PIXEL_COUNT = 10_000_000;
 
 /**
  * Room units for each point of the stage, the view that gestures transform. Android discards a

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -30,11 +30,13 @@ const DEFAULT_DURATION_MS = 220;
 /**
  * Holds the live viewport in a shared value, and returns the viewport to draw. That one changes,
  * and so renders, only when movement ends, crosses a detail threshold or exhausts `margin`.
+ * `onViewportChange` is called before that render, so that state which it sets adds no second one.
  */
 export function useViewport(
   initialViewport: Viewport,
   limits: ViewportLimits,
   margin: Point,
+  onViewportChange: (viewport: Viewport) => void,
 ): [Viewport, ViewportController] {
   const [drawnViewport, setDrawnViewport] = useState(initialViewport);
   const liveViewport = useSharedValue(initialViewport);
@@ -44,13 +46,24 @@ export function useViewport(
   const committedViewport = useSharedValue<Viewport | undefined>(initialViewport);
   useEffect(() => committedViewport.set(drawnViewport), [committedViewport, drawnViewport]);
 
+  const reportViewport = useEffectEvent(() => onViewportChange(drawnViewport));
+  useEffect(() => reportViewport(), [onViewportChange]);
+
+  const redrawAt = useCallback(
+    (viewport: Viewport) => {
+      setDrawnViewport(viewport);
+      onViewportChange(viewport);
+    },
+    [onViewportChange],
+  );
+
   useAnimatedReaction(
     () => ({ live: liveViewport.get(), drawn: committedViewport.get(), isAtRest: !isMoving.get() }),
     ({ live, drawn, isAtRest }) => {
       if (!drawn || isSameViewport(drawn, live)) return;
       if (!isAtRest && !isDrawingInsufficient(drawn, live, limits.size, margin)) return;
       committedViewport.set(undefined);
-      scheduleOnRN(setDrawnViewport, { x: live.x, y: live.y, scale: live.scale });
+      scheduleOnRN(redrawAt, { x: live.x, y: live.y, scale: live.scale });
     },
   );
 
