@@ -9,7 +9,7 @@ import { RowGroup } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { formatRejection } from './formatRejection';
 
-const CIRCUIT_COUNT = 3;
+const PREVIEW_ROW_COUNT = 3;
 
 interface CircuitPreviewsProps {
   readonly plan: SchedulePlan;
@@ -19,20 +19,16 @@ interface CircuitPreviewsProps {
 /** The first rows as the circuits that they would become, and a count of the rows that would not. */
 export function CircuitPreviews({ plan, hasPortColumn }: CircuitPreviewsProps): ReactElement {
   const { t } = useTranslation();
-  const previews = useMemo(() => listCircuitPreviews(plan, CIRCUIT_COUNT), [plan]);
-  const {
-    skippedRows,
-    errors: [error],
-  } = plan;
-  const firstCauses = skippedRows
-    .slice(0, CIRCUIT_COUNT)
-    .map((row) => formatRejection(t, row))
+  const previews = useMemo(() => listCircuitPreviews(plan, PREVIEW_ROW_COUNT), [plan]);
+  const { skippedRows, errors } = plan;
+  const firstCauses = (errors.length > 1 ? errors.slice(1) : skippedRows)
+    .slice(0, PREVIEW_ROW_COUNT)
+    .map((rejection) => formatRejection(t, rejection))
     .join('\n');
-  if (error && skippedRows.length === 0)
-    return <Banner tone="error" title={formatRejection(t, error)} />;
-  if (error) {
-    const message = hasPortColumn ? firstCauses : t('schedule.preview.noPortColumn');
-    return <Banner tone="error" title={t('schedule.preview.noUsableRow')} message={message} />;
+  if (errors[0]) {
+    const message =
+      firstCauses && !hasPortColumn ? t('schedule.preview.noPortColumn') : firstCauses;
+    return <Banner tone="error" title={formatRejection(t, errors[0])} message={message} />;
   }
   return (
     <>

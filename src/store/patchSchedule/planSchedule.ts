@@ -9,6 +9,13 @@ import type { ScheduleRequest } from './conversion/scheduleRequest';
 import { convertSchedule, type ScheduleConversion } from './convertSchedule';
 import type { Rejection, RejectionsByLine } from './scheduleErrors';
 
+/**
+ * Skipping a row that moves a stored cable can invalidate the row that takes its port, and so on.
+ * A chain that these limits do not cover refuses the file.
+ */
+const MIN_PASS_COUNT = 10;
+const REPLANNED_CIRCUIT_LIMIT = 250_000;
+
 export interface SchedulePlan {
   /** The Merge of every row that is not skipped. It has a `plan`; absent if there are `errors`. */
   readonly importPlan?: ImportPlan;
@@ -54,12 +61,16 @@ export function* planSchedule(
   if (!circuits)
     return { skippedRows: [], errors: [{ code: 'tooManyPorts', limit: MAX_CIRCUIT_COUNT }] };
 
+  const maxPassCount = MIN_PASS_COUNT + REPLANNED_CIRCUIT_LIMIT / (circuits.length + 1);
   // A skipped row must leave no trace, such as a switch that only it names, so each pass that
   // rejects a row is followed by another.
-  for (;;) {
+  for (let passCount = 0; passCount < maxPassCount; passCount++) {
     const rejectionCount = rejections.size;
     const conversion = yield* convertSchedule(inventory, request, circuits, rejections);
     if (rejections.size > rejectionCount) continue;
+    if (conversion.rows.length === 0 && rejections.size > 0) {
+      return { skippedRows: listInLineOrder(rejections), errors: [{ code: 'noUsableRow' }] };
+    }
     const importTask = planImport(inventory, context, { rows: conversion.rows }, { mode: 'merge' });
     const importPlan = yield* scaleProgress(importTask, 0.4, 1);
     // Of a row's errors, a broken rule names the port and so says the most.
@@ -72,4 +83,5 @@ export function* planSchedule(
     const result = { skippedRows: listInLineOrder(rejections), errors: importPlan.errors };
     return importPlan.plan ? { ...result, importPlan, conversion } : result;
   }
+  return { skippedRows: [], errors: listInLineOrder(rejections) };
 }

@@ -16,6 +16,7 @@ export type ScheduleErrorCode =
   | 'rackFull'
   | 'plannedTrunk'
   | 'storedCable'
+  | 'noUsableRow'
   | 'tooManyPorts'
   | 'tooManyColumns'
   | 'damagedWorkbook'

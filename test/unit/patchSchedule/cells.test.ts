@@ -127,6 +127,7 @@ test.each(['—', '-', 'n/a', 'N.A.', '(empty)', 'frei', 'Spare', 'libre', '空�
 test.each([
   ['Length', '2,5', 2.5],
   ['Length', '50cm', 0.5],
+  ['Length', '1.5E+01', 15],
   ['Length (ft)', '10', 3.048],
   ['Length [ft]', '2 m', 2],
   ['Länge in cm', '150', 1.5],

@@ -119,6 +119,20 @@ describe('nothing is dropped', () => {
     ]);
   });
 
+  test('does not take a first row of header words for a part of the header', () => {
+    const { traces } = importScheduleText(
+      'Patch,Where,What,Use\nA1,Office,PC,Data\nA2,Server room,Switch,Uplink',
+    );
+    expect(traces).toEqual(['A-1 > Office', 'A-2 > Server room']);
+  });
+
+  test('accepts a repeated header that is worded differently', () => {
+    const result = importScheduleText(
+      'Panel,Port,Outlet,Notes\nA,1,a,\nPatch\u00a0panel,Port #,Jack,\nB,1,b,',
+    );
+    expect(result).toMatchObject({ skipped: [], traces: ['A-1 > a', 'B-1 > b'] });
+  });
+
   test('lists a row whose cells an unquoted comma has shifted', () => {
     expect(
       importScheduleText('Panel,Port,Switch port\nA,1,Gi0/1\nA,2,Gi0/2\nA,3, 4,Gi0/3').skipped,
@@ -133,6 +147,7 @@ describe('nothing is dropped', () => {
   test.each([
     ['Panel,Port\nA,1\n"B,2\nC,3', '3:unclosedQuote'],
     ['Panel,Port', ':noDataRows'],
+    ['Name,Age\nKim,30', ':noUsableRow'],
     [joinRows('Panel,Port', 1400, (index) => `P${index},1–144`), ':tooManyPorts'],
     [`Port${',Note'.repeat(200)}\n1`, ':tooManyColumns'],
   ])('refuses a file that cannot be read whole (%#)', (text, error) => {
@@ -217,7 +232,7 @@ test('accounts for every row of any table, and changes nothing the second time',
     fc.property(fc.shuffledSubarray(headers, { minLength: 3 }), rows, (header, cellRows) => {
       const text = [header, ...cellRows.map((cells) => cells.slice(0, header.length))].join('\n');
       const { schedulePlan, inventory, errors } = importScheduleText(text);
-      if (errors.length > 0) return expect(errors).toEqual([':noDataRows']);
+      if (errors.length > 0) return expect(errors).toEqual([':noUsableRow']);
       const lines = new Set([
         ...schedulePlan.skippedRows.map(({ line }) => line),
         ...schedulePlan.conversion!.linkedCircuits.map(({ circuit }) => circuit.row.line),

@@ -84,7 +84,7 @@ function expandItem(item: string, notation: RangeNotation): string[] {
  * name before it. Text that is no valid range is returned as one name.
  */
 export function expandRange(text: string, notation: RangeNotation): string[] {
-  if (/^\w+$/.test(text)) return [text];
+  if (/^(?:\w+|[a-z]+[ -]?[\d/]+)$/i.test(text)) return [text];
   const names: string[] = [];
   for (const item of text.split(LIST_SEPARATOR).filter(Boolean)) {
     const [previousPrefix] = splitTrailingDigits(names.at(-1) ?? '');

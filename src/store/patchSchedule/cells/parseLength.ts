@@ -23,8 +23,9 @@ export function findHeaderLengthUnit(header: string): CellLengthUnit | undefined
 
 /** Returns `text` in metres, or undefined if it is not a number with an optional unit. */
 export function parseLength(text: string, defaultUnit: CellLengthUnit): number | undefined {
-  const [, numberText = '', unitText] = /^([\d.,]+) ?(.*)$/.exec(normalizeName(text)) ?? [];
+  const [, numberText = '', exponent = 0, unitText] =
+    /^([\d.,]+)(?:e([+-]\d+))? ?(.*)$/.exec(normalizeName(text)) ?? [];
   const unit = unitText ? findLengthUnit(unitText) : defaultUnit;
-  const value = parseDecimal(numberText);
+  const value = parseDecimal(numberText) * 10 ** Number(exponent);
   return unit && value > 0 ? value * METRES_PER_CELL_UNIT[unit] : undefined;
 }

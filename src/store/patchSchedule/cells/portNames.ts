@@ -144,6 +144,11 @@ export function isPanelPortName(text: string, panelName: string): boolean {
   );
 }
 
+/** Whether `text` names a panel's port without naming the panel. */
+export function isPlainPortName(text: string): boolean {
+  return !isInterfaceName(text) && isPanelPortName(text, '') && !splitPortReference(text).ownerName;
+}
+
 export function isSwitchPortName(text: string): boolean {
   return /\d/.test(text)
     ? !UNCERTAIN_PORT.test(text)

@@ -100,10 +100,8 @@ export class LinkRowWriter {
     const trunkEnds = this.writeTrunk(linked);
     const outlets = this.writeOutlets(linked, values);
     const patches = linked.patches.map((patch) => this.writePatch(row.line, patch, status));
-    if (patches[0]) {
-      if (status) takeValue(values, 'status');
-      this.addPatchDetails(patches[0].cells, values, trunkEnds.length > 0);
-    }
+    if (patches[0]) this.addPatchDetails(patches[0].cells, values, trunkEnds.length > 0);
+    if (patches[0] ? status : hasFixedCable && status === 'installed') takeValue(values, 'status');
     const records = [...trunkEnds, ...outlets, ...patches];
     // In a schedule of outlets, Cable ID is the fixed cable's even where the outlet is missing.
     const hasFixedCableId = !!values.cableId && this.request.mapping.fields.includes('outlet');
@@ -238,9 +236,6 @@ export class LinkRowWriter {
     const lengthM = !hasTrunk && unit && values.length && parseLength(values.length, unit);
     if (!lengthM) return;
     takeValue(values, 'length');
-    cells.lengthM = lengthM
-      .toFixed(6)
-      .replace(/0{1,2}$/, '')
-      .replace(/\.0+$/, '');
+    cells.lengthM = String(Number(lengthM.toFixed(6)));
   }
 }

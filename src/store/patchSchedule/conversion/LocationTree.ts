@@ -6,6 +6,7 @@ import { HIERARCHY_TABLES, ROOT_ID } from '../../model/records';
 import type { Task } from '../../model/task';
 import { LOCATION_LEVELS } from '../mapping/scheduleFields';
 import { RejectedRowError } from '../scheduleErrors';
+import { appendToList } from './appendToList';
 import { requireValidText } from './expandRows';
 import type { LocationNames } from './scheduleRequest';
 
@@ -34,14 +35,6 @@ export function findChild(
   return parent?.children.get(normalizeName(name));
 }
 
-function addChild(parent: LocationNode, name: string, storedId?: string): LocationNode {
-  const path = [...parent.path];
-  const child = { name, path, children: new Map(), storedId };
-  path.push(child);
-  parent.children.set(normalizeName(name), child);
-  return child;
-}
-
 export function matchesPattern({ path }: LocationNode, pattern: PathPattern): boolean {
   return pattern.every(
     (name, depth) => !name || normalizeName(name) === normalizeName(path[depth]?.name ?? ''),
@@ -61,6 +54,10 @@ export class LocationTree {
   /** In the order of their creation, so each is after its parent. */
   readonly addedNodes: { readonly node: LocationNode; readonly line: number }[] = [];
   readonly storedPanels: LocationNode[] = [];
+  /** Keyed by depth and normalized name. */
+  private readonly nodesByName = new Map<string, LocationNode[]>();
+  /** For each room, the number of the first default rack that may have a free RU. */
+  private readonly defaultRackNumbers = new Map<LocationNode, number>();
   private readonly root: LocationNode = {
     name: '',
     path: [],
@@ -76,7 +73,7 @@ export class LocationTree {
   *loadStoredNodes(parent: LocationNode = this.root): Task {
     const table = HIERARCHY_TABLES[parent.path.length] ?? 'panels';
     for (const { id, name } of listUnsortedChildren(this.inventory, table, parent.storedId ?? '')) {
-      const child = addChild(parent, name, id);
+      const child = this.addChild(parent, name, id);
       if (table === 'panels') this.storedPanels.push(child);
       else yield* this.loadStoredNodes(child);
     }
@@ -85,14 +82,16 @@ export class LocationTree {
 
   /** Returns the nodes that match the deepest named level of `pattern` that has any match. */
   listMatches(pattern: PathPattern): LocationNode[] {
-    let nodes = [this.root];
-    let matches = nodes;
-    for (const name of pattern) {
-      const key = name && normalizeName(name);
-      nodes = nodes.flatMap(({ children }) =>
-        key ? (children.get(key) ?? []) : [...children.values()],
-      );
-      if (key && nodes.length > 0) matches = nodes;
+    let matches = [this.root];
+    for (const [depth, name] of pattern.entries()) {
+      if (!name) continue;
+      const nodes = pattern[depth - 1]
+        ? matches.flatMap((parent) => findChild(parent, name) ?? [])
+        : this.nodesByName
+            .get(`${depth}${normalizeName(name)}`)
+            ?.filter((node) => matchesPattern(node, pattern.slice(0, depth)));
+      if (!nodes?.length) break;
+      matches = nodes;
     }
     return matches;
   }
@@ -126,8 +125,17 @@ export class LocationTree {
     return node;
   }
 
+  private addChild(parent: LocationNode, name: string, storedId?: string): LocationNode {
+    const path = [...parent.path];
+    const child = { name, path, children: new Map(), storedId };
+    path.push(child);
+    parent.children.set(normalizeName(name), child);
+    appendToList(this.nodesByName, `${parent.path.length}${normalizeName(name)}`, child);
+    return child;
+  }
+
   private addNode(parent: LocationNode, name: string, line: number): LocationNode {
-    const node = addChild(parent, requireValidText(name.replace(/\s+/g, ' '), 'name'));
+    const node = this.addChild(parent, requireValidText(name.replace(/\s+/g, ' '), 'name'));
     this.addedNodes.push({ node, line });
     return node;
   }
@@ -142,7 +150,8 @@ export class LocationTree {
   /** Returns the first with a free RU of `anchorRack`, the default rack and its numbered successors. */
   private findRackName(room: LocationNode, anchorRack: LocationNode | undefined): string {
     if (anchorRack && this.hasFreeRU(anchorRack, HEIGHT_RU_RANGE.max)) return anchorRack.name;
-    for (let number = 1; ; number++) {
+    for (let number = this.defaultRackNumbers.get(room) ?? 1; ; number++) {
+      this.defaultRackNumbers.set(room, number);
       const name = number === 1 ? this.defaultNames.rack : `${this.defaultNames.rack} ${number}`;
       const rack = findChild(room, name);
       if (!rack || this.hasFreeRU(rack, DEFAULT_RACK_HEIGHT_RU)) return name;

@@ -3,6 +3,7 @@ import type { Panel, PanelRole, RuPlacement } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import { createPortNameParser, getShortPanelKey, type PortName } from '../cells/portNames';
 import { RejectedRowError } from '../scheduleErrors';
+import { appendToList } from './appendToList';
 import { requireValidText } from './expandRows';
 import {
   type LocationNode,
@@ -41,12 +42,6 @@ export interface SchedulePort {
   number?: number;
 }
 
-export function addToGroup<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}
-
 /** Gives every spelling of one panel or port the same object. */
 export class PanelRegistry {
   readonly panels = new Map<LocationNode, SchedulePanel>();
@@ -63,7 +58,7 @@ export class PanelRegistry {
       const { storedId = '', name } = node;
       if (panels.get(storedId)?.role !== 'patchPanel') return;
       const aliases = [`\0${getShortPanelKey(name)}`, ...(labelKeysByPanelId.get(storedId) ?? [])];
-      for (const alias of aliases) addToGroup(this.storedPanelsByAlias, alias, node);
+      for (const alias of aliases) appendToList(this.storedPanelsByAlias, alias, node);
     });
   }
 

@@ -9,7 +9,8 @@ import { getLastRU, type RuPlacement } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import { isFibreText } from '../cells/portKinds';
 import { type LocationNode, PANEL_DEPTH, RACK_DEPTH } from './LocationTree';
-import { addToGroup, type PanelRegistry, type SchedulePanel } from './PanelRegistry';
+import { appendToList } from './appendToList';
+import type { PanelRegistry, SchedulePanel } from './PanelRegistry';
 
 const USUAL_RACK_HEIGHTS = [DEFAULT_RACK_HEIGHT_RU, 45, 48, 52];
 
@@ -80,7 +81,7 @@ function createPanelCells(panel: SchedulePanel): ImportCells {
 export function* createHierarchyRows({ tree, panels }: PanelRegistry): Task<ImportRow[]> {
   const newPanelsByRack = new Map<LocationNode | undefined, SchedulePanel[]>();
   for (const panel of panels.values()) {
-    if (!panel.stored) addToGroup(newPanelsByRack, panel.node.path[RACK_DEPTH], panel);
+    if (!panel.stored) appendToList(newPanelsByRack, panel.node.path[RACK_DEPTH], panel);
   }
   const heightsByRack = new Map<LocationNode | undefined, string>();
   for (const [rack, newPanels] of newPanelsByRack) {

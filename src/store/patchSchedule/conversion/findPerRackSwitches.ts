@@ -4,14 +4,8 @@ import { getPortPath } from '../../model/paths';
 import { getFarPortId } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import { createPortNameParser } from '../cells/portNames';
-import {
-  findChild,
-  type LocationNode,
-  type LocationTree,
-  RACK_DEPTH,
-  ROOM_DEPTH,
-} from './LocationTree';
-import { addToGroup } from './PanelRegistry';
+import { type LocationNode, type LocationTree, RACK_DEPTH } from './LocationTree';
+import { appendToList } from './appendToList';
 import type { NamedPort } from './parseCircuits';
 
 /** A switch port, and the panel that a row patches it to. */
@@ -22,13 +16,12 @@ export interface SwitchUse {
 
 type PortUse = [rackName: string, portName: string];
 
-function listStoredUses(
-  { inventory }: LocationTree,
-  { switchPort, panelNode }: SwitchUse,
-): PortUse[] {
-  const racks = Array.from(panelNode.path[ROOM_DEPTH]?.children.values() ?? []);
-  return racks
-    .flatMap((rack) => listPorts(inventory, findChild(rack, switchPort.panel)?.storedId ?? ''))
+function listStoredUses(tree: LocationTree, { switchPort, panelNode }: SwitchUse): PortUse[] {
+  const { inventory } = tree;
+  const [building, room] = panelNode.path;
+  return tree
+    .listMatches([building?.name, room?.name, undefined, switchPort.panel])
+    .flatMap(({ storedId }) => listPorts(inventory, storedId ?? ''))
     .flatMap(({ id, label, number }): PortUse[] => {
       const cable = getPresentCable(inventory, id);
       const farPath = cable && getPortPath(inventory, getFarPortId(cable, id));
@@ -40,7 +33,7 @@ function listStoredUses(
 function hasRepeatedPorts(switchName: string, uses: readonly PortUse[]): boolean {
   const parsePortName = createPortNameParser(switchName);
   const keysByRack = new Map<string, string[]>();
-  for (const [rack, portName] of uses) addToGroup(keysByRack, rack, parsePortName(portName).key);
+  for (const [rack, portName] of uses) appendToList(keysByRack, rack, parsePortName(portName).key);
   const keyLists = Array.from(keysByRack.values());
   const counts = keyLists.map((keys) => new Set(keys).size);
   const totalCount = counts.reduce((sum, count) => sum + count, 0);
@@ -60,7 +53,7 @@ export function* findPerRackSwitches(
   yield* forEachInBatches(uses, (use) => {
     const [building, room] = use.panelNode.path;
     const key = `${building?.name}\0${room?.name}\0${normalizeName(use.switchPort.panel)}`;
-    if (!use.switchPort.rack) addToGroup(usesBySwitch, key, use);
+    if (!use.switchPort.rack) appendToList(usesBySwitch, key, use);
   });
   const perRackUses = new Set<SwitchUse>();
   for (const switchUses of usesBySwitch.values()) {

@@ -6,12 +6,8 @@ import { getPortId } from '../../model/records';
 import { isSwitchName } from '../cells/portNames';
 import { RejectedRowError } from '../scheduleErrors';
 import { findChild, RACK_DEPTH } from './LocationTree';
-import {
-  addToGroup,
-  type PanelRegistry,
-  type SchedulePanel,
-  type SchedulePort,
-} from './PanelRegistry';
+import { appendToList } from './appendToList';
+import type { PanelRegistry, SchedulePanel, SchedulePort } from './PanelRegistry';
 
 const PANEL_PORT_COUNTS = [24, 48, 72, 96];
 const SWITCH_PORT_COUNTS = [24, 48, 52, 96];
@@ -87,7 +83,7 @@ class PortNumberer {
       if (port.number !== undefined) continue;
       if (seriesKey !== '' && hasPlainNumbers && MISTYPED_NUMBER.test(port.text)) continue;
       if (seriesKey === '' || number <= MAX_PANEL_PORT_COUNT)
-        addToGroup(portsBySeries, seriesKey, port);
+        appendToList(portsBySeries, seriesKey, port);
       else otherPorts.push(port);
     }
     this.numberPlainPorts(portsBySeries.get('') ?? []);
@@ -174,7 +170,7 @@ class PortNumberer {
   private numberSeries(portsBySeries: ReadonlyMap<string, SchedulePort[]>): SchedulePort[] {
     const seriesByFamily = new Map<string, [string, SchedulePort[]][]>();
     for (const entry of sortNaturally([...portsBySeries], ([seriesKey]) => seriesKey)) {
-      addToGroup(seriesByFamily, getFamilyKey(entry[0]), entry);
+      appendToList(seriesByFamily, getFamilyKey(entry[0]), entry);
     }
     const families = Array.from(seriesByFamily.values(), (series) => ({
       series,

@@ -10,6 +10,7 @@ import {
   isInterfaceName,
   isPanelName,
   isPanelPortName,
+  isPlainPortName,
   isSwitchName,
   isSwitchPortName,
   splitPortReference,
@@ -72,7 +73,6 @@ function takePlacement(values: RowValues, field: ScheduleField): RuPlacement | u
 
 /** Whether `portName` starts with another panel's name, as `B07` does in a row of panel A. */
 function namesOtherPanel(portName: string, panelName: string): boolean {
-  if (/^\d+$/.test(portName)) return false;
   const { ownerName } = splitPortReference(portName);
   if (!ownerName || !(isPanelName(ownerName) || /^[a-z]{2}$/i.test(ownerName + panelName))) {
     return false;
@@ -83,6 +83,9 @@ function namesOtherPanel(portName: string, panelName: string): boolean {
 class CircuitParser {
   /** What a name says about its role; null if nothing. */
   private readonly rolesByName = new Map<string, PanelRole | null>();
+
+  /** Names such as `Port 7`, which are valid on every panel. */
+  private readonly plainPortNames = new Set<string>();
 
   constructor(
     private readonly request: ScheduleRequest,
@@ -188,11 +191,13 @@ class CircuitParser {
   }
 
   private validatePanelPort(panel: string, portName: string, field: ScheduleField): void {
+    if (this.plainPortNames.has(portName)) return;
     if (portName === '') rejectCell(this.request, 'missingPort', field);
     if (!isPanelPortName(portName, panel))
       rejectCell(this.request, 'unreadablePort', field, portName);
     if (namesOtherPanel(portName, panel))
       rejectCell(this.request, 'panelMismatch', field, portName);
+    if (isPlainPortName(portName)) this.plainPortNames.add(portName);
   }
 
   private parseSwitch(

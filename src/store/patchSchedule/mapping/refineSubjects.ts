@@ -3,7 +3,7 @@ import { DEFAULT_NOTATION, expandRange } from '../cells/expandRange';
 import {
   isInterfaceName,
   isPanelName,
-  isPanelPortName,
+  isPlainPortName,
   isSwitchName,
   splitPortReference,
 } from '../cells/portNames';
@@ -26,8 +26,7 @@ function getFirstName(value: string): string {
 }
 
 function isPlainPort(value: string): boolean {
-  const name = getFirstName(value);
-  return !isInterfaceName(name) && isPanelPortName(name, '') && !splitPortReference(name).ownerName;
+  return isPlainPortName(getFirstName(value));
 }
 
 /** Whether `value` names a panel and its port, as `A12` and `PP-B/7` do. */
@@ -168,7 +167,10 @@ export function refineSubjects(columns: Columns): void {
     column.subject = refinePortColumn(columns, column);
   }
   const nearColumns = columns.filter(({ side }) => side !== 'far');
-  const isDeviceList = filterBySubject(columns, 'devicePort').length > 1;
+  const isDeviceList =
+    filterBySubject(columns, 'device').length > 1 &&
+    filterBySubject(columns, 'devicePort').length > 0 &&
+    filterBySubject(columns, 'panel').length === 0;
   if (filterBySubject(nearColumns, 'panelPort').length === 0 && !isDeviceList) {
     const column = findMissingPanelPort(nearColumns);
     if (column) column.subject = 'panelPort';

@@ -1,5 +1,6 @@
 import type { LineError } from '../../csv/lineErrors';
 import type { CsvRow, CsvTable } from '../../csv/parseCsv';
+import { normalizeName } from '../../model/names';
 import { forEachInBatches, type Task } from '../../model/task';
 import type { Rejection } from '../scheduleErrors';
 import { classifyHeader, type HeaderSubject } from './classifyHeader';
@@ -42,10 +43,13 @@ export function scoreHeaderRow(row: CsvRow): number {
     const { subject, hasUnknownWord } = classifyHeader(cell);
     if (/^\d+$/.test(cell)) score -= 1;
     else if (!subject) continue;
-    else if (/[\d:：]/.test(cell)) score += 0.2;
+    else if (/[\d:：]/.test(cell)) score += 0.3;
     else score += hasUnknownWord ? 0.4 : 1;
   }
-  return score;
+  // `Device 1` and `Device 2` can be headers, but any other number marks a row of data.
+  return row.cells.some((cell) => /\d/.test(cell) && !/^\D{3,}[12]$|rj45/i.test(cell.trim()))
+    ? score / 3
+    : score;
 }
 
 /** Whether `row` is a complete header: it has no number, and names a port among other columns. */
@@ -78,7 +82,7 @@ export function suggestHeaderIndex(rows: readonly CsvRow[]): number {
     (score, other) => score === bestScore || (score >= 2 && isPortHeaderRow(rows[other])),
   );
   const nextRow = rows[index + 1];
-  return isHeaderPart(nextRow) && listFilledCells(nextRow).length > 1 ? index + 1 : index;
+  return isHeaderPart(nextRow) && isPortHeaderRow(nextRow) ? index + 1 : index;
 }
 
 /** A group title spans the columns to its right, up to the next title or gap. */
@@ -167,8 +171,18 @@ export function* buildScheduleTable(source: CsvTable, headerIndex: number): Task
 
 /** Returns a test for rows that repeat a header row, as at the top of each printed page. */
 export function createRepeatedHeaderTest(table: ScheduleTable): (row: CsvRow) => boolean {
-  const getCellKey = (cell = ''): string => cell.trim().toLowerCase();
-  const headerKeys = table.headerRows.map(({ cells }) => cells.map(getCellKey));
-  return ({ cells }) =>
-    headerKeys.some((keys) => keys.every((key, index) => !key || key === getCellKey(cells[index])));
+  const headerKeys = table.headerRows.map(({ cells }) => cells.map(normalizeName));
+  const lastKeys = headerKeys.at(-1) ?? [];
+  // A repeated header may be worded differently, as long as no column has moved or changed.
+  const fitsColumn = (cell: string, index: number): boolean => {
+    const [key, headerKey = ''] = [normalizeName(cell), lastKeys[index]];
+    if (key === '' || key === headerKey) return true;
+    const [subject, headerSubject] = [key, headerKey].map((text) => classifyHeader(text).subject);
+    return !lastKeys.includes(key) && (!subject || !headerKey || subject === headerSubject);
+  };
+  return (row) =>
+    headerKeys.some((keys) =>
+      keys.every((key, index) => !key || key === normalizeName(row.cells[index] ?? '')),
+    ) ||
+    (isPortHeaderRow(row) && row.cells.every(fitsColumn));
 }

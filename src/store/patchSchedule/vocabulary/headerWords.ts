@@ -7,7 +7,7 @@ export const HEADER_WORDS = {
     salle-serveur verteilerraum serverraum technikraum edv-raum locale-tecnico sala-server ced
     cuarto-de-telecomunicaciones cuarto-de-comunicaciones sala-técnica cpd 机房 弱电间 弱电井 配线间
     设备间 サーバ室 サーバー室 サーバールーム 機械室 eps`,
-  room: `room rm location office area salle pièce bureau emplacement localisation lieu raum zimmer
+  room: `room rm location where office area salle pièce bureau emplacement localisation lieu raum zimmer
     büro ort standort stanza ufficio ubicazione aula sala cuarto oficina despacho ubicación 房间 房号
     位置 地点 区域 办公室 部屋 室 場所 設置場所`,
   rack: `rack cabinet cab enclosure frame baie armoire coffret schrank verteiler netzwerkschrank
