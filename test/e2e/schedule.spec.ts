@@ -85,14 +85,14 @@ test('suggests a sheet of a workbook, and imports the one that the user picks', 
   const workbook = createWorkbook(
     { name: 'Cover', rows: [['Riverside office']] },
     { name: 'Ground', rows: [header, ['PP-G', 1, 'G.01']] },
-    { name: 'Upstairs', rows: [header, ['PP-U', 2, 'U.02']] },
+    { name: 'Upstairs', rows: [header.slice(1), [2, 'U.02']] },
   );
   await app.openEmptyApp();
   await previewFile(app, workbook, { name: 'site.xlsx' });
   await expect(app.getText('PP-G-1 → G.01')).toBeVisible();
   await app.tapRows('Sheet');
   await app.tapRadio(/Upstairs/);
-  await expect(app.getText('PP-U-2 → U.02')).toBeVisible();
+  await expect(app.getText('Upstairs-2 → U.02')).toBeVisible();
   const text = await importAndExport(app);
   expect(text).toContain('U.02');
   expect(text).not.toContain('PP-G');

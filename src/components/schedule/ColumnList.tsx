@@ -49,18 +49,18 @@ export function ColumnList({ table, mapping, onChange }: ColumnListProps): React
       if (newField) onChange(assignField(mapping, index, newField));
     }
     const label = formatField(t, field);
-    const trailing = (
-      <Row style={styles.field}>
-        {field === 'unmapped' ? (
-          <Caption style={styles.unmapped}>{label}</Caption>
-        ) : (
-          <Badge label={label} tone={field === 'ignored' ? 'warning' : 'accent'} />
-        )}
-      </Row>
-    );
     return (
-      <ListRow key={cellIndex} title={title} trailing={trailing} hasChevron onPress={changeField}>
-        <Caption numberOfLines={2}>{samples}</Caption>
+      <ListRow key={cellIndex} title={title} hasChevron onPress={changeField}>
+        <Row isWrapping gap={4} style={styles.details}>
+          <Caption numberOfLines={2} style={styles.samples}>
+            {samples}
+          </Caption>
+          {field === 'unmapped' ? (
+            <Caption font="semibold">{label}</Caption>
+          ) : (
+            <Badge label={label} tone={field === 'ignored' ? 'warning' : 'accent'} />
+          )}
+        </Row>
       </ListRow>
     );
   });
@@ -87,6 +87,6 @@ export function ColumnList({ table, mapping, onChange }: ColumnListProps): React
 }
 
 const styles = StyleSheet.create({
-  field: { maxWidth: '45%' },
-  unmapped: { flexShrink: 1, textAlign: 'right' },
+  details: { justifyContent: 'space-between' },
+  samples: { flexShrink: 1, paddingRight: 8 },
 });

@@ -4,6 +4,7 @@ import { runTaskInSlices } from '../../store/model/task';
 import {
   createScheduleDraft,
   type ScheduleDraft,
+  suggestPanelName,
 } from '../../store/patchSchedule/mapping/createScheduleDraft';
 import { rememberMapping } from '../../store/patchSchedule/mapping/rememberedMappings';
 import type { SchedulePlan } from '../../store/patchSchedule/planSchedule';
@@ -43,6 +44,7 @@ export function ScheduleImport({ subject, contents, children }: ScheduleImportPr
     sheetIndex: suggestSheetIndex(sheets),
   }));
   const sheet = sheets[sheetIndex];
+  const sheetName = sheets.length > 1 ? sheet?.name : undefined;
   const [draft, setDraft] = useState<ScheduleDraft>();
   const [reviewedPlan, setReviewedPlan] = useState<SchedulePlan>();
   const { operation, runOperation, cancelOperation } = useCancellableOperation();
@@ -54,11 +56,12 @@ export function ScheduleImport({ subject, contents, children }: ScheduleImportPr
       store.state.getState().settings.scheduleMappings,
       headerIndex,
     );
-    void runOperation(t('csvImport.reading'), async (options) =>
-      setDraft(await runTaskInSlices(task, options)),
-    );
+    void runOperation(t('csvImport.reading'), async (options) => {
+      const newDraft = await runTaskInSlices(task, options);
+      setDraft(sheetName ? suggestPanelName(newDraft, sheetName) : newDraft);
+    });
     return cancelOperation;
-  }, [t, store, sheet, headerIndex, runOperation, cancelOperation]);
+  }, [t, store, sheet, sheetName, headerIndex, runOperation, cancelOperation]);
 
   if (!sheet || !draft || operation) {
     return (
@@ -76,7 +79,7 @@ export function ScheduleImport({ subject, contents, children }: ScheduleImportPr
   if (reviewedPlan) {
     return (
       <ReviewStep
-        subject={joinDetails(subject, sheets.length > 1 && sheet.name)}
+        subject={joinDetails(subject, sheetName)}
         plan={reviewedPlan}
         onBack={() => setReviewedPlan(undefined)}
       />

@@ -64,3 +64,10 @@ export function listTargetLevels({
     return level === 'switch' ? fields.includes('switchPort') : level !== 'panel' || !hasPanelNames;
   });
 }
+
+/** Names the panel of a sheet that names none, so that two such sheets do not become one panel. */
+export function suggestPanelName(draft: ScheduleDraft, sheetName: string): ScheduleDraft {
+  return listTargetLevels(draft).includes('panel')
+    ? { ...draft, target: { panel: sheetName, ...draft.target } }
+    : draft;
+}
