@@ -1,9 +1,9 @@
 import type { ChangeSetBuilder } from '../model/ChangeSetBuilder';
 import type { ChangeDescription } from '../model/history';
 import { getFarPortId, type PatchCable } from '../model/records';
-import { listWorkItems, type WorkItem } from '../queries/work/workItems';
+import { listDisplacedCables } from '../queries/work/plannedMoves';
+import { listWorkItems, type PendingCable, type WorkItem } from '../queries/work/workItems';
 import { describePortChange } from './describeChange';
-import { installPlannedCable } from './installPlannedCable';
 
 /** Returns the cables of the work item that contains `patchCableId`; none if it is installed. */
 function listItemCables(items: readonly WorkItem[], patchCableId: string): PatchCable[] {
@@ -48,6 +48,23 @@ export function planSwap(
   return describePortChange(builder, 'planSwap', portId);
 }
 
+function installPlannedCable(builder: ChangeSetBuilder, plannedCable: PatchCable): void {
+  for (const { id } of listDisplacedCables(builder.inventory, plannedCable)) {
+    builder.remove('patchCables', id);
+  }
+  builder.save('patchCables', { ...plannedCable, status: 'installed' });
+}
+
+/** If `builder` removes the cable that a remaining plan moves, copies its details to that plan. */
+export function retainMovedCableDetails(
+  builder: ChangeSetBuilder,
+  { cable, move }: PendingCable,
+): void {
+  const isDisplaced = move && !builder.get('patchCables', move.installedCable.id);
+  const isPlanned = builder.get('patchCables', cable.id)?.status === 'planned';
+  if (isDisplaced && isPlanned) builder.save('patchCables', cable);
+}
+
 /** Completes the whole work item that contains `patchCableId`. */
 export function completeWorkItem(
   builder: ChangeSetBuilder,
@@ -59,11 +76,8 @@ export function completeWorkItem(
     if (cable.status === 'planned') installPlannedCable(builder, cable);
     else builder.remove('patchCables', cable.id);
   }
-  // A displaced cable that has a move of its own leaves its details in that plan.
-  for (const { cable, move } of items.flatMap(({ pendingCables }) => pendingCables)) {
-    const isDisplaced = move && !builder.get('patchCables', move.installedCable.id);
-    const isPlanned = builder.get('patchCables', cable.id)?.status === 'planned';
-    if (isDisplaced && isPlanned) builder.save('patchCables', cable);
+  for (const pendingCable of items.flatMap(({ pendingCables }) => pendingCables)) {
+    retainMovedCableDetails(builder, pendingCable);
   }
   return describePortChange(builder, 'completeWorkItem', fromPortId);
 }

@@ -61,7 +61,8 @@ function createImportContext(
 ): ImportContext {
   const reader = new RowReader(source.columns);
   const writer = new RecordWriter(builder, reader, options.keepsNewerRecords ?? false);
-  return { builder, reader, writer, paths: new PathResolver(builder, reader) };
+  const paths = new PathResolver(builder, reader);
+  return { builder, reader, writer, paths, ignoredLabelsByPortId: new Map() };
 }
 
 function* planRows(

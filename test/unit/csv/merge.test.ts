@@ -181,6 +181,28 @@ describe('far-end text', () => {
     expect(getFarPortId(site)).toBe(site.getPortId('B-1'));
   });
 
+  test('keeps its port when an older export names it by a label that is not applied', () => {
+    const site = createSite();
+    const text = site.exportText();
+    site.importRows(createPanelRow('B', 41, { portLabels: 'y|x' }));
+    site.importText(text, { keepsNewerRecords: true });
+    expect(getFarPortId(site)).toBe(site.getPortId('B-1'));
+  });
+
+  test.each([
+    ['y|x', 'B-2'],
+    ['y|z', undefined],
+  ])('is in the preview when the labels %s change what its text names', (portLabels, newValue) => {
+    const text = createCsv(
+      createPanelRow('B', 41, { portLabels }),
+      createTerminationRow('A-1', { toPanel: 'B', toPort: 'x' }),
+    );
+    expect(createSite().planImport(text).changes.at(-1)).toMatchObject({
+      title: 'A-1',
+      fields: [{ field: 'farEnd', oldValue: 'B-1', newValue }],
+    });
+  });
+
   test('follows the new labels when the same file states it', () => {
     const text = createCsv(
       createPanelRow('B', 41, { portLabels: 'y|x' }),

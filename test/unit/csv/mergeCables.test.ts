@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
+import { completeWorkItem } from '../../../src/store/commands/workItems';
 import type { ImportCells } from '../../../src/store/csv/importSource';
 import { createCsv, createPatchRow, CsvSite, PANEL_ROWS } from '../../support/CsvSite';
 
@@ -83,6 +84,30 @@ test.each([
     'A-1=B-2 #x, A-2=B-1 #y',
   ],
   [
+    'completes half of a swap, and the other plan inherits the details of its cable',
+    'A-1=B-1 #x, A-2=B-2 #y, A-1=B-2 planned, A-2=B-1 planned',
+    'A-1=B-2',
+    'A-1=B-2 #x, A-2=B-1 #y planned',
+  ],
+  [
+    'completes half of a swap whose other plan is in the file',
+    'A-1=B-1 #x, A-2=B-2 #y, A-1=B-2 planned, A-2=B-1 planned',
+    'A-2=B-1 planned, A-1=B-2',
+    'A-1=B-2 #x, A-2=B-1 #y planned',
+  ],
+  [
+    'moves a cable that a completed plan displaces',
+    'A-1=B-1 #x, A-2=B-2 #y, A-1=B-2 planned',
+    'A-1=B-2, A-2=B-3',
+    'A-1=B-2 #x, A-2=B-3 #y',
+  ],
+  [
+    'gives a row the cable at its far end when a completed plan moves its own',
+    'A-1=B-1 #x, A-2=B-2 #y, A-1=B-2 planned',
+    'B-1=A-2, A-1=B-2',
+    'A-1=B-2 #x, B-1=A-2 #y',
+  ],
+  [
     'reuses a port that a completed plan frees',
     'A-1=B-1 #x, A-1=B-2 #z planned',
     'B-1=A-3, A-1=B-2',
@@ -144,6 +169,22 @@ test('asks before a completed plan unplugs a cable that is newer than the row', 
     'A-1=B-1, A-1=B-2 planned',
   );
 });
+
+test.each(['A-1=B-2 planned', 'A-1=B-1, A-1=B-2 planned'])(
+  'asks before an older export of %s restores a completed plan',
+  (cables) => {
+    const site = createSite(cables);
+    const text = site.exportText();
+    const { id } = site.inventory.pendingCables.listValues()[0]!;
+    site.applyCommand((builder) => completeWorkItem(builder, id));
+    expect(site.planImport(text).changes.at(-1)).toMatchObject({
+      kind: 'newer',
+      fields: [{ newValue: 'B-2' }, { newValue: 'planned' }],
+    });
+    expect(formatCables(site.importText(text, { keepsNewerRecords: true }))).toBe('A-1=B-2');
+    expect(formatCables(site.importText(text))).toContain(cables);
+  },
+);
 
 describe('stored cables that the file lacks', () => {
   const exportedText = createSite('A-1=B-1').exportText();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { listDisplacedCables } from '../../../store/commands/installPlannedCable';
+import { listDisplacedCables } from '../../../store/queries/work/plannedMoves';
 import { getRecord } from '../../../store/model/inventory';
 import { getFarPortId } from '../../../store/model/records';
 import type { PortChoice } from '../../../store/queries/pickerChoices';

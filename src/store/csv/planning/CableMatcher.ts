@@ -1,9 +1,9 @@
-import { listDisplacedCables } from '../../commands/installPlannedCable';
 import type { Inventory } from '../../model/inventory';
 import { getPlannedCable } from '../../model/lookups';
 import type { PatchCable } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
-import { listWorkItems } from '../../queries/work/workItems';
+import { listDisplacedCables } from '../../queries/work/plannedMoves';
+import { listWorkItems, type PendingCable } from '../../queries/work/workItems';
 import { getMatchableCable, hasSameEnds, type PatchRow } from './readPatchRows';
 
 /** Decides which stored cable each patch row edits. A row without one adds a cable. */
@@ -11,12 +11,16 @@ export class CableMatcher {
   readonly cablesByRow = new Map<PatchRow, PatchCable>();
   /** For each row that completes a plan, the present cables that the plan unplugs. */
   readonly displacedCablesByRow = new Map<PatchRow, PatchCable[]>();
-  /** The stored cables that a row edits or displaces. */
-  readonly matchedCableIds = new Set<string>();
+  /** The stored plans and planned removals, as the work list interprets them. */
+  readonly pendingCablesById: ReadonlyMap<string, PendingCable>;
+  private readonly claimedCableIds = new Set<string>();
   private readonly movedCableIds = new Set<string>();
-  private workCablesById?: Map<string, PatchCable>;
+  private readonly displacedCableIds = new Set<string>();
 
-  constructor(private readonly inventory: Inventory) {}
+  constructor(private readonly inventory: Inventory) {
+    const pendingCables = listWorkItems(inventory).flatMap((item) => item.pendingCables);
+    this.pendingCablesById = new Map(pendingCables.map((pending) => [pending.cable.id, pending]));
+  }
 
   /** Planned rows go first, since a plan that the file lists is not completed. */
   *matchRows(patchRows: readonly PatchRow[]): Task {
@@ -24,40 +28,48 @@ export class CableMatcher {
     yield* this.matchGroup(patchRows.filter(({ status }) => status !== 'planned'));
   }
 
-  /** Returns the values that `patchRow` starts from: for a plan, those that the work list installs. */
-  getInitialValues(patchRow: PatchRow): PatchCable | undefined {
-    const stored = this.cablesByRow.get(patchRow);
-    if (!stored || !this.displacedCablesByRow.has(patchRow)) return stored;
-    this.workCablesById ??= new Map(
-      listWorkItems(this.inventory)
-        .flatMap(({ pendingCables }) => pendingCables)
-        .map(({ cable }) => [cable.id, cable]),
-    );
-    return this.workCablesById.get(stored.id);
+  /** Returns whether a row edits or displaces the stored cable `id`. */
+  isMatched(id: string): boolean {
+    return this.claimedCableIds.has(id) || this.displacedCableIds.has(id);
+  }
+
+  /** Returns the values that a row starts from. A plan inherits those of its displaced cable. */
+  getInitialValues(stored: PatchCable): PatchCable {
+    const { cable = stored, move } = this.pendingCablesById.get(stored.id) ?? {};
+    return move && this.displacedCableIds.has(move.installedCable.id) ? cable : stored;
   }
 
   private *matchGroup(patchRows: readonly PatchRow[]): Task {
-    const movingRows: PatchRow[] = [];
+    const movingRows = new Map<PatchRow, PatchCable>();
     const completedPlans = new Map<PatchRow, PatchCable>();
     yield* forEachInBatches(patchRows, (patchRow) => {
       const plan = this.findCompletedPlan(patchRow);
       const cable = plan ?? this.getStoredCable(patchRow, patchRow.fromPortId);
-      if (plan) completedPlans.set(patchRow, plan);
       if (cable && hasSameEnds(cable, patchRow)) this.claimCable(patchRow, cable);
-      else if (cable) movingRows.push(patchRow);
+      else if (cable) movingRows.set(patchRow, cable);
+      if (!plan) return;
+      completedPlans.set(patchRow, plan);
+      const move = this.pendingCablesById.get(plan.id)?.move;
+      if (move) this.movedCableIds.add(move.installedCable.id);
     });
-    yield* this.displaceCables(completedPlans);
 
     const laterRows: PatchRow[] = [];
-    yield* forEachInBatches(movingRows, (patchRow) => {
-      const cable = this.getStoredCable(patchRow, patchRow.fromPortId);
-      if (cable && this.movedCableIds.has(cable.id)) laterRows.push(patchRow);
-      else if (cable && this.claimCable(patchRow, cable)) this.movedCableIds.add(cable.id);
+    yield* forEachInBatches(movingRows, ([patchRow, cable]) => {
+      if (this.movedCableIds.has(cable.id)) laterRows.push(patchRow);
+      else if (this.claimCable(patchRow, cable)) this.movedCableIds.add(cable.id);
     });
-    // An earlier row took the cable from its other end, so these take the cable at their far end.
+    // Another row took the cable from its other end, so these take the cable at their far end.
     yield* forEachInBatches(laterRows, (patchRow) => {
       const cable = this.getStoredCable(patchRow, patchRow.toPortId);
-      if (cable) this.claimCable(patchRow, cable);
+      if (cable && !this.movedCableIds.has(cable.id)) this.claimCable(patchRow, cable);
+    });
+    // A claimed cable stays: either its row moves it, or the rules report the conflict.
+    yield* forEachInBatches(completedPlans, ([patchRow, plan]) => {
+      const cables = listDisplacedCables(this.inventory, plan).filter(
+        ({ id }) => !this.claimedCableIds.has(id),
+      );
+      this.displacedCablesByRow.set(patchRow, cables);
+      for (const { id } of cables) this.displacedCableIds.add(id);
     });
   }
 
@@ -68,28 +80,14 @@ export class CableMatcher {
   private findCompletedPlan(patchRow: PatchRow): PatchCable | undefined {
     if (patchRow.status === 'planned' || !patchRow.hasFarEnd) return undefined;
     const plan = getPlannedCable(this.inventory, patchRow.fromPortId);
-    const isCompleted = plan && hasSameEnds(plan, patchRow) && !this.matchedCableIds.has(plan.id);
+    const isCompleted = plan && hasSameEnds(plan, patchRow) && !this.claimedCableIds.has(plan.id);
     return isCompleted ? plan : undefined;
   }
 
-  /** A cable that another row lists as it is stays, so that the rules report the conflict. */
-  private *displaceCables(completedPlans: ReadonlyMap<PatchRow, PatchCable>): Task {
-    yield* forEachInBatches(completedPlans, ([patchRow, plan]) => {
-      const cables = listDisplacedCables(this.inventory, plan);
-      this.displacedCablesByRow.set(
-        patchRow,
-        cables.filter(({ id }) => !this.matchedCableIds.has(id)),
-      );
-    });
-    yield* forEachInBatches(this.displacedCablesByRow.values(), (cables) => {
-      for (const { id } of cables) this.matchedCableIds.add(id);
-    });
-  }
-
-  /** Matches `cable` to `patchRow` and returns true, unless it is already matched. */
+  /** Matches `cable` to `patchRow` and returns true, unless another row has it. */
   private claimCable(patchRow: PatchRow, cable: PatchCable): boolean {
-    if (this.matchedCableIds.has(cable.id)) return false;
-    this.matchedCableIds.add(cable.id);
+    if (this.claimedCableIds.has(cable.id)) return false;
+    this.claimedCableIds.add(cable.id);
     this.cablesByRow.set(patchRow, cable);
     return true;
   }

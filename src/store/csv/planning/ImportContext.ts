@@ -9,4 +9,6 @@ export interface ImportContext {
   readonly reader: RowReader;
   readonly paths: PathResolver;
   readonly writer: RecordWriter;
+  /** The file's labels that are not applied because the stored panel is newer. */
+  readonly ignoredLabelsByPortId: Map<string, string | undefined>;
 }

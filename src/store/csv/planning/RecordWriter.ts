@@ -15,7 +15,7 @@ export function listEditedFields(before: InventoryRecord, after: InventoryRecord
 /** Writes the record of each row with the row's timestamps, and counts the outcomes. */
 export class RecordWriter {
   readonly rowsByRecordId = new Map<string, ImportRow>();
-  /** Stored records that are newer than a row that would change them. */
+  /** The records whose row is older than the stored data that it would change. */
   readonly newerRecordIds = new Set<string>();
   readonly outcomeCounts = { added: 0, changed: 0, unchanged: 0 };
 
@@ -34,13 +34,12 @@ export class RecordWriter {
 
   /** Returns the row that describes the final state of the record `id`. */
   getAppliedRow(id: string | undefined): ImportRow | undefined {
-    const isIgnored = id === undefined || (this.keepsNewerRecords && this.newerRecordIds.has(id));
-    return isIgnored ? undefined : this.rowsByRecordId.get(id);
+    return id === undefined || this.isIgnored(id) ? undefined : this.rowsByRecordId.get(id);
   }
 
   /**
    * Adds `fields`, or replaces `stored` with them, and returns whether it wrote. If the row also
-   * changes other stored data, `dependentUpdatedAt` is when that data was last edited.
+   * changes or contradicts other stored data, `dependentUpdatedAt` is when that data was last edited.
    */
   writeRecord<Table extends RowTable>(
     table: Table,
@@ -62,26 +61,26 @@ export class RecordWriter {
     const record = fields as unknown as RecordTypes[Table];
     this.rowsByRecordId.set(record.id, row);
 
-    const isWritten =
-      !stored || this.shouldReplace(stored, record, rowUpdatedAt, dependentUpdatedAt);
-    if (isWritten) builder.put(table, record);
-    if (!stored) this.outcomeCounts.added++;
-    else this.outcomeCounts[isWritten ? 'changed' : 'unchanged']++;
-    return isWritten;
-  }
-
-  private shouldReplace(
-    stored: RecordTypes[RowTable],
-    record: InventoryRecord,
-    rowUpdatedAt: number = Infinity,
-    dependentUpdatedAt?: number,
-  ): boolean {
     const isChanged =
+      !stored ||
       dependentUpdatedAt !== undefined ||
       listEditedFields(stored, normalizeRecord(record)).length > 0;
-    if (!isChanged) return false;
-    if (Math.max(stored.updatedAt, dependentUpdatedAt ?? -Infinity) <= rowUpdatedAt) return true;
-    this.newerRecordIds.add(stored.id);
-    return !this.keepsNewerRecords;
+    const storedUpdatedAt = Math.max(
+      stored?.updatedAt ?? -Infinity,
+      dependentUpdatedAt ?? -Infinity,
+    );
+    if (isChanged && storedUpdatedAt > (rowUpdatedAt ?? Infinity))
+      this.newerRecordIds.add(record.id);
+    if (!isChanged || this.isIgnored(record.id)) {
+      this.outcomeCounts.unchanged++;
+      return false;
+    }
+    builder.put(table, record);
+    this.outcomeCounts[stored ? 'changed' : 'added']++;
+    return true;
+  }
+
+  private isIgnored(id: string): boolean {
+    return this.keepsNewerRecords && this.newerRecordIds.has(id);
   }
 }

@@ -138,7 +138,10 @@ function importPanel(context: ImportContext, row: ImportRow): number {
   const hasPorts = isIntegerInRange(fields.portCount, PORT_COUNT_RANGES[fields.role]);
   const ports = hasPorts ? listRelabelledPorts(context, row, id, fields.portCount) : [];
   const labelsUpdatedAt = ports.length > 0 ? stored?.updatedAt : undefined;
-  if (!writer.writeRecord('panels', row, stored, fields, labelsUpdatedAt)) return 0;
+  if (!writer.writeRecord('panels', row, stored, fields, labelsUpdatedAt)) {
+    for (const port of ports) context.ignoredLabelsByPortId.set(port.id, port.label);
+    return 0;
+  }
   for (const port of ports) builder.put('ports', port);
   return hasPorts ? fields.portCount : 0;
 }

@@ -1,6 +1,6 @@
 import type { Inventory } from '../../model/inventory';
 import { getPresentCable } from '../../model/lookups';
-import { getFarPortId, type PatchCable } from '../../model/records';
+import { getFarPortId, listCablePortIds, type PatchCable } from '../../model/records';
 
 /** A planned cable that keeps one port of an installed cable and changes its other end. */
 export interface PlannedMove {
@@ -10,6 +10,12 @@ export interface PlannedMove {
   /** Both keys come from `getFarEndKey`. */
   readonly oldEndKey: string;
   readonly newEndKey: string;
+}
+
+/** Returns the present cables that must be unplugged before `plannedCable` can be installed. */
+export function listDisplacedCables(inventory: Inventory, plannedCable: PatchCable): PatchCable[] {
+  const cables = listCablePortIds(plannedCable).map((id) => getPresentCable(inventory, id));
+  return Array.from(new Set(cables)).filter((cable) => cable !== undefined);
 }
 
 /** Text cannot contain NUL, so the key of an external label never equals a port ID. */

@@ -1,8 +1,8 @@
-import { listDisplacedCables } from '../../commands/installPlannedCable';
 import type { Inventory } from '../../model/inventory';
 import { comparePanelPaths, getPortPath, type PortPath, type RackPath } from '../../model/paths';
 import { getFarPortId, type PatchCable } from '../../model/records';
 import { type CableTotal, listCableTotals } from './cableTotals';
+import { listDisplacedCables } from './plannedMoves';
 import { listWorkItems, type PendingCable, type WorkItem, type WorkItemKind } from './workItems';
 
 /**
@@ -41,8 +41,8 @@ export interface WorkList {
   readonly cableTotals: readonly CableTotal[];
 }
 
-function compareByPort({ path: left }: { path: PortPath }, right: { path: PortPath }): number {
-  return comparePanelPaths(left, right.path) || left.port.number - right.path.port.number;
+function compareByPort(left: { path: PortPath }, right: { path: PortPath }): number {
+  return comparePanelPaths(left.path, right.path) || left.path.port.number - right.path.port.number;
 }
 
 function createStep(
