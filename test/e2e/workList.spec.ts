@@ -5,9 +5,15 @@ import { pickPort } from './support/formSteps';
 import { searchFor } from './support/searchSteps';
 
 /** `PP-n` is patched to `SW-n` with the cable `P<n>`, for each n up to `cableCount`. */
-async function openPatchedSite(app: AppDriver, cableCount: number, status = 'installed') {
+async function openPatchedSite(
+  app: AppDriver,
+  cableCount: number,
+  status = 'installed',
+  getLengthM = (_number: number) => 2,
+) {
   const patchRows = Array.from({ length: cableCount }, (_, index) => index + 1).map(
-    (number) => `patch,HQ,Closet,R1,PP,,,,,${number},SW,${number},P${number},Cat6,2,blue,${status}`,
+    (number) =>
+      `patch,HQ,Closet,R1,PP,,,,,${number},SW,${number},P${number},Cat6,${getLengthM(number)},blue,${status}`,
   );
   const rows = [
     'record,building,room,rack,panel,type,portCount,ruPosition,ruSize,port,toPanel,toPort,cableId,cableType,lengthM,colour,status',
@@ -106,6 +112,17 @@ test('a double tap completes one item, and Undo brings it back', async ({ app, p
 
   await app.tapButton('Undo');
   await expect(app.getText('3 to do')).toBeVisible();
+});
+
+test('the first item stays on the screen with 40 kinds of cable to bring', async ({ app }) => {
+  await openPatchedSite(app, 40, 'planned', (number) => number);
+  await app.tapRows('Work list');
+  await expect(app.getButton('Complete PP-1')).toBeInViewport();
+  await expect(app.getText('Cat6 · 4 m · Blue')).toBeHidden();
+  await app.tapButton('Show all (40)');
+  await expect(app.getText('Cat6 · 12 m · Blue')).toBeVisible();
+  await app.tapButton('Show fewer');
+  await expect(app.getButton('Complete PP-1')).toBeInViewport();
 });
 
 test('a removal is cancelled from the list, and completed from its port', async ({ app, page }) => {

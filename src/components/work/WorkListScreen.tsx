@@ -1,6 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Printer from 'lucide-react-native/icons/printer';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import type { CableTotal } from '../../store/queries/work/cableTotals';
@@ -11,19 +11,24 @@ import { openScreen } from '../navigation/navigate';
 import { Screen } from '../navigation/Screen';
 import { useFocusedQuery } from '../navigation/useFocusedQuery';
 import { AppText, SectionHeading } from '../ui/AppText';
-import { Button } from '../ui/Button';
+import { Button, TextButton } from '../ui/Button';
 import { CardSegment } from '../ui/Card';
 import { ColourDot } from '../ui/ColourDot';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { SCROLL_CONTENT_PROPS } from '../ui/ScreenContent';
+import { Row } from '../ui/Stacks';
 import { useItemCompletion } from './useItemCompletion';
 import { WorkItemRow } from './WorkItemRow';
 import { formatCableSpecification } from './workText';
 
+/** Further totals are hidden at first, so that the first item is on the screen. */
+const COLLAPSED_TOTAL_COUNT = 3;
+
 interface WorkSection {
   readonly key: string;
   readonly title: string;
+  readonly action?: ReactElement | false;
   readonly data: readonly (CableTotal | WorkRow)[];
 }
 
@@ -44,12 +49,32 @@ function CableTotalRow({ total }: { readonly total: CableTotal }): ReactElement 
   );
 }
 
+function useTotalsSection(totals: readonly CableTotal[]): WorkSection {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return {
+    key: 'totals',
+    title: t('work.cablesToBring'),
+    action: totals.length > COLLAPSED_TOTAL_COUNT && (
+      <TextButton
+        size="small"
+        label={
+          isExpanded ? t('work.showFewerTotals') : t('work.showAllTotals', { value: totals.length })
+        }
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    ),
+    data: isExpanded ? totals : totals.slice(0, COLLAPSED_TOTAL_COUNT),
+  };
+}
+
 export function WorkListScreen(): ReactElement {
   const { t } = useTranslation();
   const { itemCount, racks, cableTotals } = useFocusedQuery(getWorkList);
   const completion = useItemCompletion();
+  const totalsSection = useTotalsSection(cableTotals);
   const sections: WorkSection[] = [
-    { key: 'totals', title: t('work.cablesToBring'), data: cableTotals },
+    totalsSection,
     ...racks.map(({ path, rows }) => ({
       key: path.rack.id,
       title: formatRackPath(path),
@@ -77,9 +102,15 @@ export function WorkListScreen(): ReactElement {
         windowSize={5}
         stickySectionHeadersEnabled={false}
         renderSectionHeader={({ section }) => (
-          <SectionHeading style={[styles.heading, section !== sections[0] && styles.laterHeading]}>
-            {section.title}
-          </SectionHeading>
+          <Row
+            style={[
+              !section.action && styles.heading,
+              section !== sections[0] && styles.laterHeading,
+            ]}
+          >
+            <SectionHeading style={styles.title}>{section.title}</SectionHeading>
+            {section.action}
+          </Row>
         )}
         renderItem={({ item, index, section }) => (
           <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
@@ -105,5 +136,6 @@ export function WorkListScreen(): ReactElement {
 const styles = StyleSheet.create({
   heading: { marginBottom: 8 },
   laterHeading: { marginTop: 16 },
+  title: { flex: 1 },
   quantity: { minWidth: 26 },
 });

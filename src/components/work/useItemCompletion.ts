@@ -1,8 +1,8 @@
-import { useRef, useState } from 'react';
 import { completeWorkItem } from '../../store/commands/workItems';
 import { useServices } from '../../store/services/useServices';
 import { useInventoryStore } from '../../store/state/hooks';
 import { submitCommand } from '../changes/changeFeedback';
+import { useExclusiveCall } from '../progress/useExclusiveCall';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
@@ -18,21 +18,15 @@ export interface ItemCompletion {
 export function useItemCompletion(): ItemCompletion {
   const store = useInventoryStore();
   const { triggerHaptic } = useServices();
-  const [isLocked, setIsLocked] = useState(false);
-  // A second tap can arrive before the render that disables the buttons.
-  const isLockedRef = useRef(false);
-
-  function setLock(value: boolean): void {
-    isLockedRef.current = value;
-    setIsLocked(value);
-  }
+  const { isBusy, callExclusively } = useExclusiveCall();
 
   async function completeItem(itemId: string): Promise<void> {
-    if (isLockedRef.current) return;
-    setLock(true);
     if (await submitCommand(store, (builder) => completeWorkItem(builder, itemId))) triggerHaptic();
-    setTimeout(() => setLock(false), DOUBLE_TAP_INTERVAL_MS);
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
   }
 
-  return { isLocked, completeItem };
+  return {
+    isLocked: isBusy,
+    completeItem: (itemId) => callExclusively(() => completeItem(itemId)),
+  };
 }
