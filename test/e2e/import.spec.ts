@@ -180,6 +180,21 @@ test('Cancel during the write changes nothing', async ({ app }) => {
   await expect(app.getText('No buildings yet')).toBeVisible();
 });
 
+test('a toast stays above the progress row', async ({ app, page }) => {
+  await previewFile(app, SITE_TEXT);
+  await failNextCommit(page);
+  await app.tapButton('Import');
+  await expect(app.getText('Could not save')).toBeVisible();
+  await holdNextCommit(page);
+  await app.tapButton('Import');
+  const cancelBox = (await app.getButton('Cancel').boundingBox())!;
+  await expect
+    .poll(() =>
+      app.getText('Could not save').evaluate((element) => element.getBoundingClientRect().bottom),
+    )
+    .toBeLessThanOrEqual(cancelBox.y);
+});
+
 test('a double tap imports once, and leaving during the write completes it', async ({ app }) => {
   await previewFile(app, SITE_TEXT, { mode: 'Replace all' });
   await holdNextCommit(app.page);

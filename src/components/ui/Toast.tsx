@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -22,7 +22,15 @@ const TOAST_DURATION_MS = 6000;
 /** Clears a screen's bottom bar. */
 const BOTTOM_OFFSET = 84;
 
-const useToastState = create<{ readonly toast?: Toast }>(() => ({}));
+const useToastState = create<{ readonly toast?: Toast; readonly extraOffset: number }>(() => ({
+  extraOffset: 0,
+}));
+
+/** Returns the `onLayout` of a temporary row in a bottom bar, which raises toasts above that row. */
+export function useToastOffset(): (event: LayoutChangeEvent) => void {
+  useEffect(() => () => useToastState.setState({ extraOffset: 0 }), []);
+  return ({ nativeEvent }) => useToastState.setState({ extraOffset: nativeEvent.layout.height });
+}
 
 /** Shows `toast` in place of the current one. */
 export function showToast(toast: Toast): void {
@@ -64,11 +72,11 @@ export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const oppositeThemeName = useThemeName() === 'dark' ? 'light' : 'dark';
-  const toast = useToastState((state) => state.toast);
+  const { toast, extraOffset } = useToastState();
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.host, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.host, { bottom: bottom + BOTTOM_OFFSET + extraOffset }]}
     >
       <ThemeNameContext value={oppositeThemeName}>
         {toast && <ToastCard toast={toast} />}
