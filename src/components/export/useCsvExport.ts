@@ -8,6 +8,7 @@ import type { Building } from '../../store/model/records';
 import type { Task } from '../../store/model/task';
 import { useServices } from '../../store/services/useServices';
 import { useInventoryStore } from '../../store/state/hooks';
+import { reportShareFailure } from '../progress/reportShareFailure';
 import {
   type RunningOperation,
   useCancellableOperation,
@@ -74,8 +75,7 @@ export function useCsvExport(): CsvExport {
     try {
       await services.shareFile(file);
     } catch (error) {
-      console.warn(error);
-      return showToast({ message: t('common.couldNotShare'), isError: true });
+      return reportShareFailure(error);
     }
     const sharedExport = { ...prepared, sharedFiles: [...prepared.sharedFiles, file] };
     setPreparedExport(sharedExport);

@@ -36,9 +36,8 @@ path { fill: none; stroke: ${PRINT_COLORS.text}; stroke-width: 0.12; }
 /** Sizes the viewport in whole CSS pixels, so that pixel snapping cannot rescale the drawing. */
 function renderTrueSizeSvg(width: number, height: number, content: Markup): Markup {
   const pixelsPerMm = 96 / 25.4;
-  const [widthPx, heightPx] = [width, height].map((length) =>
-    Math.floor((length + 2 * CUT_MARK_MARGIN) * pixelsPerMm),
-  ) as [number, number];
+  const widthPx = Math.floor((width + 2 * CUT_MARK_MARGIN) * pixelsPerMm);
+  const heightPx = Math.floor((height + 2 * CUT_MARK_MARGIN) * pixelsPerMm);
   return markup`
 <svg width="${widthPx}" height="${heightPx}" viewBox="${-CUT_MARK_MARGIN} ${-CUT_MARK_MARGIN} ${widthPx / pixelsPerMm} ${heightPx / pixelsPerMm}" preserveAspectRatio="none">${content}</svg>`;
 }

@@ -5,9 +5,9 @@ export const CSV_DELIMITERS = [',', ';', '\t'] as const;
 export const BYTE_ORDER_MARK = '\ufeff';
 
 /** The row count of a full spreadsheet. Empty rows count. */
-export const MAX_ROW_COUNT = 1_048_576;
+const MAX_ROW_COUNT = 1_048_576;
 /** In UTF-16 code units; over three times the longest valid row. */
-export const MAX_ROW_LENGTH = 250_000;
+const MAX_ROW_LENGTH = 250_000;
 
 const YIELD_INTERVAL_LENGTH = 8192;
 const LINE_BREAKS = /\r\n?|\n/g;

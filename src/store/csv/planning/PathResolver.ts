@@ -13,7 +13,7 @@ type PathColumns = typeof PATH_COLUMNS | typeof FAR_END_COLUMNS;
 export type PathLevel = 0 | 1 | 2 | 3;
 
 export const PATH_LEVELS: readonly PathLevel[] = [0, 1, 2, 3];
-export const PANEL_LEVEL = 3;
+const PANEL_LEVEL = 3;
 const PORT_LEVEL = 4;
 
 /** An empty `toBuilding`, `toRoom` or `toRack` means the row's own. */
