@@ -61,6 +61,12 @@ test('every page of labels has the ruler', async ({ page }) => {
   }
 });
 
+test('a document has a white background in dark mode', async ({ page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.setContent(renderReport(buildTopology('A-1=A-2')));
+  await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+});
+
 test('markup in any text prints as typed, and no document makes a request', async ({ page }) => {
   const name = '<b>&"';
   const text = `</style></title><img src=x>&amp;{{count}}$t(common.add)`;

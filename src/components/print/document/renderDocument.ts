@@ -61,6 +61,7 @@ function renderPageStyles({ width, height, margin, contentWidthMm }: PageLayout)
   }
 }
 @supports (-webkit-touch-callout: none) { @page { margin: 0; } }
+:root { color-scheme: only light; background: ${PRINT_COLORS.surface}; }
 * { box-sizing: border-box; margin: 0; }
 body {
   width: ${contentWidthMm}mm;
