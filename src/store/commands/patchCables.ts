@@ -3,6 +3,7 @@ import type { ChangeAction, ChangeDescription } from '../model/history';
 import { getRecord } from '../model/inventory';
 import { listCablePortIds, type PatchCable } from '../model/records';
 import { describePortChange } from './describeChange';
+import { saveCableAndPlans } from './saveCableAndPlans';
 
 /** Without `id`, the input describes a new cable. */
 export type PatchCableInput = Omit<RecordFields<'patchCables'>, 'id'> & { readonly id?: string };
@@ -19,7 +20,7 @@ export function savePatchCable(
   input: PatchCableInput,
 ): ChangeDescription {
   const stored = input.id === undefined ? undefined : builder.getRequired('patchCables', input.id);
-  const cable = builder.save('patchCables', { ...input, id: stored?.id ?? builder.generateId() });
+  const cable = saveCableAndPlans(builder, { ...input, id: stored?.id ?? builder.generateId() });
   return describePortChange(builder, getSaveAction(stored, cable), cable.fromPortId);
 }
 

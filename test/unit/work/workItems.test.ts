@@ -90,6 +90,20 @@ test.each([0, 1])(
   },
 );
 
+test('a detail corrected after planning survives, unless the plan changes it', () => {
+  const site = createTwoCables().planMove('A-1', 'B-5', { service: 'Fax' });
+  const corrections = { cableId: 'P-7', comment: 'Reception', service: 'VoIP' };
+  site.applyCommand((builder) =>
+    savePatchCable(builder, { ...site.getCable('A-1'), ...corrections }),
+  );
+  expect(site.describeRows()).toEqual([['move', 'unplugFarEnd B-1', 'plugSameCable A-1 → B-5']]);
+  expect(completeRow(site).getCable('B-5')).toMatchObject({
+    ...VOICE,
+    ...corrections,
+    service: 'Fax',
+  });
+});
+
 test('a detail that the plan cleared stays cleared', () => {
   const site = completeRow(createTwoCables().planMove('A-1', 'B-5', { service: undefined }));
   expect(site.getCable('A-1').service).toBeUndefined();

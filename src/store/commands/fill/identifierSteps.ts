@@ -3,6 +3,7 @@ import { getPresentCable, getTermination } from '../../model/lookups';
 import type { PatchCable } from '../../model/records';
 import { savePortLabel } from '../ports';
 import { putTermination, type TerminationInput } from '../terminations';
+import { saveCableAndPlans } from '../saveCableAndPlans';
 import { getCountedValue, listRangePortIds } from './expandRange';
 import type { CableIdFill, CableIdTarget, PortLabelFill } from './fillInput';
 import type { FillStep } from './fillStep';
@@ -59,7 +60,7 @@ export function listCableIdSteps(inventory: Inventory, input: CableIdFill): Fill
       writeRecords: (builder) => {
         for (const record of records) {
           if ('side' in record) putTermination(builder, { ...record, cableId });
-          else builder.save('patchCables', { ...record, cableId });
+          else saveCableAndPlans(builder, { ...record, cableId });
         }
       },
     };

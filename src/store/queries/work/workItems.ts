@@ -20,9 +20,9 @@ export interface WorkItem {
   readonly pendingCables: readonly PendingCable[];
 }
 
-const PHYSICAL_FIELDS = ['cableType', 'lengthM', 'colour', 'cableId'] as const;
+export const PHYSICAL_FIELDS = ['cableType', 'lengthM', 'colour', 'cableId'] as const;
 
-function resolveMovedCable(move: PlannedMove): PendingCable {
+export function resolveMovedCable(move: PlannedMove): PendingCable {
   const { plannedCable, installedCable } = move;
   const isReused = PHYSICAL_FIELDS.every(
     (field) => plannedCable[field] === undefined || plannedCable[field] === installedCable[field],
