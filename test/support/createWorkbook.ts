@@ -1,8 +1,15 @@
 import { strToU8, zipSync } from 'fflate';
 import { getColumnLetters } from '../../src/store/patchSchedule/mapping/scheduleTable';
 
+const NUMBER_FORMATS = ['0.00', '000', '"D-"00', '0.0\\ "ft"'] as const;
+
 export type WorkbookCell =
-  string | number | Date | { formula: string; value: string | number } | { error: string };
+  | string
+  | number
+  | Date
+  | { formula: string; value: string | number }
+  | { error: string }
+  | { format: (typeof NUMBER_FORMATS)[number]; value: number };
 
 export interface WorkbookSheet {
   name: string;
@@ -30,6 +37,10 @@ export function createWorkbookEntries(sheets: readonly WorkbookSheet[]) {
       return `<c r="${address}" s="1"><v>${cell.getTime() / 86_400_000 + UNIX_EPOCH_SERIAL}</v></c>`;
     }
     if ('error' in cell) return `<c r="${address}" t="e"><v>${cell.error}</v></c>`;
+    if ('format' in cell) {
+      const styleIndex = NUMBER_FORMATS.indexOf(cell.format) + 2;
+      return `<c r="${address}" s="${styleIndex}" t="n"><v>${cell.value}</v></c>`;
+    }
     const type = typeof cell.value === 'string' ? 'str' : 'n';
     return `<c r="${address}" t="${type}"><f>${cell.formula}</f><v>${cell.value}</v></c>`;
   };
@@ -43,6 +54,12 @@ export function createWorkbookEntries(sheets: readonly WorkbookSheet[]) {
     const mergeTags = mergedRanges.map((range) => `<mergeCell ref="${range}"/>`).join('');
     return `<worksheet ${MAIN_NAMESPACE}><sheetData>${rowTags.join('')}</sheetData>${mergeTags && `<mergeCells>${mergeTags}</mergeCells>`}</worksheet>`;
   };
+  // 0.00 is built in as format 2, and custom formats start at 164.
+  const formatTags = NUMBER_FORMATS.slice(1).map(
+    (code, index) =>
+      `<numFmt numFmtId="${164 + index}" formatCode="${code.replaceAll('"', '&quot;')}"/>`,
+  );
+  const styleTags = [0, 14, 2, 164, 165, 166].map((id) => `<xf numFmtId="${id}"/>`);
   const parts = [
     ...sheets.map(
       (sheet, index) =>
@@ -56,7 +73,7 @@ export function createWorkbookEntries(sheets: readonly WorkbookSheet[]) {
     [
       'styles',
       'styles.xml',
-      `<styleSheet ${MAIN_NAMESPACE}><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`,
+      `<styleSheet ${MAIN_NAMESPACE}><numFmts>${formatTags.join('')}</numFmts><cellXfs>${styleTags.join('')}</cellXfs></styleSheet>`,
     ],
   ] as const;
   const sheetTags = sheets.map(
