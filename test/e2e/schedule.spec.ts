@@ -103,6 +103,7 @@ test('remembers a changed header row and mapping after a restart', async ({ app 
     `Rack,Survey 12\nPaneel,Poort,Aansluiting\nX,4,${outlet}\n`;
   await app.openEmptyApp();
   await previewFile(app, createSchedule('Hal'));
+  await app.fillFields({ Building: 'Depot' });
   await app.tapRows('Header row');
   await app.tapRadio(/^Line 2/);
   await mapColumn(app, 'Paneel', 'Panel');
@@ -112,6 +113,7 @@ test('remembers a changed header row and mapping after a restart', async ({ app 
   await mapColumn(app, 'Poort', 'Panel port');
   await mapColumn(app, 'Aansluiting', 'Outlet');
   await expect(app.getText('X-4 → Hal')).toBeVisible();
+  await expect(app.getText(/^Line 3 · Depot › /)).toBeVisible();
 
   await app.tapButton('Continue');
   await app.tapButton('Back');

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScheduleRequest } from '../../store/patchSchedule/conversion/scheduleRequest';
 import type { ScheduleDraft } from '../../store/patchSchedule/mapping/createScheduleDraft';
+import type { ScheduleTarget } from '../../store/patchSchedule/mapping/scheduleFields';
 import { suggestMapping } from '../../store/patchSchedule/mapping/suggestMapping';
 import { planSchedule, type SchedulePlan } from '../../store/patchSchedule/planSchedule';
 import { useInventoryState } from '../../store/state/hooks';
@@ -19,6 +20,7 @@ import { TargetFields } from './TargetFields';
 interface MappingStepProps {
   readonly draft: ScheduleDraft;
   readonly onChange: (draft: ScheduleDraft) => void;
+  readonly onChangeTarget: (names: ScheduleTarget) => void;
   readonly onContinue: (plan: SchedulePlan) => void;
   /** The file, its sheet and its header row. */
   readonly children: ReactNode;
@@ -34,6 +36,7 @@ function useScheduleRequest({ table, mapping, target }: ScheduleDraft): Schedule
       room: t('common.fields.room'),
       rack: t('common.fields.rack'),
       panel: t('common.fields.panel'),
+      switch: t('schedule.fields.switch'),
     };
     return { table, mapping, target: Object.fromEntries(names), defaultNames, lengthUnit };
   }, [t, table, mapping, target, lengthUnit]);
@@ -42,6 +45,7 @@ function useScheduleRequest({ table, mapping, target }: ScheduleDraft): Schedule
 export function MappingStep({
   draft,
   onChange,
+  onChangeTarget,
   onContinue,
   children,
 }: MappingStepProps): ReactElement {
@@ -61,7 +65,7 @@ export function MappingStep({
     <Screen title={t('common.importCsv')} subtitle={t('schedule.title')} bottomBar={bottomBar}>
       <ScrollContent>
         {children}
-        <TargetFields draft={draft} onChange={(target) => onChange({ ...draft, target })} />
+        <TargetFields draft={draft} onChange={onChangeTarget} />
         <SectionHeading>{t('schedule.preview.title')}</SectionHeading>
         {finished && (
           <CircuitPreviews

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { runTaskInSlices } from '../../store/model/task';
 import {
@@ -7,6 +7,7 @@ import {
   suggestPanelName,
 } from '../../store/patchSchedule/mapping/createScheduleDraft';
 import { rememberMapping } from '../../store/patchSchedule/mapping/rememberedMappings';
+import type { ScheduleTarget } from '../../store/patchSchedule/mapping/scheduleFields';
 import type { SchedulePlan } from '../../store/patchSchedule/planSchedule';
 import type { WorkbookResult } from '../../store/patchSchedule/workbook/readWorkbook';
 import { suggestSheetIndex } from '../../store/patchSchedule/workbook/suggestSheetIndex';
@@ -46,6 +47,8 @@ export function ScheduleImport({ subject, contents, children }: ScheduleImportPr
   const sheet = sheets[sheetIndex];
   const sheetName = sheets.length > 1 ? sheet?.name : undefined;
   const [draft, setDraft] = useState<ScheduleDraft>();
+  // The names that the user entered outlast a change of the sheet or the header row.
+  const enteredNamesRef = useRef<ScheduleTarget>({});
   const [reviewedPlan, setReviewedPlan] = useState<SchedulePlan>();
   const { operation, runOperation, cancelOperation } = useCancellableOperation();
 
@@ -57,8 +60,9 @@ export function ScheduleImport({ subject, contents, children }: ScheduleImportPr
       headerIndex,
     );
     void runOperation(t('csvImport.reading'), async (options) => {
-      const newDraft = await runTaskInSlices(task, options);
-      setDraft(sheetName ? suggestPanelName(newDraft, sheetName) : newDraft);
+      const sheetDraft = await runTaskInSlices(task, options);
+      const { target } = sheetName ? suggestPanelName(sheetDraft, sheetName) : sheetDraft;
+      setDraft({ ...sheetDraft, target: { ...target, ...enteredNamesRef.current } });
     });
     return cancelOperation;
   }, [t, store, sheet, sheetName, headerIndex, runOperation, cancelOperation]);
@@ -86,6 +90,10 @@ export function ScheduleImport({ subject, contents, children }: ScheduleImportPr
     );
   }
 
+  const changeTarget = (names: ScheduleTarget): void => {
+    enteredNamesRef.current = { ...enteredNamesRef.current, ...names };
+    setDraft({ ...draft, target: { ...draft.target, ...names } });
+  };
   const startReview = (plan: SchedulePlan): void => {
     const remembered = store.state.getState().settings.scheduleMappings ?? [];
     const scheduleMappings = rememberMapping(remembered, draft.table, draft.mapping);
@@ -93,7 +101,12 @@ export function ScheduleImport({ subject, contents, children }: ScheduleImportPr
     setReviewedPlan(plan);
   };
   return (
-    <MappingStep draft={draft} onChange={setDraft} onContinue={startReview}>
+    <MappingStep
+      draft={draft}
+      onChange={setDraft}
+      onChangeTarget={changeTarget}
+      onContinue={startReview}
+    >
       <RowGroup>
         {children}
         {sheets.length > 1 && (

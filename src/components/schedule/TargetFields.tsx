@@ -24,7 +24,8 @@ import { TextBox } from '../ui/TextField';
 
 interface TargetFieldsProps {
   readonly draft: ScheduleDraft;
-  readonly onChange: (target: ScheduleTarget) => void;
+  /** Receives only the levels that the user changed. */
+  readonly onChange: (names: ScheduleTarget) => void;
 }
 
 function selectRecord(title: string, table: HierarchyTable): Promise<string | undefined> {
@@ -50,7 +51,7 @@ export function TargetFields({ draft, onChange }: TargetFieldsProps): ReactEleme
       LOCATION_LEVELS[depth],
       name,
     ]);
-    onChange({ ...draft.target, ...Object.fromEntries(entries) });
+    onChange(Object.fromEntries(entries));
   }
 
   const fields = levels.map((level) => {
@@ -66,7 +67,7 @@ export function TargetFields({ draft, onChange }: TargetFieldsProps): ReactEleme
                 level === 'switch' ? 'schedule.target.noSwitch' : 'schedule.target.automatic',
               )}
               value={draft.target[level] ?? ''}
-              onChangeText={(name) => onChange({ ...draft.target, [level]: name })}
+              onChangeText={(name) => onChange({ [level]: name })}
             />
           </Column>
           {level !== 'switch' && countRecords(inventory, `${level}s`) > 0 && (

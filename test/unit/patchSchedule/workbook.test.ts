@@ -1,4 +1,5 @@
 import { zipSync } from 'fflate';
+import { TaskCancelledError } from '../../../src/store/model/task';
 import {
   MAX_UNPACKED_MEGABYTES,
   readWorkbook,
@@ -44,6 +45,39 @@ test('reads numbers, formulas, dates, error values and merged cells', async () =
     { cableId: 'C-1' },
   ]);
   expect(result.skipped).toEqual(['5:dateCell', '6:formulaError', '7:formulaError']);
+});
+
+test('keeps the zeros and the text of a number format, and does not round', async () => {
+  const row = [
+    { format: '0.00', value: 1.1 },
+    1.1,
+    { format: '000', value: 7 },
+    { format: '"D-"00', value: 3 },
+    { format: '0.0\\ "ft"', value: 1.25 },
+  ] as const;
+  expect(await readWorkbook(createWorkbook({ name: 'A', rows: [row] }))).toHaveProperty(
+    'sheets.0.rows.0.cells',
+    ['1.10', '1.1', '007', 'D-03', '1.25 ft'],
+  );
+});
+
+test("imports a sheet with a record column in the app's own format", async () => {
+  const rows = [
+    ['record', 'building'],
+    ['building', 'HQ'],
+  ];
+  const { inventory } = await importScheduleBytes(createWorkbook(SHEET, { name: 'Export', rows }));
+  expect(inventory.buildings.listValues()).toMatchObject([{ name: 'HQ' }]);
+});
+
+test('can be cancelled while it unpacks', async () => {
+  const controller = new AbortController();
+  const options = {
+    signal: controller.signal,
+    timeSliceMs: 0,
+    onProgress: () => controller.abort(),
+  };
+  await expect(readWorkbook(createWorkbook(SHEET), options)).rejects.toThrow(TaskCancelledError);
 });
 
 test('reads a two-row header with merged cells', async () => {

@@ -22,22 +22,33 @@ export function splitTrailingDigits(text: string): [prefix: string, digits: stri
   return [text.slice(0, index), text.slice(index)];
 }
 
-export function detectNotation(values: readonly string[]): RangeNotation {
-  const pairs = values.map((value) => NUMBER_PAIR.exec(value)).filter((match) => match !== null);
-  const listPairs = (separator: string): [number, number][] =>
-    pairs.filter((pair) => pair[2] === separator).map((pair) => [Number(pair[1]), Number(pair[3])]);
-  const hyphenPairs = listPairs('-');
-  const slashPairs = listPairs('/');
-  // Consecutive ranges never start at the same port, whereas ports of one module do.
-  const nonRangeCount = hyphenPairs.filter(
-    ([first, last], index) =>
-      first >= last ||
-      (first === hyphenPairs[index - 1]?.[0] && last !== hyphenPairs[index - 1]?.[1]),
-  ).length;
+function listNumberPairs(values: readonly string[], separator: string): [number, number][] {
+  return values.flatMap((value): [number, number][] => {
+    const [, first, foundSeparator, last] = NUMBER_PAIR.exec(value) ?? [];
+    return foundSeparator === separator ? [[Number(first), Number(last)]] : [];
+  });
+}
+
+/** The ranges of one panel ascend and never overlap, whereas `1-5` and `1-6` of a module do. */
+function listNonRanges(values: readonly string[]): [number, number][] {
+  return listNumberPairs(values, '-').filter(([first, last], index, pairs) => {
+    const [previousFirst, previousLast] = pairs[index - 1] ?? [first, last];
+    const isRepeated = first === previousFirst && last === previousLast;
+    return first >= last || (!isRepeated && first >= previousFirst && first < previousLast);
+  });
+}
+
+/** `valueGroups` holds the cells of one column, grouped by their panel or switch. */
+export function detectNotation(
+  valueGroups: readonly (readonly string[])[],
+  hasFibrePanel = false,
+): RangeNotation {
+  const values = valueGroups.flat();
+  const slashPairs = listNumberPairs(values, '/');
   return {
-    isHyphenRange: nonRangeCount * 3 < Math.max(values.length, 1),
+    isHyphenRange: valueGroups.flatMap(listNonRanges).length * 3 < Math.max(values.length, 1),
     isSlashPair:
-      slashPairs.some(([first]) => first > 1) &&
+      (hasFibrePanel || slashPairs.some(([first]) => first > 1)) &&
       slashPairs.every(([first, last]) => first % 2 === 1 && last === first + 1),
   };
 }

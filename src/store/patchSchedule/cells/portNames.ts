@@ -109,7 +109,8 @@ function repeatsOwnerName(prefix: string, ownerName: string): boolean {
 
 function getSeriesKey(fullPrefix: string, ownerName: string): string {
   const prefix = fullPrefix && trimPrefix(fullPrefix);
-  if (prefix === '' || repeatsOwnerName(prefix, ownerName)) return '';
+  const isModuleNumber = /^\d+:$/.test(fullPrefix);
+  if (prefix === '' || (!isModuleNumber && repeatsOwnerName(prefix, ownerName))) return '';
   return (
     prefix
       .replace(/^[a-z][a-z -]*/, (word) => findInterfaceType(getWordKey(word)) ?? getWordKey(word))

@@ -14,8 +14,9 @@ import {
   parseLength,
 } from '../cells/parseLength';
 import { RejectedRowError } from '../scheduleErrors';
-import { STATUS_WORDS } from '../vocabulary/cellWords';
+import { ABSENT_CABLE_WORDS, STATUS_WORDS } from '../vocabulary/cellWords';
 import { createWordLookup, getWordKey } from '../vocabulary/wordIndex';
+import { rejectCell } from './cellRules';
 import type { LinkedCircuit, PatchLink } from './linkCircuits';
 import type { SchedulePort } from './PanelRegistry';
 import {
@@ -34,7 +35,7 @@ import {
   mergeComments,
 } from './storedLinks';
 
-const findStatusByWord = createWordLookup(STATUS_WORDS);
+const findStatusByWord = createWordLookup({ ...STATUS_WORDS, absent: ABSENT_CABLE_WORDS });
 
 /** A termination or patch cable while its cells are collected. */
 interface LinkRecord {
@@ -91,7 +92,7 @@ export class LinkRowWriter {
     const linked = adoptStoredLinkKind(this.inventory, linkedCircuit);
     const { row } = linked.circuit;
     const values = { ...linked.circuit.values };
-    const status = values.status ? findStatusByWord(getWordKey(values.status)) : undefined;
+    const status = this.parseStatus(linked);
     const hasFixedCable = linked.trunk || linked.fixedDevice || values.outlet || values.device;
     if (status === 'planned' && hasFixedCable && linked.patches.length === 0) {
       throw new RejectedRowError({ code: 'plannedTrunk' });
@@ -121,6 +122,13 @@ export class LinkRowWriter {
     this.copyValue(values, 'service', records);
     const comment = this.createComment(values, row.notes);
     mainRecord.cells.comment = mergeComments(mainRecord.stored?.comment, comment, this.headers);
+  }
+
+  private parseStatus({ circuit: { values }, patches }: LinkedCircuit): PatchStatus | undefined {
+    const status = values.status ? findStatusByWord(getWordKey(values.status)) : undefined;
+    if (status !== 'absent') return status;
+    if (patches.length > 0) rejectCell(this.request, 'absentCable', 'status', values.status);
+    return undefined;
   }
 
   private copyValue(

@@ -7,8 +7,8 @@ import type { Task } from '../../model/task';
 import { LOCATION_LEVELS } from '../mapping/scheduleFields';
 import { RejectedRowError } from '../scheduleErrors';
 import { appendToList } from './appendToList';
-import { requireValidText } from './expandRows';
-import type { LocationNames } from './scheduleRequest';
+import { requireValidText } from './cellRules';
+import type { DefaultNames } from './scheduleRequest';
 
 /** A building, room, rack or panel that is stored or that the import adds. */
 export interface LocationNode {
@@ -67,7 +67,7 @@ export class LocationTree {
 
   constructor(
     readonly inventory: Inventory,
-    private readonly defaultNames: LocationNames,
+    private readonly defaultNames: DefaultNames,
   ) {}
 
   *loadStoredNodes(parent: LocationNode = this.root): Task {

@@ -4,7 +4,7 @@ import { forEachInBatches, type Task } from '../../model/task';
 import { createPortNameParser, getShortPanelKey, type PortName } from '../cells/portNames';
 import { RejectedRowError } from '../scheduleErrors';
 import { appendToList } from './appendToList';
-import { requireValidText } from './expandRows';
+import { requireValidText } from './cellRules';
 import {
   type LocationNode,
   type LocationTree,

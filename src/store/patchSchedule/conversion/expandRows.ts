@@ -1,6 +1,3 @@
-import { validateText } from '../../model/fieldRules';
-import { MAX_TEXT_LENGTHS } from '../../model/limits';
-import { foldAccents } from '../../model/names';
 import {
   DEFAULT_NOTATION,
   detectNotation,
@@ -8,11 +5,17 @@ import {
   type RangeNotation,
 } from '../cells/expandRange';
 import { isFibreText } from '../cells/portKinds';
-import { MODULE_FIELDS, PORT_FIELDS, type ScheduleField } from '../mapping/scheduleFields';
-import { RejectedRowError, type ScheduleErrorCode } from '../scheduleErrors';
-import { DATE_PATTERN, PORT_DATE_PATTERN } from '../vocabulary/cellWords';
+import { isPanelName } from '../cells/portNames';
+import {
+  FIELDS_BY_SIDE,
+  MODULE_FIELDS,
+  PORT_FIELDS,
+  type ScheduleField,
+} from '../mapping/scheduleFields';
+import { appendToList } from './appendToList';
+import { rejectCell, requireValidText, validateCells } from './cellRules';
 import type { ScheduleRow } from './readScheduleRows';
-import { getFieldHeader, type RowValues, type ScheduleRequest, takeValue } from './scheduleRequest';
+import { type RowValues, type ScheduleRequest, takeValue } from './scheduleRequest';
 
 /** These are paired with a range of ports if they list as many names, and otherwise repeated. */
 const PAIRED_FIELDS = [
@@ -32,49 +35,34 @@ const FIBRE_HINT_FIELDS = [
   'patchCableType',
 ] as const;
 const NOTATION_SAMPLE_ROW_COUNT = 2000;
-const FORMULA_ERROR = /^#[A-ZÄ¡¿/0]+[!?]$|^#N\/?[ADV]$/;
 
-export function rejectCell(
-  request: ScheduleRequest,
-  code: ScheduleErrorCode,
-  field: ScheduleField,
-  value?: string,
-): never {
-  throw new RejectedRowError({ code, column: getFieldHeader(request, field), value });
+function isFibreRow(values: RowValues): boolean {
+  return FIBRE_HINT_FIELDS.some((field) => isFibreText(values[field] ?? ''));
 }
 
-/** Applies the model's text rule early, so that a long name rejects its rows and not its panel. */
-export function requireValidText(text: string, kind: 'name' | 'text'): string {
-  const violation = validateText(text, kind);
-  if (!violation) return text;
-  throw new RejectedRowError({ value: text, error: { code: 'ruleViolation', violation } });
-}
-
-/** Rejects identifiers that a spreadsheet has replaced with a date or an error value. */
-function validateCells(request: ScheduleRequest, values: RowValues): void {
-  for (const field of request.mapping.fields) {
+function detectColumnNotation(rows: readonly ScheduleRow[], field: ScheduleField): RangeNotation {
+  const fields = FIELDS_BY_SIDE[field.startsWith('far.') ? 'far' : 'near'];
+  const valuesByOwner = new Map<string, string[]>();
+  let hasFibrePanel = false;
+  for (const { values, target } of rows.slice(0, NOTATION_SAMPLE_ROW_COUNT)) {
     const value = values[field];
-    if (!value || value.length < 3 || field === 'comment') continue;
-    if (value[0] === '#' && FORMULA_ERROR.test(value)) {
-      rejectCell(request, 'formulaError', field, value);
-    }
-    const isPort = PORT_FIELDS.includes(field);
-    if (value.length > MAX_TEXT_LENGTHS.text) requireValidText(value, 'text');
-    if (!isPort && !/outlet|panel|rack/.test(field)) continue;
-    if (
-      (/^\d/.test(value) && DATE_PATTERN.test(foldAccents(value))) ||
-      (isPort && PORT_DATE_PATTERN.test(value))
-    ) {
-      rejectCell(request, 'dateCell', field, value);
-    }
+    if (!value) continue;
+    const panelName = values[fields.panel] || values[fields.panelOrDevice] || target.panel;
+    const ownerName = field === fields.port ? panelName : values[fields.switch] || target.switch;
+    const ownerKey = [values[fields.room], values[fields.rack] || target.rack, ownerName].join(
+      '\0',
+    );
+    appendToList(valuesByOwner, ownerKey, value);
+    hasFibrePanel ||= value.includes('/') && isPanelName(ownerName ?? '') && isFibreRow(values);
   }
+  return detectNotation(Array.from(valuesByOwner.values()), hasFibrePanel);
 }
 
 /** Whether a fibre row joins two panel ports to the one port of a transceiver. */
 function isDuplexPair(values: RowValues, lists: readonly [ScheduleField, string[]][]): boolean {
-  const hasFibre = FIBRE_HINT_FIELDS.some((field) => isFibreText(values[field] ?? ''));
   return (
-    hasFibre && lists.every(([field, names]) => names.length <= (field.endsWith('port') ? 2 : 1))
+    isFibreRow(values) &&
+    lists.every(([field, names]) => names.length <= (field.endsWith('port') ? 2 : 1))
   );
 }
 
@@ -83,12 +71,8 @@ export function createRowExpander(
   request: ScheduleRequest,
   rows: readonly ScheduleRow[],
 ): (values: RowValues) => RowValues[] {
-  const sampleRows = rows.slice(0, NOTATION_SAMPLE_ROW_COUNT);
   const portColumns = PORT_FIELDS.filter((field) => request.mapping.fields.includes(field)).map(
-    (field): [ScheduleField, RangeNotation] => [
-      field,
-      detectNotation(sampleRows.flatMap(({ values }) => values[field] || [])),
-    ],
+    (field): [ScheduleField, RangeNotation] => [field, detectColumnNotation(rows, field)],
   );
   return (values) => {
     validateCells(request, values);
@@ -126,7 +110,10 @@ export function createRowExpander(
 export function prefixModules(values: RowValues): RowValues {
   MODULE_FIELDS.forEach((moduleField, portField) => {
     if (values[moduleField] && /^\d+$/.test(values[portField] ?? '')) {
-      values[portField] = `${takeValue(values, moduleField)}/${values[portField]}`;
+      const moduleName = takeValue(values, moduleField) ?? '';
+      // On `ODF2`, `2/7` would mean port 7 of the panel itself.
+      const separator = portField.endsWith('port') && /^\d+$/.test(moduleName) ? ':' : '/';
+      values[portField] = moduleName + separator + values[portField];
     }
   });
   return values;

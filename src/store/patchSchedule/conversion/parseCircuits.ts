@@ -17,8 +17,11 @@ import {
 } from '../cells/portNames';
 import { type EndSide, FIELDS_BY_SIDE, type ScheduleField } from '../mapping/scheduleFields';
 import { collectRejection, RejectedRowError, type RejectionsByLine } from '../scheduleErrors';
-import { createRowExpander, prefixModules, rejectCell } from './expandRows';
+import { rejectCell } from './cellRules';
+import { createRowExpander, prefixModules } from './expandRows';
+import { qualifySwitchNames } from './qualifySwitchNames';
 import type { ScheduleRow } from './readScheduleRows';
+import { rejectSharedRearPorts } from './rejectSharedRearPorts';
 import { type RowValues, type ScheduleRequest, takeValue } from './scheduleRequest';
 
 export const MAX_CIRCUIT_COUNT = 200_000;
@@ -28,7 +31,8 @@ export interface NamedPort {
   readonly building?: string;
   readonly room?: string;
   readonly rack?: string;
-  readonly panel: string;
+  /** `qualifySwitchNames` may change it. */
+  panel: string;
   /** Empty if the row names a device without a port. */
   readonly portName: string;
   /** The whole cell, if `panel` was split from it. */
@@ -258,5 +262,8 @@ export function* parseCircuits(
       );
     });
   });
-  return circuits.length > MAX_CIRCUIT_COUNT ? undefined : circuits;
+  if (circuits.length > MAX_CIRCUIT_COUNT) return undefined;
+  yield* qualifySwitchNames(circuits, storedPanelKeys, request.defaultNames.switch);
+  yield* rejectSharedRearPorts(circuits, rejections);
+  return circuits;
 }

@@ -6,6 +6,7 @@ import type { Task } from '../../model/task';
 import { findEmptyMarker } from '../cells/emptyMarkers';
 import { parseHeading } from '../cells/parseHeading';
 import { normalizePortCell } from '../cells/portNames';
+import { classifyHeader } from '../mapping/classifyHeader';
 import { listSampleCells } from '../mapping/columnProfiles';
 import {
   LOCATION_LEVELS,
@@ -18,6 +19,7 @@ import {
   createRepeatedHeaderTest,
   isPortHeaderRow,
   listFilledCells,
+  type ScheduleColumn,
 } from '../mapping/scheduleTable';
 import type { RejectionsByLine } from '../scheduleErrors';
 import { TOTAL_ROW_PATTERN } from '../vocabulary/cellWords';
@@ -41,6 +43,19 @@ function getTextShape(text: string): string {
   return text.replace(/\d+/g, '0').replace(/[a-z]/gi, 'a');
 }
 
+/** A row has two ends. Returns the port column of a further panel, which its path would bypass. */
+function findThirdPortColumn({ table, mapping }: ScheduleRequest): ScheduleColumn | undefined {
+  if (!mapping.fields.includes('far.port')) return undefined;
+  const subjects = table.columns.map(({ header }, index) =>
+    mapping.fields[index] === 'unmapped' ? classifyHeader(header).subject : undefined,
+  );
+  return table.columns.find(
+    (_column, index) =>
+      subjects[index] === 'panelPort' ||
+      (subjects[index] === 'port' && subjects[index - 1] === 'panel'),
+  );
+}
+
 /** Reads rows in order, and keeps what headings and earlier rows say about the rows below them. */
 class RowReader {
   readonly rows: ScheduleRow[] = [];
@@ -49,6 +64,7 @@ class RowReader {
   private readonly isRepeatedHeader: (row: CsvRow) => boolean;
   private readonly portShapes: ReadonlySet<string>;
   private readonly hasPanelColumn: boolean;
+  private readonly thirdPortColumn?: ScheduleColumn;
   /** A row with one cell that is a section's name if the port numbers start again below it. */
   private pendingTitle?: { line: number; text: string; values: RowValues };
   private sectionStart?: 'named' | 'unnamed';
@@ -68,6 +84,7 @@ class RowReader {
     const portCells = listSampleCells(request.table)[fields.indexOf('port')];
     this.portShapes = new Set(portCells?.filter((cell) => /\d/.test(cell)).map(getTextShape));
     this.hasPanelColumn = fields.includes('panel') || fields.includes('panelOrDevice');
+    this.thirdPortColumn = findThirdPortColumn(request);
   }
 
   readRow(row: CsvRow): void {
@@ -102,6 +119,7 @@ class RowReader {
       this.startSection(values);
       this.fillDown.fillValues(values);
       this.rows.push({ line: row.line, values, notes, target: this.target });
+      this.rejectThirdPanel(row);
     }
   }
 
@@ -112,6 +130,14 @@ class RowReader {
 
   private rejectRow(line: number, value: string): void {
     this.rejections.set(line, { line, value, code: 'noPanel' });
+  }
+
+  private rejectThirdPanel({ line, cells }: CsvRow): void {
+    if (!this.thirdPortColumn) return;
+    const { cellIndex, header } = this.thirdPortColumn;
+    const value = cells[cellIndex]?.trim() ?? '';
+    if (findEmptyMarker(value)) return;
+    this.rejections.set(line, { line, code: 'thirdPanel', column: header, value });
   }
 
   private isPortText(text: string | undefined): boolean {

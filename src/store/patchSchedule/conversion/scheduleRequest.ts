@@ -1,13 +1,13 @@
 import type { LengthUnit } from '../../model/settings';
 import type {
-  LocationLevel,
   ScheduleField,
   ScheduleMapping,
   ScheduleTarget,
+  TargetLevel,
 } from '../mapping/scheduleFields';
 import type { ScheduleTable } from '../mapping/scheduleTable';
 
-export type LocationNames = Readonly<Record<LocationLevel, string>>;
+export type DefaultNames = Readonly<Record<TargetLevel, string>>;
 
 /** A table and the user's choices for importing it. */
 export interface ScheduleRequest {
@@ -15,7 +15,7 @@ export interface ScheduleRequest {
   readonly mapping: ScheduleMapping;
   readonly target: ScheduleTarget;
   /** For a level that neither the row nor `target` names, and that no stored record supplies. */
-  readonly defaultNames: LocationNames;
+  readonly defaultNames: DefaultNames;
   /** For a length that has no unit in its cell, its row or its header. */
   readonly lengthUnit: LengthUnit;
 }

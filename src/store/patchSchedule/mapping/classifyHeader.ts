@@ -1,9 +1,10 @@
 import { foldAccents } from '../../model/names';
 import { findLengthUnit } from '../cells/parseLength';
+import { findPortKind } from '../cells/portKinds';
 import { HEADER_WORDS, type HeaderConcept } from '../vocabulary/headerWords';
 import { createWordLookup } from '../vocabulary/wordIndex';
 
-export const findHeaderConcept = createWordLookup(HEADER_WORDS);
+const findHeaderConcept = createWordLookup(HEADER_WORDS);
 
 const MAX_HEADER_LENGTH = 80;
 const MAX_PHRASE_TOKEN_COUNT = 3;
@@ -121,5 +122,9 @@ export function classifyHeader(header: string): HeaderClass {
   const rule = SUBJECT_RULES.find(([, ...required]) =>
     required.every((concept) => concepts.has(concept)),
   );
-  return { subject: rule?.[0], concepts, hasUnknownWord: foundConcepts.includes(undefined) };
+  const unknownWordCount = foundConcepts.filter((concept) => concept === undefined).length;
+  // "Rear" alone heads what the panel's fixed cable leads to.
+  const isRear =
+    !rule && unknownWordCount === 1 && /^\D+$/.test(text) && findPortKind(text) === 'rear';
+  return { subject: isRear ? 'outlet' : rule?.[0], concepts, hasUnknownWord: unknownWordCount > 0 };
 }

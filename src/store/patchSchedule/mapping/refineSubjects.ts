@@ -1,4 +1,5 @@
 import { MAX_PANEL_PORT_COUNT } from '../../model/limits';
+import { foldAccents } from '../../model/names';
 import { DEFAULT_NOTATION, expandRange } from '../cells/expandRange';
 import {
   isInterfaceName,
@@ -8,6 +9,7 @@ import {
   splitPortReference,
 } from '../cells/portNames';
 import { findPortKind } from '../cells/portKinds';
+import { CABLE_TYPE_PATTERN } from '../vocabulary/cellWords';
 import type { HeaderSubject } from './classifyHeader';
 import {
   type ColumnProfile,
@@ -41,7 +43,7 @@ function isSwitchPort(value: string): boolean {
   return ownerName ? isSwitchName(ownerName) : isInterfaceName(portName);
 }
 
-/** Drops the subject of a partly known header whose values do not fit it. */
+/** Corrects or drops a subject that the column's values do not fit. */
 function verifySubject(column: ColumnProfile): void {
   const isYesOrNo = (value: string): boolean =>
     /^(y|n|yes|ja|nein|oui|non|s[iìí]|ok|true|false|[是否有○✓✔])$/i.test(value);
@@ -49,7 +51,11 @@ function verifySubject(column: ColumnProfile): void {
   if (holdsMostly(column, (value) => !/\d/.test(value) && findPortKind(value) !== undefined)) {
     if (column.concepts.has('type') || !column.subject) column.subject = 'portKind';
   } else if (holdsMostly(column, (value) => (lacksPorts ? !/\d/.test(value) : isYesOrNo(value)))) {
-    if (!hasSubject(column, 'comment')) column.subject = 'unmapped';
+    if (hasSubject(column, 'patchCableId')) column.subject = 'status';
+    else if (!hasSubject(column, 'comment')) column.subject = 'unmapped';
+  } else if (holdsMostly(column, (value) => CABLE_TYPE_PATTERN.test(foldAccents(value)))) {
+    if (hasSubject(column, 'patchCableId')) column.subject = 'patchCableType';
+    else if (hasSubject(column, 'cableId', 'strandPair', undefined)) column.subject = 'cableType';
   }
 }
 
@@ -84,11 +90,22 @@ function findPortOwner(columns: Columns, column: ColumnProfile): ColumnProfile |
 }
 
 /** In `Port | Panel` with `1 | PP-07`, each row is a switch port and Panel holds the panel's port. */
-function precedesPanelPorts(columns: Columns, column: ColumnProfile): boolean {
+function hasPortsInPanelColumn(columns: Columns, portColumn: ColumnProfile): boolean {
   const [panel] = filterBySubject(columns, 'panel');
-  if (!panel || panel.index < column.index || panel.values.length < 2) return false;
-  const isFilledDown = panel.values.length * 2 < column.values.length && !hasDistinctValues(column);
-  return !isFilledDown && hasDistinctValues(panel) && holdsMostly(panel, isPanelAndPort);
+  if (!panel || panel.values.length < 2 || !hasDistinctValues(panel)) return false;
+  const isFilledDown = panel.values.length * 2 < portColumn.values.length;
+  const followsPort = panel.index > portColumn.index;
+  if (followsPort && holdsMostly(panel, isPanelAndPort)) {
+    return !isFilledDown || hasDistinctValues(portColumn);
+  }
+  // A schedule does not name a new panel on every row, unless it has very few rows.
+  return (
+    panel.values.length >= (followsPort ? 3 : 8) &&
+    !isFilledDown &&
+    filterBySubject(columns, ...PORT_SUBJECTS).length === 1 &&
+    hasDistinctValues(portColumn) &&
+    holdsMostly(panel, (value) => isPlainPort(value) || isPanelAndPort(value))
+  );
 }
 
 function refinePortColumn(columns: Columns, column: ColumnProfile): HeaderSubject {
@@ -96,9 +113,9 @@ function refinePortColumn(columns: Columns, column: ColumnProfile): HeaderSubjec
   column.side ??= owner?.side;
   const otherColumns = columns.filter((other) => other !== column);
   const hasInterfaces = column.subject === 'interface' || holdsMostly(column, isSwitchPort);
+  const panelHoldsPorts = hasPortsInPanelColumn(columns, column);
   const hasOtherPanelPort =
-    filterBySubject(otherColumns, 'port', 'panelPort').length > 0 ||
-    precedesPanelPorts(columns, column);
+    panelHoldsPorts || filterBySubject(otherColumns, 'port', 'panelPort').length > 0;
   const hasPanel = filterBySubject(columns, 'panel').length > 0;
   const hasSwitchPort = filterBySubject(columns, 'switchPort').some(
     ({ side }) => side === column.side,
@@ -108,7 +125,9 @@ function refinePortColumn(columns: Columns, column: ColumnProfile): HeaderSubjec
   if (hasSubject(owner, 'device') && filterBySubject(columns, 'device').length > 1 && !hasPanel) {
     return 'devicePort';
   }
-  if (hasSubject(owner, 'panel') && (!hasInterfaces || column.side)) return 'panelPort';
+  if (hasSubject(owner, 'panel') && (column.side || !(hasInterfaces || panelHoldsPorts))) {
+    return 'panelPort';
+  }
   if (hasInterfaces && (hasPanel || hasOtherPanelPort || !column.side)) return 'switchPort';
   if (column.side || !hasOtherPanelPort) return 'panelPort';
   if (hasSubject(owner, 'outlet')) return 'outletPort';
@@ -118,9 +137,10 @@ function refinePortColumn(columns: Columns, column: ColumnProfile): HeaderSubjec
 /** Finds the panel's port among columns whose headers do not say "port". */
 function findMissingPanelPort(columns: Columns): ColumnProfile | undefined {
   const panels = filterBySubject(columns, 'panel');
-  const numbers = filterBySubject(columns, 'number', 'portLabel', 'strandPair', 'module').filter(
-    (column) => holdsMostly(column, isPlainPort),
-  );
+  // Beside a strand or a number, a tray is the module that it is counted in.
+  const numbers = filterBySubject(columns, 'number', 'portLabel', 'strandPair')
+    .concat(filterBySubject(columns, 'module'))
+    .filter((column) => holdsMostly(column, isPlainPort));
   const holdsPorts = (column: ColumnProfile): boolean =>
     hasDistinctValues(column) && holdsMostly(column, (value) => /\d[a-z]?$/i.test(value));
   const isSchedule = filterBySubject(columns, 'panel', 'outlet', 'switch', 'switchPort').length > 0;

@@ -8,7 +8,10 @@ import { classifyHeader, type HeaderSubject } from './classifyHeader';
 /** The header must be within this many non-empty rows of the start. */
 export const HEADER_SEARCH_ROW_COUNT = 40;
 export const NO_HEADER_INDEX = -1;
-export const MAX_COLUMN_COUNT = 200;
+const MAX_COLUMN_COUNT = 200;
+/** Port numbers that run across the columns, in one row or in an odd and an even row. */
+const PORT_NUMBER_ROW_PATTERN =
+  /(?:^|\t)0?1\t(?:0?2\t0?3\t0?4\t0?5\t0?6|0?3\t0?5\t0?7\t0?9\t11)(?:\t|$)/;
 
 export interface ScheduleColumn {
   /** The index into a row's `cells`. */
@@ -139,8 +142,24 @@ function* stackBlocks(
   return [headers.slice(0, firstEnd), stackedRows];
 }
 
+function isPanelDrawing(rows: readonly CsvRow[], headerIndex: number): boolean {
+  return (
+    !isPortHeaderRow(rows[headerIndex]) &&
+    rows
+      .slice(0, HEADER_SEARCH_ROW_COUNT)
+      .some((row) => PORT_NUMBER_ROW_PATTERN.test(listFilledCells(row).join('\t')))
+  );
+}
+
+function createRefusedTable(error: Rejection): ScheduleTable {
+  return { columns: [], titleRows: [], headerRows: [], rows: [], errors: [error] };
+}
+
 /** Splits `source` at the header row `headerIndex`, which may be `NO_HEADER_INDEX`. */
 export function* buildScheduleTable(source: CsvTable, headerIndex: number): Task<ScheduleTable> {
+  if (isPanelDrawing(source.rows, headerIndex)) {
+    return createRefusedTable({ code: 'portsAcrossColumns' });
+  }
   const firstHeaderIndex = headerIndex - (isHeaderPart(source.rows[headerIndex - 1]) ? 1 : 0);
   const titleRows = source.rows.slice(0, Math.max(firstHeaderIndex, 0));
   const headerRows = source.rows.slice(titleRows.length, headerIndex + 1);
@@ -155,8 +174,7 @@ export function* buildScheduleTable(source: CsvTable, headerIndex: number): Task
     if (value) extraCellErrors.push({ line, value, error: { code: 'extraCell' } });
   });
   if (usedIndexes.size > MAX_COLUMN_COUNT) {
-    const errors = [{ code: 'tooManyColumns', limit: MAX_COLUMN_COUNT }] as const;
-    return { columns: [], titleRows, headerRows, rows: [], errors };
+    return createRefusedTable({ code: 'tooManyColumns', limit: MAX_COLUMN_COUNT });
   }
   const columns = Array.from(usedIndexes)
     .sort((left, right) => left - right)

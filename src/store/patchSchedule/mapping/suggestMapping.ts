@@ -1,6 +1,6 @@
 import { parseLength, findHeaderLengthUnit } from '../cells/parseLength';
 import { isPanelName, isSwitchInterfaceName, isSwitchName } from '../cells/portNames';
-import type { HeaderSubject } from './classifyHeader';
+import { classifyHeader, type HeaderSubject } from './classifyHeader';
 import {
   claimField,
   type ColumnProfile,
@@ -151,11 +151,12 @@ function fillDown(cells: readonly string[]): string[] {
   return cells.map((cell) => (previousCell = cell || previousCell));
 }
 
-/**
- * Whether `column` changes between the ports of one panel. Equally named panels in different rooms
- * do not count: they show in that the same port occurs again.
- */
-function variesWithinPanel(columns: Columns, column: ColumnProfile, side: EndSide): boolean {
+/** Counts the further panels and ports that there are if `column` is a level of their paths. */
+function countSplits(
+  columns: Columns,
+  column: ColumnProfile,
+  side: EndSide,
+): { panelCount: number; portCount: number } {
   const { building, rack, panel, panelOrDevice, port } = FIELDS_BY_SIDE[side];
   const pathCells = [building, rack, panel, panelOrDevice].map((field) =>
     fillDown(findByField(columns, field)?.cells ?? []),
@@ -171,7 +172,14 @@ function variesWithinPanel(columns: Columns, column: ColumnProfile, side: EndSid
     portKeys.add([panelKey, portText].join());
     locatedPortKeys.add([panelKey, portText, locations[index]].join());
   });
-  return locatedPanelKeys.size - panelKeys.size > locatedPortKeys.size - portKeys.size;
+  return {
+    panelCount: locatedPanelKeys.size - panelKeys.size,
+    portCount: locatedPortKeys.size - portKeys.size,
+  };
+}
+
+function isEquipmentRoomName(value: string): boolean {
+  return classifyHeader(value).concepts.has('equipmentRoom');
 }
 
 function claimLocations(columns: Columns, side: EndSide): void {
@@ -180,10 +188,17 @@ function claimLocations(columns: Columns, side: EndSide): void {
   if (!port) return;
   const outlet = findByField(columns, 'outlet', 'device');
   const locatesRack = (column: ColumnProfile): boolean => {
-    const isBesideOutlet = outlet && Math.abs(outlet.index - column.index) === 1;
-    const followsPort = column.subject === 'room' && !column.side && column.index > port.index;
-    if (followsPort && (isBesideOutlet || hasDistinctValues(column))) return false;
-    return !variesWithinPanel(columns, column, side);
+    const isBeside = (other?: ColumnProfile): boolean =>
+      other !== undefined && Math.abs(other.index - column.index) === 1;
+    const isAmbiguous = column.subject === 'room' && !column.side;
+    const followsPort = isAmbiguous && column.index > port.index;
+    if (followsPort && (isBeside(outlet) || hasDistinctValues(column))) return false;
+    // Equally named panels in different rooms show in that the same port occurs again. Otherwise,
+    // a value that varies within a panel is the outlet's.
+    const { panelCount, portCount } = countSplits(columns, column, side);
+    if (panelCount > 0) return portCount >= panelCount;
+    const isBesideOutletOnly = isBeside(outlet) && !isBeside(findByField(columns, fields.rack));
+    return !isAmbiguous || !isBesideOutletOnly || holdsMostly(column, isEquipmentRoomName);
   };
   const listColumns = (subject: HeaderSubject): Columns => listSideColumns(columns, side, subject);
   claimField(columns, fields.building, listColumns('building').filter(locatesRack));

@@ -3,14 +3,19 @@ import type { PatchStatus } from '../../model/records';
 
 export const MARKER_WORDS = {
   /** Stand for an empty cell in any column. */
-  noValue: `n/a none nil null empty blank vide aucun néant s/o leer keine entfällt vuoto vuota
+  noValue: `n/a none nil null empty blank vide aucun néant s/o leer keine entfällt k.A. vuoto vuota
     nessuno n/d vacío vacía ninguno 无 空 なし 無し 無`,
   /** Stand for an empty cell where a connection is expected; in a comment they are kept. */
   noConnection: `free spare unused open available vacant unpatched unassigned not-used not-in-use
-    not-patched not-connected disconnected n/c no x tbd tbc unknown libre disponible non-utilisé
-    non-brassé non-brassée non-connecté frei unbelegt nicht-belegt nicht-gepatcht ungepatcht reserve
-    libero libera non-usato non-usata non-collegato non-collegata riserva sin-uso sin-conectar
-    no-conectado reserva 空闲 未用 未使用 未接 未连接 未跳线 备用 预留 空き 未接続 予備`,
+    not-patched not-connected not-assigned not-wired not-terminated unterminated disconnected n/c no
+    x tbd tbc unknown libre disponible non-utilisé non-utilisée inutilisé inutilisée non-brassé
+    non-brassée non-connecté non-connectée non-câblé non-câblée non-raccordé non-raccordée frei
+    unbelegt nicht-belegt nicht-gepatcht ungepatcht unbenutzt ungenutzt nicht-benutzt nicht-genutzt
+    nicht-verwendet nicht-angeschlossen nicht-verbunden nicht-aufgelegt reserve libero libera
+    disponibile non-usato non-usata non-utilizzato non-utilizzata non-collegato non-collegata
+    non-connesso non-connessa riserva sin-uso sin-usar sin-asignar sin-conectar no-usado no-usada
+    no-utilizado no-utilizada no-conectado no-conectada reserva 空闲 空置 未用 未使用 未接 未连接 未跳线
+    备用 预留 空き 未接続 未配線 予備`,
 } as const;
 
 export const TOTAL_ROW_PATTERN =
@@ -39,6 +44,11 @@ export const STATUS_WORDS: Record<PatchStatus, string> = {
   plannedRemoval: `decommissioning planned-removal to-be-removed to-remove à-retirer à-déposer
     zu-entfernen rückbau da-rimuovere por-retirar a-retirar 待拆除 撤去予定`,
 };
+
+/** Statuses, and answers under a header such as "Patched?", that deny a row's patch cable. */
+export const ABSENT_CABLE_WORDS = `n no false unpatched not-patched disconnected removed decommissioned
+  non non-brassé non-brassée débrassé retiré déposé nein nicht-gepatcht ungepatcht entfernt
+  non-permutato scollegato rimosso sin-parchear desconectado retirado 否 未跳线 已拆除 撤去済み 撤去済`;
 
 export const LENGTH_UNIT_WORDS = {
   m: 'm mt mtr metre metres meter meters metro metri metros 米 メートル',
@@ -84,8 +94,14 @@ export const PANEL_NAME_PATTERN =
 export const SWITCH_NAME_PATTERN =
   /(?:^|[^a-z])(?:[a-z]?sw[a-z]?|rtr|fw|hub|leaf|spine)(?![a-z])|sw-?\d|switch|router|firewall|commutat|conmutador|交换机|路由器|スイッチ|ルータ|ハブ/;
 
+export const CABLE_TYPE_PATTERN =
+  /^(?:cat\W{0,2}[3-8][ae]?|om[1-5]|os[12]|(?:[usf]+\/)?[usf]tp|[sm]mf)(?:$| \D)/;
+
 export const FIBRE_PATTERN =
   /(?:^|[^a-z])(?:om[1-5]|os[12]|[sm]mf?|fo|lwl|odf|fdp|fdu|fpp|liu|fobot|lc|mpo|mtp)(?![a-z])|fib(?:er|r[ae])|faser|optique|ottic|optic|(?:single|multi|mono)[ -]?mod|\/125|spleiss|光/;
+
+/** Connectors, cables and panels in which one rear port serves several front ports. */
+export const MULTI_POSITION_PATTERN = /(?<![a-z])(?:mpo|mtp)|rj-?21|[ck]assett|wdm|mux/;
 
 export const PORT_KIND_PATTERNS = {
   rear: /^(?:dcim\W+)?(?:rear|back(?![a-z])|arriere|hinten|ruckseite|retro|posterior|traser|背面|后)/,
