@@ -3,6 +3,7 @@ import type { ChangeDescription } from '../model/history';
 import type { Inventory } from '../model/inventory';
 import { getTermination, listTerminations } from '../model/lookups';
 import { normalizeRecord } from '../model/normalizeRecord';
+import { getFullFarEndText, getPortPath } from '../model/paths';
 import { getTerminationId, type Termination, type TerminationSide } from '../model/records';
 import { resolveTermination } from '../model/resolveTermination';
 import {
@@ -15,7 +16,7 @@ import {
 /** The fields that describe the cable itself, and so hold at both of its ends. */
 const CABLE_FIELDS = ['cableId', 'cableType', 'strandPair', 'service'] as const;
 
-export interface ReciprocalEdit {
+interface ReciprocalEdit {
   readonly kind: 'update' | 'move' | 'delete';
   readonly before: Termination;
   /** Absent when `kind` is `delete`. */
@@ -55,7 +56,8 @@ export function getReciprocalEdit(
   const { portId, side } = input;
   const stored = getTermination(inventory, portId, side);
   const before = findReciprocalTermination(inventory, portId, side);
-  if (!stored || !before) return undefined;
+  const path = getPortPath(inventory, portId);
+  if (!stored || !before || !path) return undefined;
 
   const edited = normalizeRecord<Termination>({ ...input, id: stored.id, updatedAt: 0 });
   const changedFields = CABLE_FIELDS.filter(
@@ -73,7 +75,9 @@ export function getReciprocalEdit(
     after.portId !== portId &&
     !getTermination(inventory, after.portId, after.side) &&
     listTerminationsTo(inventory, after.portId, portId).length === 0;
-  return canMove ? { kind: 'move', before, after } : { kind: 'delete', before };
+  if (!canMove) return { kind: 'delete', before };
+  // Text without `building` would be resolved in the building of the new far end.
+  return { kind: 'move', before, after: { ...after, ...getFullFarEndText(path) } };
 }
 
 export function saveBothTrunkEnds(

@@ -49,6 +49,14 @@ test('moves the reciprocal record to a new far end', () => {
   expect(listRecords('B-2')).toMatchObject([{ side: 'source', panel: 'A', service: 'Voice' }]);
 });
 
+test('a reciprocal record that moves to another building still resolves to the edited port', () => {
+  const { site, input, listRecords, saveEdit } = createTrunk();
+  for (const name of ['A', 'C']) site.addPanel(name, { building: 'Annex' });
+  saveEdit({ building: 'Annex', panel: 'C' });
+  const [moved] = listRecords('C-1');
+  expect(site.inventory.farPortIdByTerminationId.get(moved!.id)).toBe(input.portId);
+});
+
 test('never replaces a termination at the new far end', () => {
   const { site, listRecords, saveEdit } = createTrunk();
   site.addTermination('B-2', 'source', { device: 'SW1' });
