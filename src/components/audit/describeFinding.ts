@@ -2,12 +2,12 @@ import type { TFunction } from 'i18next';
 import type { Inventory } from '../../store/model/inventory';
 import { formatPortName, getPortPath, type PortPath } from '../../store/model/paths';
 import type { Finding } from '../../store/queries/audit/findings';
-import { createDeviceHop, formatFarEndTitle, formatHopName } from '../../store/queries/trace/hops';
+import { formatFarEndTitle } from '../../store/queries/trace/hops';
 import { formatList, formatRelativeRackPath } from '../i18n/formatters';
 
 const MAX_LISTED_PORT_COUNT = 4;
 
-export interface FindingDescription {
+interface FindingDescription {
   readonly path: PortPath;
   readonly message: string;
 }
@@ -37,10 +37,8 @@ function formatMessage(t: TFunction, finding: Finding, ports: string): string {
       return t(`audit.messages.conflictingLinks.${finding.side}`, { ports });
     case 'unresolvedTermination':
       return t(`trace.reasons.${finding.status}`, { name: formatFarEndTitle(finding.termination) });
-    case 'duplicateDevicePort': {
-      const name = formatHopName(createDeviceHop(finding.termination));
-      return t('audit.messages.duplicateDevicePort', { name, ports });
-    }
+    case 'duplicateDevicePort':
+      return t('audit.messages.duplicateDevicePort', { name: finding.devicePortName, ports });
     case 'loop':
     case 'mediaMismatch':
       return t(`audit.messages.${finding.rule}`, { ports });

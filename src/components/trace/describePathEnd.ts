@@ -3,9 +3,8 @@ import type { Inventory } from '../../store/model/inventory';
 import { getPlannedCable, getPresentCable, listTerminations } from '../../store/model/lookups';
 import { formatPortName, getPortPath } from '../../store/model/paths';
 import type { Termination } from '../../store/model/records';
-import type { Trace } from '../../store/queries/trace/traceCircuit';
+import { MAX_HOP_COUNT, type Trace } from '../../store/queries/trace/traceCircuit';
 import { findLoopTargetPortId } from '../../store/queries/trace/unusedLinks';
-import { MAX_HOP_COUNT } from '../../store/queries/trace/walkCircuit';
 
 export interface PathEndDescription {
   readonly reasonLines: readonly string[];

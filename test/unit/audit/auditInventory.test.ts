@@ -36,6 +36,7 @@ describe('conflictingLinks', () => {
     ['B-1 d:C-1, C-1 d:D-1', []],
     ['B-1 d:C-1, C-1 s:SW1', []],
     ['SW-5=A-1, SW-5 d:A-1, A-1 s:B-1', []],
+    ['SW-5=A-1, A-1 s:SW-5, B-1 d:A-1', ['conflictingLinks A-1 SW-5 B-1']],
   ]);
 });
 
@@ -74,6 +75,11 @@ describe('loop', () => {
     const findings = listFindings(buildTopology('L-80 d:L-1', buildPortChain(80)));
     expect(findings).toEqual([expect.stringMatching(/^loop L-1 /)]);
   });
+
+  test('L-1 d:L-2, … L-144 d:L-1: reports a ring whose traces are cut at both ends', () => {
+    const findings = listFindings(buildTopology('L-144 d:L-1', buildPortChain(144)));
+    expect(findings).toEqual([expect.stringMatching(/^loop /)]);
+  });
 });
 
 describe('duplicateDevicePort', () => {
@@ -83,6 +89,12 @@ describe('duplicateDevicePort', () => {
     ['A-1 s:Büro  1@gi0/1, A-2 d:BÜRO 1@Ｇｉ0/1', bothPorts],
     ['A-1 s:B-1+SW1@1, A-2 s:SW1@1', bothPorts],
     ['SW-5=A-1, A-2 s:SW@5', ['duplicateDevicePort A-2 SW-5']],
+    ['SW-5=A-1, A-2 s:SW-5', ['duplicateDevicePort A-2 SW-5']],
+    ['SW-5=A-1, A-1 s:SW-5, A-2 s:SW-5+SW@5', ['duplicateDevicePort A-2 SW-5']],
+    ['SW-5=A-1, SW-5 d:A-2', ['duplicateDevicePort A-2 SW-5']],
+    ['SW-5=F-1, F-2 s:SW-5', []],
+    ['SW-5=F-1, A-2 s:SW-5', []],
+    ['SW-5=A-1, A-1 d:B-1, B-1=C-1, C-1 s:SW-5', ['loop A-1 SW-5 B-1 C-1']],
     ['SW-4=A-1, A-2 s:SW@5', []],
     ['SW-5=A-1, A-1 s:SW@5, A-1 d:Outlet', []],
     ['A-1 s:SW1@1, A-2 s:SW1@2', []],
@@ -96,6 +108,17 @@ describe('duplicateDevicePort', () => {
     const { panel } = site.addPanel('SW', { role: 'equipment', room: 'East' });
     site.addPatchCable('B-1', undefined, { toPortId: getPortId(panel.id, 5) });
     expect(listFindings(site)).toEqual([]);
+  });
+
+  test('A-1 s:SW@5, B-1 s:SW@5 in two buildings: one device, unless one has the equipment', () => {
+    const site = new TestSite();
+    site.addPanel('B', { building: 'Store' });
+    buildTopology('A-1 s:SW@5, B-1 s:SW@5', site);
+    expect(listFindings(site)).toEqual([
+      'duplicateDevicePort A-1 B-1',
+      'duplicateDevicePort B-1 A-1',
+    ]);
+    expect(listFindings(buildTopology('SW-5=A-1', site))).toEqual([]);
   });
 });
 

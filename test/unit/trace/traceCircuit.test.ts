@@ -61,6 +61,7 @@ describe('equipment', () => {
     [`${OUTLET}, SW-5 d:A-1`, 'SW-5 A-1', OUTLET_PATH],
     [`${OUTLET}, SW-5 s:Router`, 'SW-5 A-1', OUTLET_PATH],
     ['SW-5=A-1, A-1 s:SW-5', 'SW-5 A-1', '(device) SW, A-1 (openEnd)'],
+    ['SW-5=A-1, A-1 s:SW-5, B-1 d:A-1', 'SW-5 A-1', '(device) SW, A-1 (conflict)'],
     ['A-1=SW-5', 'SW-5 A-1', '(device) SW, A-1 (openEnd)'],
     ['A-1=SW-5', 'SW-1', '(device) SW (openEnd)'],
     ['A-1=SW-5, A-1 s:Carrier', 'SW-5 A-1', '(device) Carrier, A-1, SW (device)'],

@@ -25,8 +25,8 @@ function listLoops(inventory: Inventory, trace: Trace): string[][] {
 
 interface ComponentNode {
   parent: ComponentNode | undefined;
-  /** Valid on a root node only. */
-  hasCycle: boolean;
+  /** A port on a cycle of the component, if it has one. Valid on a root node only. */
+  cyclePortId: string | undefined;
 }
 
 /** Uses path splitting: each node on the way is pointed at its grandparent. */
@@ -39,10 +39,10 @@ function findRoot(startNode: ComponentNode): ComponentNode {
   return node;
 }
 
-function joinComponents(node: ComponentNode, farNode: ComponentNode): void {
+function joinComponents(node: ComponentNode, farNode: ComponentNode, portId: string): void {
   const root = findRoot(node);
   const farRoot = findRoot(farNode);
-  farRoot.hasCycle ||= root.hasCycle || root === farRoot;
+  farRoot.cyclePortId ??= root === farRoot ? portId : root.cyclePortId;
   if (root !== farRoot) root.parent = farRoot;
 }
 
@@ -59,10 +59,10 @@ export class LoopFinder {
   addPort(portId: string, links: readonly PortLink[]): void {
     const farPortIds = listFarPortIds(links);
     if (farPortIds.length < 2) return;
-    const node: ComponentNode = { parent: undefined, hasCycle: false };
+    const node: ComponentNode = { parent: undefined, cyclePortId: undefined };
     for (const farPortId of farPortIds) {
       const farNode = this.nodesByPortId.get(farPortId);
-      if (farNode) joinComponents(node, farNode);
+      if (farNode) joinComponents(node, farNode, portId);
     }
     this.nodesByPortId.set(portId, node);
   }
@@ -72,7 +72,7 @@ export class LoopFinder {
     const findings: Finding[] = [];
     const reportedPortIds = new Set<string>();
     for (const startPortId of yield* this.listStartPortIds()) {
-      for (const portIds of listLoops(this.inventory, traceCircuit(this.inventory, startPortId))) {
+      for (const portIds of listLoops(this.inventory, this.traceFromPort(startPortId))) {
         const portId = portIds.includes(startPortId) ? startPortId : portIds[0];
         if (portId && !portIds.some((id) => reportedPortIds.has(id))) {
           const otherPortIds = portIds.filter((id) => id !== portId);
@@ -85,11 +85,18 @@ export class LoopFinder {
     return findings;
   }
 
+  /** One trace in each component has no hop limit, so that a ring of any length is found. */
+  private traceFromPort(portId: string): Trace {
+    const node = this.nodesByPortId.get(portId);
+    const isUnlimited = node && findRoot(node).cyclePortId === portId;
+    return traceCircuit(this.inventory, portId, isUnlimited ? Infinity : undefined);
+  }
+
   /** Returns every port of the components that have a cycle, including their leaves. */
   private *listStartPortIds(): Task<Set<string>> {
     const portIds = new Set<string>();
     yield* forEachInBatches(this.nodesByPortId, ([portId, node]) => {
-      if (!findRoot(node).hasCycle) return;
+      if (!findRoot(node).cyclePortId) return;
       portIds.add(portId);
       for (const id of listFarPortIds(listPortLinks(this.inventory, portId))) portIds.add(id);
     });

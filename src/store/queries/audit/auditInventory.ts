@@ -28,7 +28,7 @@ export function* auditInventory(inventory: Inventory): Task<Finding[]> {
   const panels = yield* listPanelsInReadingOrder(inventory);
   const portFindings: Finding[] = [];
   const loopFinder = new LoopFinder(inventory);
-  const duplicateFinder = new DuplicateDevicePortFinder(inventory);
+  const duplicateFinder = new DuplicateDevicePortFinder(inventory, panels);
   for (const [panelIndex, panel] of panels.entries()) {
     for (let number = 1; number <= panel.portCount; number++) {
       const portId = getPortId(panel.id, number);
@@ -36,12 +36,12 @@ export function* auditInventory(inventory: Inventory): Task<Finding[]> {
       if (links.length === 0) continue;
       portFindings.push(...checkPort(inventory, panel, portId, links));
       loopFinder.addPort(portId, links);
-      duplicateFinder.addPort(portId, links);
+      duplicateFinder.addPort(panel, portId, links);
     }
     yield panelIndex / panels.length;
   }
   return portFindings.concat(
     yield* loopFinder.listFindings(),
-    yield* duplicateFinder.listFindings(panels),
+    yield* duplicateFinder.listFindings(),
   );
 }

@@ -8,7 +8,7 @@ type FindingDetails =
       readonly status: 'unmatched' | 'ambiguous';
     }
   | { readonly rule: 'loop' }
-  | { readonly rule: 'duplicateDevicePort'; readonly termination: Termination }
+  | { readonly rule: 'duplicateDevicePort'; readonly devicePortName: string }
   | { readonly rule: 'mediaMismatch' };
 
 export type Finding = FindingDetails & {

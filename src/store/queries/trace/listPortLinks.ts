@@ -24,7 +24,7 @@ interface MutableLink {
   cable: PatchCable | undefined;
   /** The records of the link: those of `portId` first, and destination before source. */
   terminations: Termination[];
-  /** The sides of `portId` that the link occupies. A patch cable occupies neither. */
+  /** The sides of `portId` that the link occupies. A patch cable alone occupies neither. */
   sides: TerminationSide[];
   /** Whether only the far port records the link. */
   isInbound: boolean;
@@ -96,7 +96,7 @@ function addOwnTermination(
     return;
   }
   link.terminations.push(termination);
-  if (!link.cable) link.sides.push(termination.side);
+  link.sides.push(termination.side);
 }
 
 /** Orders ports for reading, independently of record IDs and index insertion order. */
