@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -6,7 +6,7 @@ import {
   selectSuggestions,
   type SuggestionSource,
 } from '../../store/queries/valueSuggestions';
-import { useInventoryQuery } from '../../store/state/hooks';
+import { useInventoryStore } from '../../store/state/hooks';
 import { FormTextField, type FormTextFieldProps } from '../forms/FormTextField';
 import { ChipGroup } from '../ui/Chip';
 import { Column } from '../ui/Stacks';
@@ -39,7 +39,13 @@ export function SuggestionField<Values extends FieldValues, Parsed>({
   const { t } = useTranslation();
   const { control, name, label = t(`common.fields.${SOURCE_FIELDS[source]}`) } = fieldProps;
   const { value, onChange } = useController({ control, name }).field;
-  const suggestions = selectSuggestions(useInventoryQuery(listUsedValues, source, panelId), value);
+  const store = useInventoryStore();
+  // Unlike `useInventoryQuery`, this does not sample again when the form's own save commits.
+  const usedValues = useMemo(
+    () => listUsedValues(store.inventory, source, panelId),
+    [store, source, panelId],
+  );
+  const suggestions = selectSuggestions(usedValues, value);
   return (
     <Column gap={8}>
       <FormTextField kind="name" {...fieldProps} label={label} />

@@ -86,6 +86,27 @@ describe('suggestions', () => {
     expect(listSuggestions(site, 'service', 'tele')).toEqual(['Téléphonie']);
   });
 
+  test('reach another building from one that has thousands of empty ports', () => {
+    const site = new TestSite();
+    for (let index = 0; index < 20; index++) {
+      site.addPanel('A', { building: 'Annex', rack: `R${index}`, portCount: 144 });
+    }
+    site.addPatchCable('B-1', 'B-2', { cableType: 'Cat6A' });
+    expect(listSuggestions(site, 'patchCableType', '')).toEqual(['Cat6A']);
+  });
+
+  test('reach another building from one whose records lack the field', () => {
+    const site = new TestSite();
+    for (const name of 'ACD') {
+      site.addPanel(name, { building: 'Annex', portCount: 144 });
+      for (let number = 1; number <= 144; number++) {
+        site.addTermination(`${name}-${number}`, 'destination', { device: `${name}${number}` });
+      }
+    }
+    site.addPatchCable('B-1', 'B-2', { service: 'Data' });
+    expect(listSuggestions(site, 'service', '')).toEqual(['Data']);
+  });
+
   test('offer a device that is used once only as a completion', () => {
     const site = new TestSite()
       .addTermination('A-1', 'source', { device: 'SW1' })
