@@ -2,7 +2,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PanelPath } from '../../store/model/paths';
-import { listPortSummaries, type PortSummary } from '../../store/queries/portSummaries';
+import { splitIntoChunks } from '../../store/model/splitIntoChunks';
+import { listPortSummaries } from '../../store/queries/portSummaries';
 import { useInventoryQuery } from '../../store/state/hooks';
 import { SIDE_PANE_WIDTH, useHasSidePane } from '../room/sidePane';
 import { CardSegment } from '../ui/Card';
@@ -28,12 +29,6 @@ function useGridColumnCount(): number {
   return COLUMN_COUNTS.find((columnCount) => columnCount * columnWidth <= gridWidth) ?? 1;
 }
 
-function splitIntoRows(ports: readonly PortSummary[], columnCount: number): PortSummary[][] {
-  return Array.from({ length: Math.ceil(ports.length / columnCount) }, (_value, rowIndex) =>
-    ports.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
-
 interface PanelPortsProps {
   readonly path: PanelPath;
   readonly header: ReactNode;
@@ -45,7 +40,7 @@ export function PanelPorts({ path: { room, panel }, header }: PanelPortsProps): 
   const [view, setView] = useState<(typeof PORT_VIEWS)[number]>('grid');
   const ports = useInventoryQuery(listPortSummaries, panel.id);
   const columnCount = useGridColumnCount();
-  const rows = splitIntoRows(ports, view === 'grid' ? columnCount : 1);
+  const rows = splitIntoChunks(ports, view === 'grid' ? columnCount : 1);
   return (
     <FlatList
       {...SCROLL_CONTENT_PROPS}

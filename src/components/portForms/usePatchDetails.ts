@@ -4,7 +4,7 @@ import { parseDecimal } from '../../store/model/numbers';
 import { METRES_PER_UNIT, type Settings } from '../../store/model/settings';
 import { useInventoryState, useInventoryStore } from '../../store/state/hooks';
 
-export type PatchDetails = NonNullable<Settings['lastPatchDetails']>;
+type PatchDetails = NonNullable<Settings['lastPatchDetails']>;
 
 /** The form values of `PatchDetails`. `lengthM` is text in the user's unit. */
 export type PatchDetailValues = Record<keyof PatchDetails, string>;

@@ -6,8 +6,8 @@ import { describeRecordChange } from './describeChange';
 import { putPortLabel } from './ports';
 
 /** `id` is the existing record; the other fields describe it, or its copy, at the destination. */
-export type PanelRelocation = Pick<Panel, 'id' | 'name' | 'rackId' | 'ruPosition'>;
-export type RackRelocation = Pick<Rack, 'id' | 'name' | 'roomId'>;
+type PanelRelocation = Pick<Panel, 'id' | 'name' | 'rackId' | 'ruPosition'>;
+type RackRelocation = Pick<Rack, 'id' | 'name' | 'roomId'>;
 
 export function movePanel(builder: ChangeSetBuilder, input: PanelRelocation): ChangeDescription {
   const panel = builder.save('panels', { ...builder.getRequired('panels', input.id), ...input });

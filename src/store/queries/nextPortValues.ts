@@ -18,7 +18,7 @@ export function findNextFreePortId(
 }
 
 type CountedField = 'device' | 'devicePort' | 'cableId' | 'strandPair' | 'port';
-export type TerminationIdentifiers = Record<CountedField, string>;
+type TerminationIdentifiers = Record<CountedField, string>;
 
 /**
  * Returns the identifiers of the termination on the port after `current`. A device stays while its

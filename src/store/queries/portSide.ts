@@ -6,7 +6,7 @@ import { type Resolution, resolveTermination } from '../model/resolveTermination
 import { filterPortLinksBySide, listPortLinks, type PortLink } from './trace/listPortLinks';
 
 /** Everything that is recorded about one side of a port, at the port or at a far end. */
-export interface PortSide {
+interface PortSide {
   readonly termination: Termination | undefined;
   readonly resolutionStatus: Resolution['status'] | undefined;
   /** The other port to which `termination` resolves. */
