@@ -10,9 +10,11 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ZodMiniType } from 'zod/mini';
+import { assertRecordUnchanged, type RecordKey } from '../../store/commands/assertRecordUnchanged';
 import type { Command } from '../../store/commands/planCommand';
+import { getRecord } from '../../store/model/inventory';
 import type { RuleViolation } from '../../store/model/validationErrors';
-import { useInventoryStore } from '../../store/state/hooks';
+import { useInventorySnapshot, useInventoryStore } from '../../store/state/hooks';
 import { submitCommand } from '../changes/changeFeedback';
 import { formatValidationError } from '../i18n/formatters';
 import { navigateBack } from '../navigation/navigate';
@@ -24,6 +26,11 @@ interface CommandFormOptions<Values extends FieldValues, Parsed> {
   readonly defaultValues: DefaultValues<Values>;
   /** Where closing the form leads after a deep link. */
   readonly parentHref: Href;
+  /**
+   * The record that a save replaces. A toast's Undo can change it under the open form, and the
+   * form's outdated values are then rejected.
+   */
+  readonly recordKey?: RecordKey;
 }
 
 export interface CommandForm<Values extends FieldValues, Parsed> extends UseFormReturn<
@@ -49,11 +56,15 @@ export function useCommandForm<Values extends FieldValues, Parsed extends FieldV
   schema,
   defaultValues,
   parentHref,
+  recordKey,
 }: CommandFormOptions<Values, Parsed>): CommandForm<Values, Parsed> {
   const { t } = useTranslation();
   const store = useInventoryStore();
   const navigation = useNavigation();
   const form = useForm<Values, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
+  const initialRecord = useInventorySnapshot(
+    (inventory) => recordKey && getRecord(inventory, recordKey.table, recordKey.id),
+  );
   const statusRef = useRef<FormStatus>('editing');
   useLeaveGuard(form.formState.isDirty || form.formState.isSubmitting, () => statusRef.current);
 
@@ -78,6 +89,14 @@ export function useCommandForm<Values extends FieldValues, Parsed extends FieldV
     }
   }
 
+  function executeCommand(command: Command): Promise<boolean> {
+    const checkedCommand: Command = (builder) => {
+      if (recordKey) assertRecordUnchanged(builder.inventory, recordKey, initialRecord);
+      return command(builder);
+    };
+    return submitCommand(store, checkedCommand, showViolations);
+  }
+
   const submitForm: CommandForm<Values, Parsed>['submitForm'] = async (createCommand, onSaved) => {
     if (statusRef.current !== 'editing') return false;
     statusRef.current = 'saving';
@@ -85,7 +104,7 @@ export function useCommandForm<Values extends FieldValues, Parsed extends FieldV
     try {
       await form.handleSubmit(async (values) => {
         const command = await createCommand(values);
-        if (command && (await submitCommand(store, command, showViolations))) savedValues = values;
+        if (command && (await executeCommand(command))) savedValues = values;
       })();
     } finally {
       statusRef.current = 'editing';

@@ -49,6 +49,7 @@ function PanelForm({
   const form = useCommandForm({
     schema: panelSchema,
     parentHref: getCanvasHref(roomId, rackId),
+    recordKey: record && { table: 'panels', id: record.id },
     defaultValues: useInventorySnapshot((inventory) => ({
       name: record?.name ?? suggestPanelName(inventory, rackId, panel),
       role: panel.role,

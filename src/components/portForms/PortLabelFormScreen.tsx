@@ -18,6 +18,7 @@ function PortLabelForm({ path }: { readonly path: PortPath }): ReactElement {
   const form = useCommandForm({
     schema: labelSchema,
     parentHref: getPortHref(path),
+    recordKey: { table: 'ports', id: path.port.id },
     defaultValues: { label: path.port.label ?? '' },
   });
 

@@ -77,6 +77,7 @@ function RelocationForm({
   const form = useCommandForm({
     schema: relocationSchema,
     parentHref: getRacksHref(roomId),
+    recordKey: { table, id: record.id },
     defaultValues,
   });
   const { control } = form;

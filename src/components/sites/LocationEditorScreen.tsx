@@ -36,6 +36,7 @@ function LocationForm({ table, record, parentId, parentPath }: LocationFormProps
   const form = useCommandForm({
     schema: locationSchema,
     parentHref: getListHref(table, parentId),
+    recordKey: record && { table, id: record.id },
     defaultValues: {
       name: record?.name ?? suggestedName ?? (table === 'racks' ? FIRST_RACK_NAME : ''),
       notes: (record && 'notes' in record && record.notes) || '',

@@ -2,7 +2,8 @@ import type { TableName } from './records';
 
 /** A broken rule as a code with parameters. Components translate it as `validation.<code>`. */
 export type ValidationError =
-  | { readonly code: 'required' | 'multipleLines' | 'invalidCharacter' | 'recordMissing' }
+  | { readonly code: 'required' | 'multipleLines' | 'invalidCharacter' }
+  | { readonly code: 'recordMissing' | 'recordChanged' }
   | { readonly code: 'textTooLong'; readonly maxLength: number }
   | { readonly code: 'duplicateName'; readonly name: string }
   | { readonly code: 'integerOutOfRange'; readonly min: number; readonly max: number }

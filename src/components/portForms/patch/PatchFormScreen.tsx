@@ -11,7 +11,7 @@ import { formatPortHeading } from '../../i18n/formatters';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
 import type { PatchFormParameters } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
-import { SaveAndNextButton } from '../SaveAndNextButton';
+import { Button } from '../../ui/Button';
 import { usePortName } from '../usePortName';
 import { FarEndField } from './FarEndField';
 import { NearEndField } from './NearEndField';
@@ -78,9 +78,10 @@ function PatchForm({ target, onContinue }: PatchFormProps): ReactElement {
       onDelete={editedCable && (() => deleteCable(editedCable.id))}
       secondaryAction={
         !cable && (
-          <SaveAndNextButton
-            hasNextPort={!!nextPortId}
-            isContinuation={!!target.continuedValues}
+          <Button
+            variant="secondary"
+            label={t('portForms.saveAndNext')}
+            disabled={!nextPortId}
             onPress={() => submitCable(openNextPort)}
           />
         )

@@ -33,6 +33,7 @@ export function usePatchForm(target: PatchTarget): PatchFormController {
   const form = useCommandForm({
     schema: patchSchema,
     parentHref: getPortHref(path),
+    recordKey: cable && { table: 'patchCables', id: cable.id },
     defaultValues: target.continuedValues ?? getPatchDefaults(target, details.defaultValues),
   });
 

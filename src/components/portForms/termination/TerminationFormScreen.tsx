@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Termination } from '../../../store/model/records';
+import { getTerminationId, type Termination } from '../../../store/model/records';
 import { useInventoryStore } from '../../../store/state/hooks';
 import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
@@ -9,7 +9,7 @@ import { formatPortHeading } from '../../i18n/formatters';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
 import { getPortHref } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
-import { SaveAndNextButton } from '../SaveAndNextButton';
+import { Button } from '../../ui/Button';
 import { SuggestionField } from '../SuggestionField';
 import { FarEndTextFields } from './FarEndTextFields';
 import { IdentifierRow } from './IdentifierRow';
@@ -66,6 +66,7 @@ function TerminationForm({ target, onContinue }: TerminationFormProps): ReactEle
   const form = useCommandForm({
     schema: terminationSchema,
     parentHref: getPortHref(path),
+    recordKey: { table: 'terminations', id: getTerminationId(portId, side) },
     defaultValues: getTerminationDefaults(target),
   });
 
@@ -94,9 +95,10 @@ function TerminationForm({ target, onContinue }: TerminationFormProps): ReactEle
       onSave={() => submitTermination()}
       onDelete={termination && submitDeletion}
       secondaryAction={
-        <SaveAndNextButton
-          hasNextPort={path.port.number < path.panel.portCount}
-          isContinuation={!!continuedValues}
+        <Button
+          variant="secondary"
+          label={t('portForms.saveAndNext')}
+          disabled={path.port.number === path.panel.portCount}
           onPress={() => submitTermination(openNextPort)}
         />
       }
