@@ -90,6 +90,14 @@ function expandItem(item: string, notation: RangeNotation): string[] {
   return [item];
 }
 
+/** Splits a double outlet such as `105A-105B` or `D11/D12`. Returns undefined for other text. */
+export function splitNamePair(text: string): string[] | undefined {
+  const [, stem, first = '', second = ''] = /^(.{2,60})(\w) ?[-–/] ?\1(\w)$/.exec(text) ?? [];
+  return stem && second.charCodeAt(0) === first.charCodeAt(0) + 1
+    ? [stem + first, stem + second]
+    : undefined;
+}
+
 /**
  * Lists the names in `3–6, 8` or `PP-05 to PP-08`. A bare number in a list takes the prefix of the
  * name before it. Text that is no valid range is returned as one name.

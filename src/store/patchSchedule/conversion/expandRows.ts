@@ -3,6 +3,7 @@ import {
   detectNotation,
   expandRange,
   type RangeNotation,
+  splitNamePair,
 } from '../cells/expandRange';
 import { isFibreText } from '../cells/portKinds';
 import { isPanelName } from '../cells/portNames';
@@ -89,7 +90,9 @@ export function createRowExpander(
     const portCount = lists[0]?.[1].length ?? 0;
     for (const field of PAIRED_FIELDS) {
       const value = values[field];
-      const names = value ? expandRange(requireValidText(value, 'text'), DEFAULT_NOTATION) : [];
+      if (!value) continue;
+      const names =
+        splitNamePair(value) ?? expandRange(requireValidText(value, 'text'), DEFAULT_NOTATION);
       if (
         names.length === portCount ||
         (field === 'outlet' && names.length > 1 && names.every((name) => /\d/.test(name)))

@@ -55,7 +55,7 @@ export function createColumnProfiles(table: ScheduleTable): ColumnProfile[] {
 }
 
 /** Whether more than half of a column's values pass `testValue`. */
-export function holdsMostly(
+export function matchesMostValues(
   { values }: Pick<ColumnProfile, 'values'>,
   testValue: (value: string) => boolean,
 ): boolean {

@@ -16,7 +16,7 @@ import {
   filterBySubject,
   hasDistinctValues,
   hasSubject,
-  holdsMostly,
+  matchesMostValues,
 } from './columnProfiles';
 
 type Columns = readonly ColumnProfile[];
@@ -48,12 +48,16 @@ function verifySubject(column: ColumnProfile): void {
   const isYesOrNo = (value: string): boolean =>
     /^(y|n|yes|ja|nein|oui|non|s[iìí]|ok|true|false|[是否有○✓✔])$/i.test(value);
   const lacksPorts = column.hasUnknownWord && hasSubject(column, ...PORT_SUBJECTS);
-  if (holdsMostly(column, (value) => !/\d/.test(value) && findPortKind(value) !== undefined)) {
+  if (
+    matchesMostValues(column, (value) => !/\d/.test(value) && findPortKind(value) !== undefined)
+  ) {
     if (column.concepts.has('type') || !column.subject) column.subject = 'portKind';
-  } else if (holdsMostly(column, (value) => (lacksPorts ? !/\d/.test(value) : isYesOrNo(value)))) {
+  } else if (
+    matchesMostValues(column, (value) => (lacksPorts ? !/\d/.test(value) : isYesOrNo(value)))
+  ) {
     if (hasSubject(column, 'patchCableId')) column.subject = 'status';
     else if (!hasSubject(column, 'comment')) column.subject = 'unmapped';
-  } else if (holdsMostly(column, (value) => CABLE_TYPE_PATTERN.test(foldAccents(value)))) {
+  } else if (matchesMostValues(column, (value) => CABLE_TYPE_PATTERN.test(foldAccents(value)))) {
     if (hasSubject(column, 'patchCableId')) column.subject = 'patchCableType';
     else if (hasSubject(column, 'cableId', 'strandPair', undefined)) column.subject = 'cableType';
   }
@@ -70,10 +74,10 @@ function refineEndColumn(columns: Columns, column: ColumnProfile): HeaderSubject
   if (hasOtherPort && hasSubject(nextColumn, 'port', 'interface') && !nextColumn?.side)
     return 'device';
   if (columns.some(({ side }) => side && side !== column.side)) return 'panelPort';
-  if (holdsMostly(column, isSwitchPort)) return 'switchPort';
-  if (holdsMostly(column, isSwitchName)) return 'switch';
+  if (matchesMostValues(column, isSwitchPort)) return 'switchPort';
+  if (matchesMostValues(column, isSwitchName)) return 'switch';
   const namesPanel = (value: string): boolean => isPanelName(value) && isPanelAndPort(value);
-  return holdsMostly(column, namesPanel) ? 'panelPort' : 'device';
+  return matchesMostValues(column, namesPanel) ? 'panelPort' : 'device';
 }
 
 /** Returns the panel, switch, device or outlet column that a plain `Port` column follows. */
@@ -95,7 +99,7 @@ function hasPortsInPanelColumn(columns: Columns, portColumn: ColumnProfile): boo
   if (!panel || panel.values.length < 2 || !hasDistinctValues(panel)) return false;
   const isFilledDown = panel.values.length * 2 < portColumn.values.length;
   const followsPort = panel.index > portColumn.index;
-  if (followsPort && holdsMostly(panel, isPanelAndPort)) {
+  if (followsPort && matchesMostValues(panel, isPanelAndPort)) {
     return !isFilledDown || hasDistinctValues(portColumn);
   }
   // A schedule does not name a new panel on every row, unless it has very few rows.
@@ -104,7 +108,7 @@ function hasPortsInPanelColumn(columns: Columns, portColumn: ColumnProfile): boo
     !isFilledDown &&
     filterBySubject(columns, ...PORT_SUBJECTS).length === 1 &&
     hasDistinctValues(portColumn) &&
-    holdsMostly(panel, (value) => isPlainPort(value) || isPanelAndPort(value))
+    matchesMostValues(panel, (value) => isPlainPort(value) || isPanelAndPort(value))
   );
 }
 
@@ -112,7 +116,7 @@ function refinePortColumn(columns: Columns, column: ColumnProfile): HeaderSubjec
   const owner = findPortOwner(columns, column);
   column.side ??= owner?.side;
   const otherColumns = columns.filter((other) => other !== column);
-  const hasInterfaces = column.subject === 'interface' || holdsMostly(column, isSwitchPort);
+  const hasInterfaces = column.subject === 'interface' || matchesMostValues(column, isSwitchPort);
   const panelHoldsPorts = hasPortsInPanelColumn(columns, column);
   const hasOtherPanelPort =
     panelHoldsPorts || filterBySubject(otherColumns, 'port', 'panelPort').length > 0;
@@ -140,9 +144,9 @@ function findMissingPanelPort(columns: Columns): ColumnProfile | undefined {
   // Beside a strand or a number, a tray is the module that it is counted in.
   const numbers = filterBySubject(columns, 'number', 'portLabel', 'strandPair')
     .concat(filterBySubject(columns, 'module'))
-    .filter((column) => holdsMostly(column, isPlainPort));
+    .filter((column) => matchesMostValues(column, isPlainPort));
   const holdsPorts = (column: ColumnProfile): boolean =>
-    hasDistinctValues(column) && holdsMostly(column, (value) => /\d[a-z]?$/i.test(value));
+    hasDistinctValues(column) && matchesMostValues(column, (value) => /\d[a-z]?$/i.test(value));
   const isSchedule = filterBySubject(columns, 'panel', 'outlet', 'switch', 'switchPort').length > 0;
   const unnamedColumns = filterBySubject(columns, undefined, 'name', 'label', 'portLabel');
   return (
@@ -150,22 +154,24 @@ function findMissingPanelPort(columns: Columns): ColumnProfile | undefined {
     // A number before the panel column counts rows, unless there is no other.
     numbers.find(({ index }) => index > (panels[0]?.index ?? -1)) ??
     filterBySubject(columns, 'patchCableId').find(holdsPorts) ??
-    unnamedColumns.find((column) => holdsPorts(column) && holdsMostly(column, isPanelAndPort)) ??
+    unnamedColumns.find(
+      (column) => holdsPorts(column) && matchesMostValues(column, isPanelAndPort),
+    ) ??
     numbers[0] ??
-    unnamedColumns.find((column) => isSchedule && holdsMostly(column, isPlainPort)) ??
+    unnamedColumns.find((column) => isSchedule && matchesMostValues(column, isPlainPort)) ??
     panels.find(holdsPorts) ??
     filterBySubject(columns, 'outlet', 'cableId').find((column) =>
-      holdsMostly(column, panels.length > 0 ? isPlainPort : isPanelAndPort),
+      matchesMostValues(column, panels.length > 0 ? isPlainPort : isPanelAndPort),
     )
   );
 }
 
 /** Suggests a subject for a column whose header is missing or in another language. */
 function findSubjectByValues(column: ColumnProfile): HeaderSubject | undefined {
-  if (holdsMostly(column, isSwitchPort)) return 'switchPort';
-  if (holdsMostly(column, isSwitchName)) return 'switch';
-  const holdsPorts = hasDistinctValues(column) && holdsMostly(column, isPanelAndPort);
-  return !holdsPorts && holdsMostly(column, isPanelName) ? 'panel' : undefined;
+  if (matchesMostValues(column, isSwitchPort)) return 'switchPort';
+  if (matchesMostValues(column, isSwitchName)) return 'switch';
+  const holdsPorts = hasDistinctValues(column) && matchesMostValues(column, isPanelAndPort);
+  return !holdsPorts && matchesMostValues(column, isPanelName) ? 'panel' : undefined;
 }
 
 /** Replaces each subject that depends on the values or on other columns with a definite one. */
@@ -198,9 +204,9 @@ export function refineSubjects(columns: Columns): void {
   for (const column of filterBySubject(columns, 'switch')) {
     if (filterBySubject(columns, 'switchPort').length > 0) return;
     const nextColumn = columns[column.index + 1];
-    if (nextColumn && !nextColumn.subject && holdsMostly(nextColumn, isPlainPort)) {
+    if (nextColumn && !nextColumn.subject && matchesMostValues(nextColumn, isPlainPort)) {
       nextColumn.subject = 'switchPort';
-    } else if (holdsMostly(column, (value) => isSwitchPort(value) || isPlainPort(value))) {
+    } else if (matchesMostValues(column, (value) => isSwitchPort(value) || isPlainPort(value))) {
       if (hasDistinctValues(column)) column.subject = 'switchPort';
     }
   }

@@ -1,5 +1,4 @@
 export const LOCATION_LEVELS = ['building', 'room', 'rack', 'panel'] as const;
-export type LocationLevel = (typeof LOCATION_LEVELS)[number];
 
 /** The fields that describe one end of a row. The far end has the same fields, prefixed `far.`. */
 export const END_FIELDS = [

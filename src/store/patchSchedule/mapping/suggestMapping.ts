@@ -9,7 +9,7 @@ import {
   findByField,
   hasDistinctValues,
   hasSubject,
-  holdsMostly,
+  matchesMostValues,
 } from './columnProfiles';
 import { refineSubjects } from './refineSubjects';
 import {
@@ -81,7 +81,7 @@ function claimEnd(columns: Columns, side: EndSide): void {
   claimField(columns, fields.port, listColumns('panelPort'));
   const hasPanelPort = findByField(columns, fields.port) !== undefined;
   const devices = listColumns('device').filter((column) =>
-    hasPanelPort ? holdsMostly(column, isPanelName) : column.side,
+    hasPanelPort ? matchesMostValues(column, isPanelName) : column.side,
   );
   if (devices.length > 0) claimField(columns, fields.port, listColumns('devicePort'));
   claimField(columns, fields.port, side === 'far' ? listColumns('panel') : []);
@@ -122,8 +122,8 @@ function claimEquipment(columns: Columns): void {
     );
     const [port] = ports;
     const hasSwitchInterfaces =
-      port?.index === device.index + 1 && holdsMostly(port, isSwitchInterfaceName);
-    if (!isAtBothEnds && !hasSwitchInterfaces && !holdsMostly(device, isSwitchName)) continue;
+      port?.index === device.index + 1 && matchesMostValues(port, isSwitchInterfaceName);
+    if (!isAtBothEnds && !hasSwitchInterfaces && !matchesMostValues(device, isSwitchName)) continue;
     const fields = FIELDS_BY_SIDE[(hasFarEnd && device.side) || 'near'];
     claimField(columns, fields.switch, [device]);
     if (device.field) claimField(columns, fields.switchPort, ports);
@@ -134,7 +134,7 @@ function claimEquipment(columns: Columns): void {
 function claimModules(columns: Columns): void {
   const ports = columns.filter(({ field }) => field && MODULE_FIELDS.has(field));
   const isMemberNumber = (column: ColumnProfile): boolean =>
-    holdsMostly(column, (value) => /^\d$/.test(value));
+    matchesMostValues(column, (value) => /^\d$/.test(value));
   const modules = [
     ...filterBySubject(columns, 'module'),
     ...filterBySubject(columns, 'switch', 'lengthUnit').filter(isMemberNumber),
@@ -198,7 +198,7 @@ function claimLocations(columns: Columns, side: EndSide): void {
     const { panelCount, portCount } = countSplits(columns, column, side);
     if (panelCount > 0) return portCount >= panelCount;
     const isBesideOutletOnly = isBeside(outlet) && !isBeside(findByField(columns, fields.rack));
-    return !isAmbiguous || !isBesideOutletOnly || holdsMostly(column, isEquipmentRoomName);
+    return !isAmbiguous || !isBesideOutletOnly || matchesMostValues(column, isEquipmentRoomName);
   };
   const listColumns = (subject: HeaderSubject): Columns => listSideColumns(columns, side, subject);
   claimField(columns, fields.building, listColumns('building').filter(locatesRack));
@@ -212,7 +212,7 @@ function claimLength(columns: Columns, table: ScheduleTable): void {
     const unit = findHeaderLengthUnit(table.columns[column.index]?.header ?? '') ?? 'm';
     const isLong = (value: string): boolean =>
       (parseLength(value, unit) ?? 0) > MAX_USUAL_PATCH_LENGTH_M;
-    return findByField(columns, 'outlet') !== undefined && holdsMostly(column, isLong);
+    return findByField(columns, 'outlet') !== undefined && matchesMostValues(column, isLong);
   };
   claimField(columns, 'length', [
     ...lengths.filter(({ concepts }) => concepts.has('patchCable')),
