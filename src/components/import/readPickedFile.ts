@@ -47,7 +47,7 @@ export async function readPickedFile(
   const bytes = await file.readBytes().catch(console.warn);
   if (!bytes) return createRejectedSource({ code: 'unreadableFile' });
   const task = isWorkbook(bytes)
-    ? readWorkbookContents(await readWorkbook(bytes))
+    ? readWorkbookContents(await readWorkbook(bytes, options))
     : readTextBytes(bytes);
   return runTaskInSlices(task, options);
 }
