@@ -1,4 +1,4 @@
-import type { Href } from 'expo-router';
+import { type Href, useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -29,7 +29,7 @@ export function SearchButton(): ReactElement {
   );
 }
 
-export interface ScreenProps extends Omit<ScreenFrameProps, 'header'> {
+export interface ScreenProps extends Omit<ScreenFrameProps, 'header' | 'isCovered'> {
   readonly title: string;
   /** The path to the record. */
   readonly subtitle?: string;
@@ -63,5 +63,5 @@ export function Screen({
       {headerActions}
     </>
   );
-  return <ScreenFrame {...frameProps} header={header} />;
+  return <ScreenFrame {...frameProps} header={header} isCovered={!useIsFocused()} />;
 }

@@ -5,7 +5,6 @@ import { Caption } from '../ui/AppText';
 import { TextButton } from '../ui/Button';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Column, Row } from '../ui/Stacks';
-import { useToastOffset } from '../ui/Toast';
 import type { RunningOperation } from './useCancellableOperation';
 
 /**
@@ -19,9 +18,8 @@ export function OperationProgress({
 }): ReactElement {
   const { t } = useTranslation();
   const fraction = useStore(operation.progress);
-  const updateToastOffset = useToastOffset();
   return (
-    <Row gap={16} onLayout={updateToastOffset}>
+    <Row gap={16}>
       <Column isFlexible>
         <Caption aria-hidden>{operation.label}</Caption>
         <ProgressBar label={operation.label} fraction={fraction} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { openScreen } from '../navigation/navigate';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { Screen } from '../navigation/Screen';
-import { AppText, Caption } from '../ui/AppText';
+import { AppText, Caption, ENGLISH_TEXT_PROPS } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { CardList, ScrollContent } from '../ui/ScreenContent';
@@ -47,7 +47,7 @@ export function LicenseTextScreen({
       <ScrollContent>
         <Card tabIndex={0}>
           {paragraphIndexes.map((paragraphIndex, position) => (
-            <AppText key={position} selectable size="small" accessibilityLanguage="en">
+            <AppText key={position} selectable size="small" {...ENGLISH_TEXT_PROPS}>
               {paragraphs[paragraphIndex]}
             </AppText>
           ))}

@@ -10,6 +10,7 @@ import { RadioList } from '../ui/ChoiceRows';
 import { Field } from '../ui/Field';
 import { ScrollContent } from '../ui/ScreenContent';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { Column } from '../ui/Stacks';
 import { AboutSection } from './AboutSection';
 
 function LanguageField(): ReactElement {
@@ -51,9 +52,11 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('common.settings')}>
       <ScrollContent>
-        <LanguageField />
-        <LengthUnitField />
-        <AboutSection />
+        <Column gap={20}>
+          <LanguageField />
+          <LengthUnitField />
+          <AboutSection />
+        </Column>
       </ScrollContent>
     </Screen>
   );

@@ -1,4 +1,4 @@
-export interface LicensedPackage {
+interface LicensedPackage {
   readonly name: string;
   /** An SPDX expression. */
   readonly license: string;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Caption } from '../ui/AppText';
+import { Caption, ENGLISH_TEXT_PROPS } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import type { IconComponent } from '../ui/Icon';
@@ -20,7 +20,7 @@ export function ErrorContent({ details, ...stateProps }: ErrorContentProps): Rea
     <ScrollContent>
       <EmptyState {...stateProps} tone="error">
         <Card tabIndex={0}>
-          <Caption selectable font="mono">
+          <Caption selectable font="mono" {...ENGLISH_TEXT_PROPS}>
             {details}
           </Caption>
         </Card>

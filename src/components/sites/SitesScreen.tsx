@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
@@ -40,6 +41,7 @@ export function SitesScreen(): ReactElement {
   ];
   return (
     <ScreenFrame
+      isCovered={!useIsFocused()}
       header={
         <>
           <BrandHeader title={t('sites.title')} />

@@ -12,6 +12,12 @@ const sizeStyles = StyleSheet.create({
   caption: { fontSize: 13, lineHeight: 18 },
 });
 
+// Lets a long word break inside a row on the web, as it does on a phone.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
+
+/** Makes a screen reader pronounce a text as English in every interface language. */
+export const ENGLISH_TEXT_PROPS = { accessibilityLanguage: 'en', lang: 'en' };
+
 export interface AppTextProps extends TextProps {
   readonly size?: keyof typeof sizeStyles;
   /** `mono` is for identifiers. */
@@ -27,7 +33,7 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const themedStyle = { fontFamily: useFontFamilies()[font], color: useThemeColors()[color] };
-  return <Text {...textProps} style={[sizeStyles[size], themedStyle, style]} />;
+  return <Text {...textProps} style={[styles.text, sizeStyles[size], themedStyle, style]} />;
 }
 
 export function Caption(props: AppTextProps): ReactElement {

@@ -55,7 +55,7 @@ export function Button({
   );
 }
 
-/** Lays buttons out side by side at equal widths, and wraps them when their labels do not fit. */
+/** Lays buttons out side by side, and wraps them when their labels do not fit. */
 export function ButtonRow({ children }: { readonly children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1, textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  rowItem: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
+  rowItem: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
   textButton: { alignItems: 'center', paddingHorizontal: 4, maxWidth: '100%' },
   iconButton: { alignItems: 'center' },
 });

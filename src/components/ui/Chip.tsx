@@ -54,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     maxWidth: '100%',
     paddingHorizontal: 12,
+    paddingVertical: 4,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,36 +1,38 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RowGroup } from './Card';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import type { SelectionProps } from './SegmentedControl';
-
-const CHOICE_ICONS = {
-  checkbox: { checked: SquareCheck, unchecked: Square },
-  radio: { checked: CircleDot, unchecked: Circle },
-};
+import { createThemedStyles } from './theme';
 
 interface ChoiceRowProps {
-  readonly role: keyof typeof CHOICE_ICONS;
+  readonly role: 'checkbox' | 'radio';
   readonly title: string;
   readonly subtitle?: string;
   readonly isChecked: boolean;
   readonly onPress: () => void;
 }
 
+function ChoiceMark({ role, isChecked }: Pick<ChoiceRowProps, 'role' | 'isChecked'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, styles[role], isChecked && styles.checked]}>
+      {isChecked && role === 'radio' && <View style={styles.dot} />}
+      {isChecked && role === 'checkbox' && <Icon icon={Check} size={16} color="onAccent" />}
+    </View>
+  );
+}
+
 /** A checkbox or radio button as a row of a `RowGroup`. */
 export function ChoiceRow({ isChecked, ...rowProps }: ChoiceRowProps): ReactElement {
-  const icon = CHOICE_ICONS[rowProps.role][isChecked ? 'checked' : 'unchecked'];
   return (
     <ListRow
       {...rowProps}
       titleFont="regular"
       aria-checked={isChecked}
-      leading={<Icon icon={icon} size={22} color={isChecked ? 'accent' : 'controlBorder'} />}
+      leading={<ChoiceMark role={rowProps.role} isChecked={isChecked} />}
     />
   );
 }
@@ -52,3 +54,18 @@ export function RadioList<Value extends string>(props: SelectionProps<Value>): R
     </View>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  mark: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 20,
+    height: 20,
+    borderWidth: 2,
+    borderColor: colors.controlBorder,
+  },
+  checkbox: { borderRadius: 4 },
+  radio: { borderRadius: 10 },
+  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.onAccent },
+}));

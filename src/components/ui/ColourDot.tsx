@@ -4,7 +4,7 @@ import { findPresetColour } from '../../store/model/cableColours';
 import { CABLE_COLORS, type ThemeColors } from './palette';
 import { useThemeColors } from './theme';
 
-export interface CableFill {
+interface CableFill {
   readonly backgroundColor: string;
   readonly borderColor: string;
   readonly borderWidth: number;

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Caption } from './AppText';
 import { CARD_PADDING } from './Card';
 import type { FontStyle } from './fonts';
@@ -8,6 +8,9 @@ import { Icon } from './Icon';
 import type { ColorName } from './palette';
 import { Column, Row } from './Stacks';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** Below this width, at the default text size, `trailing` wraps under the text. */
+const MIN_TEXT_WIDTH = 90;
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -40,18 +43,21 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactElement {
   const Container = touchableProps.onPress ? Touchable : View;
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row gap={0}>
       <Container {...touchableProps} style={[styles.content, !!action && styles.beforeAction]}>
         {leading}
-        <Column isFlexible>
-          <AppText font={titleFont} color={titleColor}>
-            {title}
-          </AppText>
-          {!!subtitle && <Caption>{subtitle}</Caption>}
-          {children}
-        </Column>
-        {trailing}
+        <Row isFlexible isWrapping gap={12} style={styles.body}>
+          <Column style={[styles.text, { flexBasis }]}>
+            <AppText font={titleFont} color={titleColor}>
+              {title}
+            </AppText>
+            {!!subtitle && <Caption>{subtitle}</Caption>}
+            {children}
+          </Column>
+          {trailing}
+        </Row>
         {hasChevron && <Icon icon={ChevronRight} />}
       </Container>
       {!!action && <View style={styles.action}>{action}</View>}
@@ -69,6 +75,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 12,
   },
+  body: { rowGap: 4 },
+  text: { flexGrow: 1, flexShrink: 1 },
   beforeAction: { paddingRight: 0 },
   action: { paddingRight: 2 },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Caption } from './AppText';
 import { Column } from './Stacks';
 import { createThemedStyles, GUTTER, MAX_CONTENT_WIDTH } from './theme';
+import { useToastClearance } from './Toast';
 
 /** The header is fixed, so its text grows less than content does at large text sizes. */
 const MAX_HEADER_FONT_SCALE = 1.4;
@@ -41,6 +42,8 @@ export interface ScreenFrameProps {
   readonly bottomBar?: ReactNode;
   /** Keeps the layout unchanged while a form above this screen shows the keyboard. */
   readonly isKeyboardIgnored?: boolean;
+  /** Another screen is on top, so toasts need not clear `bottomBar`. */
+  readonly isCovered?: boolean;
   readonly children?: ReactNode;
 }
 
@@ -48,11 +51,14 @@ export function ScreenFrame({
   header,
   bottomBar,
   isKeyboardIgnored,
+  isCovered,
   children,
 }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [bottomBarHeight, setBottomBarHeight] = useState(0);
+  const [measuredBarHeight, setMeasuredBarHeight] = useState(0);
+  const bottomBarHeight = bottomBar ? measuredBarHeight : 0;
+  useToastClearance(isCovered ? 0 : bottomBarHeight);
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     // The keyboard covers the bottom inset, so that much of its height needs no padding.
@@ -66,15 +72,13 @@ export function ScreenFrame({
         <View style={styles.headerRow}>{header}</View>
       </View>
       <View style={[styles.screen, sideInsets]}>
-        <BottomBarHeightContext value={bottomBar ? bottomBarHeight : 0}>
-          {children}
-        </BottomBarHeightContext>
+        <BottomBarHeightContext value={bottomBarHeight}>{children}</BottomBarHeightContext>
       </View>
       <View style={[!!bottomBar && styles.bottomBar, sideInsets, { paddingBottom: insets.bottom }]}>
         {!!bottomBar && (
           <View
             style={styles.bottomBarContent}
-            onLayout={({ nativeEvent }) => setBottomBarHeight(nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) => setMeasuredBarHeight(nativeEvent.layout.height)}
           >
             {bottomBar}
           </View>

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
 import { CONTROL_RADIUS, createThemedStyles } from './theme';
 import { Touchable } from './Touchable';
+
+/** Above this, equal segments would break words, so each takes the width of its label. */
+const MAX_EQUAL_WIDTH_FONT_SCALE = 1.2;
 
 export interface Option<Value> {
   readonly value: Value;
@@ -24,6 +27,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SelectionProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useWindowDimensions().fontScale > MAX_EQUAL_WIDTH_FONT_SCALE;
+  const widthStyle = hasLargeText ? styles.labelWidth : styles.equalWidth;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (
@@ -32,7 +37,7 @@ export function SegmentedControl<Value extends string | number>({
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.selected]}
+          style={[styles.segment, widthStyle, option.value === value && styles.selected]}
         >
           <AppText size="small" font="medium" style={styles.label}>
             {option.label}
@@ -44,14 +49,20 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: CONTROL_RADIUS, backgroundColor: colors.border },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: CONTROL_RADIUS,
+    backgroundColor: colors.border,
+  },
   segment: {
-    flex: 1,
     padding: 4,
     borderRadius: CONTROL_RADIUS,
     borderWidth: 3,
     borderColor: colors.border,
   },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, maxWidth: '100%' },
   selected: { backgroundColor: colors.selectedSegment },
   label: { textAlign: 'center' },
 }));

@@ -14,7 +14,7 @@ const INPUT_KINDS = {
   multiline: { multiline: true },
 } satisfies Record<string, TextInputProps>;
 
-export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name. */
   readonly label: string;
   readonly kind?: keyof typeof INPUT_KINDS;

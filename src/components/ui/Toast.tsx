@@ -2,13 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { AppText } from './AppText';
 import { IconButton, TextButton } from './Button';
 import { Icon } from './Icon';
+import { Row } from './Stacks';
 import { CARD_RADIUS, createThemedStyles, GUTTER, ThemeNameContext, useThemeName } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -19,22 +20,24 @@ export interface Toast {
 }
 
 const TOAST_DURATION_MS = 6000;
-/** Clears a screen's bottom bar. */
-const BOTTOM_OFFSET = 84;
+/** A bottom bar of one row, or the canvas buttons, so that a toast rarely moves between screens. */
+const MIN_CLEARANCE = 72;
+const MARGIN = 12;
+/** Below this width, at the default text size, the buttons wrap under the message. */
+const MIN_MESSAGE_WIDTH = 110;
 
-const useToastState = create<{ readonly toast?: Toast; readonly extraOffset: number }>(() => ({
-  extraOffset: 0,
-}));
-
-/** Returns the `onLayout` of a temporary row in a bottom bar, which raises toasts above that row. */
-export function useToastOffset(): (event: LayoutChangeEvent) => void {
-  useEffect(() => () => useToastState.setState({ extraOffset: 0 }), []);
-  return ({ nativeEvent }) => useToastState.setState({ extraOffset: nativeEvent.layout.height });
+interface ToastState {
+  readonly toast?: Toast;
+  /** Keys the card, so that a repeated message is announced again. */
+  readonly toastCount: number;
+  readonly clearances: readonly { readonly height: number }[];
 }
+
+const useToastState = create<ToastState>(() => ({ toastCount: 0, clearances: [] }));
 
 /** Shows `toast` in place of the current one. */
 export function showToast(toast: Toast): void {
-  useToastState.setState({ toast });
+  useToastState.setState(({ toastCount }) => ({ toast, toastCount: toastCount + 1 }));
 }
 
 /** Hides `toast` if it is still the current one. */
@@ -42,27 +45,42 @@ export function dismissToast(toast: Toast): void {
   if (useToastState.getState().toast === toast) useToastState.setState({ toast: undefined });
 }
 
+/** Keeps toasts `height` points above the safe area while the calling component is mounted. */
+export function useToastClearance(height: number): void {
+  useEffect(() => {
+    const clearance = { height };
+    useToastState.setState(({ clearances }) => ({ clearances: [...clearances, clearance] }));
+    return () =>
+      useToastState.setState(({ clearances }) => ({
+        clearances: clearances.filter((other) => other !== clearance),
+      }));
+  }, [height]);
+}
+
 function ToastCard({ toast }: { readonly toast: Toast }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   const alertProps = useAnnouncement(toast.message);
   useEffect(() => {
     const timeoutId = setTimeout(() => dismissToast(toast), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);
   return (
-    <View style={styles.card}>
+    <View testID="toast" style={styles.card}>
       {toast.isError && <Icon icon={CircleAlert} color="error" />}
-      <AppText {...alertProps} size="small" font="medium" style={styles.message}>
+      <AppText {...alertProps} size="small" font="medium" style={[styles.message, { flexBasis }]}>
         {toast.message}
       </AppText>
-      {toast.action && <TextButton size="small" {...toast.action} />}
-      <IconButton
-        icon={X}
-        color="secondaryText"
-        label={t('common.dismiss')}
-        onPress={() => dismissToast(toast)}
-      />
+      <Row style={styles.buttons}>
+        {toast.action && <TextButton size="small" {...toast.action} />}
+        <IconButton
+          icon={X}
+          color="secondaryText"
+          label={t('common.dismiss')}
+          onPress={() => dismissToast(toast)}
+        />
+      </Row>
     </View>
   );
 }
@@ -72,14 +90,15 @@ export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const oppositeThemeName = useThemeName() === 'dark' ? 'light' : 'dark';
-  const { toast, extraOffset } = useToastState();
+  const { toast, toastCount, clearances } = useToastState();
+  const clearance = Math.max(MIN_CLEARANCE, ...clearances.map(({ height }) => height));
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.host, { bottom: bottom + BOTTOM_OFFSET + extraOffset }]}
+      style={[styles.host, { bottom: bottom + clearance + MARGIN }]}
     >
       <ThemeNameContext value={oppositeThemeName}>
-        {toast && <ToastCard toast={toast} />}
+        {toast && <ToastCard key={toastCount} toast={toast} />}
       </ThemeNameContext>
     </KeyboardStickyView>
   );
@@ -89,8 +108,9 @@ const useStyles = createThemedStyles((colors) => ({
   host: { position: 'absolute', alignSelf: 'center', width: '92%', maxWidth: 440 },
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
     paddingLeft: GUTTER,
     paddingRight: 4,
     borderRadius: CARD_RADIUS,
@@ -98,5 +118,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 },
+  buttons: { marginLeft: 'auto' },
 }));

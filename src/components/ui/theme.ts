@@ -8,7 +8,7 @@ export const CONTROL_RADIUS = 10;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 680;
 
-export type ThemeName = keyof typeof THEME_COLORS;
+type ThemeName = keyof typeof THEME_COLORS;
 
 export const ThemeNameContext = createContext<ThemeName>('light');
 
