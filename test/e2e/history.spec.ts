@@ -41,3 +41,22 @@ test('every change can be undone, and the next edit ends Redo', async ({ app, pa
   await expect(app.getText('Added building HQ')).toBeHidden();
   await expect(app.getButton('Redo')).toBeDisabled();
 });
+
+for (const [locale, expectedDate] of [
+  ['en-GB', /^\d+ \w+ \d{4}, \d+:\d\d$/],
+  ['en-US', /^\w+ \d+, \d{4}, \d+:\d\d\s[AP]M$/],
+  ['zh-Hans-CN', /^\d{4}年\d+月\d+日/],
+] as const) {
+  test.describe(`with the system locale ${locale}`, () => {
+    test.use({ locale });
+
+    test('dates have the format of the region', async ({ app, page }) => {
+      await app.openSampleSite();
+      await page.goto('/changes');
+      await expect(app.getText(expectedDate)).toBeVisible();
+      await expect(
+        app.getHeading(locale.startsWith('en') ? 'Recent changes' : '最近的更改'),
+      ).toBeVisible();
+    });
+  });
+}

@@ -13,8 +13,13 @@ export function LanguageProvider({
   readonly children: ReactNode;
 }): ReactElement | null {
   const setting = useLanguageState((state) => state.setting);
-  const systemCodes = useLocales().map(({ languageCode }) => languageCode);
+  const systemLocales = useLocales();
+  const systemCodes = systemLocales.map(({ languageCode }) => languageCode);
   const language = setting === 'system' ? (systemCodes.find(isLanguage) ?? 'en') : setting;
+  // The region decides the format of dates and numbers, as between en-GB and en-US.
+  const regionalTag = systemLocales.find(
+    ({ languageCode }) => languageCode === language,
+  )?.languageTag;
   const [fontFamilies, setFontFamilies] = useState<FontFamilies>();
 
   useEffect(() => void loadLanguageSetting(), []);
@@ -23,13 +28,13 @@ export function LanguageProvider({
     let isCurrent = true;
     void loadFonts(language).then((families) => {
       if (!isCurrent) return;
-      void i18n.changeLanguage(language);
+      void i18n.changeLanguage(regionalTag ?? language);
       setFontFamilies(families);
     });
     return () => {
       isCurrent = false;
     };
-  }, [language]);
+  }, [language, regionalTag]);
 
   if (!fontFamilies) return null;
   return (
