@@ -25,6 +25,12 @@ test('occupied ports are listed and skipped, and one Undo reverses an overwrite'
   expect(await readStoredRows(app)).toEqual(initialRows);
 });
 
+test('the short preview starts at the first port that changes', async ({ app }) => {
+  await openFillPorts(app, 'MDF', 'ODF-A');
+  await app.fillFields({ 'From port': '1', 'To port': '24', 'First port on CORE-1': '1' });
+  await expect(app.getText(/^CORE-1 Te/)).toHaveText([/14$/, /15$/, /16$/, /23$/]);
+});
+
 test('a missing far panel and a range past either end are inline errors', async ({ app }) => {
   await openFillPorts(app, 'MDF', 'Carrier');
   await app.fillFields({ 'Cable ID': 'T-9' });
@@ -88,6 +94,9 @@ test('clearing asks first and removes a trunk at both ends', async ({ app }) => 
   await app.tapRadio('Clear');
   await app.fillFields({ 'From port': '3' });
   await app.tapButton('Clear 10 ports');
+  await expect(
+    app.getText(/^This removes: Source termination, .*Planned patch cable\.$/),
+  ).toBeVisible();
   await app.tapDialogButton('Clear');
   await expect(app.getText('Cleared FO-1 3–12')).toBeVisible();
   const rows = (await readStoredRows(app)).filter(({ cableId }) => cableId === 'BB-06');

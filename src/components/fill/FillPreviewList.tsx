@@ -49,13 +49,17 @@ export const FillPreviewList = memo(function FillPreviewList({
   }
   const { rows } = preview;
   const isCollapsed = !isExpanded && rows.length > LEADING_ROW_COUNT + 2;
+  const changedRows = rows.filter(({ result }) => result);
+  // Skipped ports are named above the preview, and must not hide what the fill writes.
+  const listedRows = isCollapsed && changedRows.length > 0 ? changedRows : rows;
+  const leadingRows = listedRows.slice(0, -1).slice(0, isCollapsed ? LEADING_ROW_COUNT : undefined);
   const renderRow = (row: FillPreviewRow): ReactElement => (
     <PreviewRow key={row.portId} row={row} mode={input.mode} />
   );
   return (
     <Field label={joinDetails(t('fill.preview.title'), formatPatchDetails(t, input, unit))}>
       <RowGroup>
-        {rows.slice(0, isCollapsed ? LEADING_ROW_COUNT : -1).map(renderRow)}
+        {leadingRows.map(renderRow)}
         {isCollapsed && (
           <TextButton
             size="small"
@@ -63,7 +67,7 @@ export const FillPreviewList = memo(function FillPreviewList({
             onPress={() => setIsExpanded(true)}
           />
         )}
-        {rows.slice(-1).map(renderRow)}
+        {listedRows.slice(-1).map(renderRow)}
       </RowGroup>
     </Field>
   );

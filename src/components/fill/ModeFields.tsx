@@ -8,16 +8,9 @@ import { RowGroup } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRows';
 import { Field, FieldRow } from '../ui/Field';
 import { CountedFields } from './CountedFields';
+import { CLEAR_TARGET_KEYS } from './fillValues';
 import { FILL_STATUSES, STRAND_COUNTS } from './fillValues';
 import { type FillFieldProps, PairedRangeFields, RangeFields } from './RangeFields';
-
-const CLEAR_TARGET_KEYS = {
-  destination: 'common.terminations.destination',
-  source: 'common.terminations.source',
-  patchCable: 'common.patchCable',
-  plannedCable: 'portForms.patch.plannedTitle',
-  label: 'common.fields.label',
-} as const satisfies Record<ClearTarget, string>;
 
 function PatchCableFields(props: FillFieldProps): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import {
   CABLE_ID_TARGETS,
   CLEAR_TARGETS,
+  type ClearTarget,
   FILL_MODES,
   type FillInput,
 } from '../../store/commands/fill/fillInput';
@@ -12,6 +13,14 @@ import { inferSocketCount, listSocketCounts } from '../../store/model/sequence';
 export const PAIRINGS = ['straight', 'crossed'] as const;
 export const FILL_STATUSES = ['installed', 'planned'] as const;
 export const STRAND_COUNTS = ['1', '2'] as const;
+
+export const CLEAR_TARGET_KEYS = {
+  destination: 'common.terminations.destination',
+  source: 'common.terminations.source',
+  patchCable: 'common.patchCable',
+  plannedCable: 'portForms.patch.plannedTitle',
+  label: 'common.fields.label',
+} as const satisfies Record<ClearTarget, string>;
 
 /** The fields of every mode, so that a change of mode loses no input. */
 export const fillSchema = z.object({

@@ -7,11 +7,12 @@ import type { PanelPath } from '../../store/model/paths';
 import { useInventorySnapshot, useInventoryStore } from '../../store/state/hooks';
 import { type CommandForm, useCommandForm } from '../forms/useCommandForm';
 import { useSuggestedValues } from '../forms/useSuggestedValues';
+import { formatList } from '../i18n/formatters';
 import { getPanelHref } from '../navigation/routes';
 import { usePatchDetails } from '../portForms/usePatchDetails';
 import { confirmDestructiveAction } from '../ui/prompts';
 import { showToast } from '../ui/Toast';
-import { createFillInput, fillSchema, type FillValues } from './fillValues';
+import { CLEAR_TARGET_KEYS, createFillInput, fillSchema, type FillValues } from './fillValues';
 import {
   createDefaultValues,
   MODE_SUGGESTIONS,
@@ -70,6 +71,18 @@ export function useFillForm(path: PanelPath): FillForm {
     return patchDetails.parseDetails(values).lengthM;
   }
 
+  function confirmClear({ clearTargets }: FillValues, count: number): Promise<boolean> {
+    const targets = formatList(
+      t,
+      clearTargets.map((target) => t(CLEAR_TARGET_KEYS[target])),
+    );
+    const prompt = {
+      title: t('fill.clearPrompt.title', { count }),
+      message: t('fill.clearPrompt.message', { targets }),
+    };
+    return confirmDestructiveAction(prompt, t('fill.modes.clear'));
+  }
+
   async function createCommand(values: FillValues): Promise<Command | undefined> {
     const input = createFillInput(panel.id, values, parseLength(values));
     const command: Command = (builder) => fillPorts(builder, input);
@@ -84,10 +97,7 @@ export function useFillForm(path: PanelPath): FillForm {
       });
       return undefined;
     }
-    const prompt = { title: t('fill.clearPrompt.title', { count }), message: t('fill.clearHint') };
-    return !isClear || (await confirmDestructiveAction(prompt, t('fill.modes.clear')))
-      ? command
-      : undefined;
+    return !isClear || (await confirmClear(values, count)) ? command : undefined;
   }
 
   function finishFill(values: FillValues): void {

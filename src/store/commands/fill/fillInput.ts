@@ -8,7 +8,7 @@ export const FILL_MODES = [
   'portLabels',
   'clear',
 ] as const;
-export const CABLE_ID_TARGETS = ['destination', 'source', 'patchCable'] as const;
+export const CABLE_ID_TARGETS = ['source', 'destination', 'patchCable'] as const;
 export const CLEAR_TARGETS = [...CABLE_ID_TARGETS, 'plannedCable', 'label'] as const;
 
 export type FillMode = (typeof FILL_MODES)[number];
