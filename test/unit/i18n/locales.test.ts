@@ -1,25 +1,17 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { i18n, LOCALES } from '../../../src/components/i18n/i18n';
 import { LANGUAGES } from '../../../src/components/i18n/languages';
-
-const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
-
-function flattenMessages(messages, prefix = ''): [string, string][] {
-  return Object.entries(messages).flatMap(([key, value]) =>
-    typeof value === 'string'
-      ? [[prefix + key, value]]
-      : flattenMessages(value, `${prefix}${key}.`),
-  );
-}
+import { getMessages, PLURAL_SUFFIX } from '../../support/localeMessages';
 
 const listPlaceholders = (text) => [...new Set(text.match(/{{.*?}}|\$t\(.*?\)/g))].sort();
-const englishMessages = new Map(flattenMessages(LOCALES.en));
+const englishMessages = getMessages('en');
 
 test('every language has a locale', () => {
   expect(Object.keys(LOCALES)).toEqual(LANGUAGES);
 });
 
 describe.each(LANGUAGES)('locale %s', (language) => {
-  const messages = new Map(flattenMessages(LOCALES[language]));
+  const messages = getMessages(language);
 
   test('has the English keys, in its own plural forms', () => {
     // French, Italian and Spanish use `many` only for exact millions, which fall back to English.
@@ -56,4 +48,27 @@ test('a missing string falls back to English', () => {
   expect(partialI18n.t('common.save')).toBe('Speichern');
   expect(partialI18n.t('common.cancel')).toBe('Cancel');
   expect(partialI18n.t('common.counts.rooms', { count: 2 })).toBe('2 rooms');
+});
+
+test('every English key is used', () => {
+  const source = readdirSync('src', { recursive: true, encoding: 'utf8' })
+    .filter((file) => /\.tsx?$/.test(file))
+    .map((file) => readFileSync(`src/${file}`, 'utf8'))
+    .join('\n');
+  const sourceWords = new Set(source.match(/\w+/g));
+  // A substitution in a key, as in `sites.${table}.add`, matches any word of the source.
+  const keyPatterns = [...source.matchAll(/['`](\w+\.(?:[\w.]|\${.*?})+)['`]/g)].map(
+    ([, key]) => new RegExp(`^${key.replace(/\${.*?}/g, '(\\w+)')}$`),
+  );
+  const isUsed = (key: string) =>
+    keyPatterns.some((pattern) =>
+      pattern
+        .exec(key)
+        ?.slice(1)
+        .every((word) => sourceWords.has(word)),
+    );
+  const keys = [...englishMessages.keys()].map((key) => key.replace(PLURAL_SUFFIX, ''));
+  // Commands join two words to name a change, as in `addRack`.
+  expect(keys.filter((key) => !key.startsWith('changes.') && !isUsed(key))).toEqual([]);
+  expect(isUsed('common.unusedKey')).toBe(false);
 });
