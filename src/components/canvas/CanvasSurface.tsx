@@ -7,6 +7,7 @@ import { useInventoryState } from '../../store/state/hooks';
 import { type CanvasActions, CanvasControls } from './CanvasControls';
 import { CanvasDrawing } from './CanvasDrawing';
 import { EmptyRackHint } from './EmptyRackHint';
+import { RACK_WIDTH, RAIL_WIDTH } from './geometry/rackGeometry';
 import type { Rect, Size } from './geometry/rect';
 import { findPanelRect, findPortRect, type RoomGeometry } from './geometry/roomGeometry';
 import { GestureLayer } from './GestureLayer';
@@ -14,18 +15,25 @@ import type { RoomView } from './scene/sceneContext';
 import { findFocusedRack, listRacksInView } from './scene/viewLocation';
 import { type OpenDetail, usePressHandlers } from './usePressHandlers';
 import { getDrawingMargin } from './viewport/drawingArea';
-import { getFitViewport, getRackViewport, getViewportLimits } from './viewport/targetViewports';
+import {
+  getFitViewport,
+  getRackViewport,
+  getResizedViewport,
+  getViewportLimits,
+} from './viewport/targetViewports';
 import { useViewport } from './viewport/useViewport';
 import { type CanvasVisibility, useViewportTracking } from './viewport/useViewportTracking';
-import { panViewport, type Viewport } from './viewport/viewport';
+import type { Viewport } from './viewport/viewport';
+
+export type SavedView = Pick<RoomView, 'viewport' | 'size'>;
 
 export interface CanvasOptions {
   readonly roomId: string;
   /** The rack to open on. Without it the canvas opens on the selection, or on the whole room. */
   readonly rackId?: string;
   readonly visibility: CanvasVisibility;
-  /** Keeps each room's viewport during a hop to another. `x` is from the centre of the view. */
-  readonly viewportsByRoomId: Map<string, Viewport>;
+  /** Keeps each room's viewport during a hop to another. */
+  readonly savedViewsByRoomId: Map<string, SavedView>;
   readonly onOpenDetail: OpenDetail;
 }
 
@@ -47,13 +55,13 @@ function getInitialViewport(
   return getRackViewport(placedRack.rect, panels, size);
 }
 
-function findSelectedRect(
+/** Returns the faceplate of `panelId` at the width of its rack, which includes its RU numbers. */
+function findPanelRowRect(
   { inventory, geometry }: RoomView,
-  { panelId, portId }: CanvasSelection,
+  panelId: string | undefined,
 ): Rect | undefined {
-  return portId
-    ? findPortRect(inventory, geometry, portId)
-    : findPanelRect(inventory, geometry, panelId);
+  const rect = findPanelRect(inventory, geometry, panelId ?? '');
+  return rect && { ...rect, x: rect.x - RAIL_WIDTH, width: RACK_WIDTH };
 }
 
 /** The drawing of a room that has racks, with its gestures and buttons, at a measured `size`. */
@@ -63,7 +71,7 @@ export function CanvasSurface({
   geometry,
   size,
   visibility,
-  viewportsByRoomId,
+  savedViewsByRoomId,
   onOpenDetail,
   onFocusRack,
   ...actions
@@ -71,12 +79,13 @@ export function CanvasSurface({
   // `useInventoryQuery` would also build the scene while the canvas is covered.
   const inventory = useInventoryState((state) => state.inventory);
   const selection = useCanvasSelectionState((state) => state.selection);
+  const pendingPanelId = useCanvasSelectionState((state) => state.pendingPanelId);
   const limits = useMemo(() => getViewportLimits(geometry.bounds, size), [geometry, size]);
   const margin = useMemo(() => getDrawingMargin(size, PixelRatio.get()), [size]);
   const [initialViewport] = useState(() => {
-    const savedViewport = viewportsByRoomId.get(roomId);
-    return savedViewport
-      ? panViewport(savedViewport, size.width / 2, 0)
+    const savedView = savedViewsByRoomId.get(roomId);
+    return savedView
+      ? getResizedViewport(savedView.viewport, savedView.size, limits)
       : getInitialViewport({ inventory, geometry, size }, rackId, selection);
   });
   const updateFocusedRack = useCallback(
@@ -87,16 +96,17 @@ export function CanvasSurface({
   useEffect(
     () =>
       function saveViewport(): void {
-        viewportsByRoomId.set(
-          roomId,
-          panViewport(controller.getRestingViewport(), -size.width / 2, 0),
-        );
+        savedViewsByRoomId.set(roomId, { viewport: controller.getRestingViewport(), size });
       },
-    [viewportsByRoomId, roomId, controller, size],
+    [savedViewsByRoomId, roomId, controller, size],
   );
 
   const view = { inventory, geometry, viewport, size };
-  useViewportTracking(controller, selection && findSelectedRect(view, selection), visibility);
+  const selectedRect = selection?.portId
+    ? findPortRect(inventory, geometry, selection.portId)
+    : findPanelRowRect(view, selection?.panelId);
+  const pendingPanelRect = findPanelRowRect(view, pendingPanelId);
+  useViewportTracking(controller, { selectedRect, pendingPanelRect }, visibility);
   const pressHandlers = usePressHandlers(geometry, controller, onOpenDetail);
 
   const isCovered = visibility === 'covered';

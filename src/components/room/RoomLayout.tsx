@@ -3,6 +3,7 @@ import {
   type ReactElement,
   type ReactNode,
   useCallback,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useState,
@@ -10,10 +11,10 @@ import {
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getRecord } from '../../store/model/inventory';
-import { setCanvasSelection } from '../../store/state/canvasSelection';
-import { useInventoryQuery } from '../../store/state/hooks';
+import { setCanvasSelection, subscribeToPanelPlacements } from '../../store/state/canvasSelection';
+import { useInventoryQuery, useInventoryStore } from '../../store/state/hooks';
 import { CanvasScreen } from '../canvas/CanvasScreen';
-import type { Viewport } from '../canvas/viewport/viewport';
+import type { SavedView } from '../canvas/CanvasSurface';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { getRacksHref } from '../navigation/routes';
 import { useStackOptions } from '../navigation/useStackOptions';
@@ -58,7 +59,7 @@ function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactE
     rackId?: string;
   };
   const room = useInventoryQuery(getRecord<'rooms'>, 'rooms', roomId);
-  const [viewportsByRoomId] = useState(() => new Map<string, Viewport>());
+  const [savedViewsByRoomId] = useState(() => new Map<string, SavedView>());
   const hasSidePane = useHasSidePane() && room !== undefined;
   const detailCount = countDetailRoutes(routes);
   const hasDetail = detailCount > 0;
@@ -83,7 +84,7 @@ function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactE
             room={room}
             rackId={rackId}
             visibility={isCanvasCovered ? 'covered' : isSplit ? 'beside' : 'alone'}
-            viewportsByRoomId={viewportsByRoomId}
+            savedViewsByRoomId={savedViewsByRoomId}
             onOpenDetail={openDetail}
             onBack={() => (!hasDetail && routes.length > 1 ? router.back() : onLeaveRoom(roomId))}
           />
@@ -109,6 +110,8 @@ function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactE
  */
 export function RoomLayout(): ReactElement {
   const rootNavigation = useNavigation();
+  const store = useInventoryStore();
+  useEffect(() => subscribeToPanelPlacements(store), [store]);
   // A layout effect runs before the focus effect in which a detail screen sets the selection.
   useLayoutEffect(() => setCanvasSelection(undefined), []);
 

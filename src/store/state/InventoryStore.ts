@@ -9,7 +9,7 @@ import {
 import { loadTables } from '../database/loadInventory';
 import { type HistoryUpdate, Repository } from '../database/Repository';
 import type { SqlDriver } from '../database/SqlDriver';
-import { countChanges } from '../model/changeSet';
+import { type ChangeSet, countChanges } from '../model/changeSet';
 import type { CommandContext } from '../model/ChangeSetBuilder';
 import {
   appendEntry,
@@ -33,6 +33,8 @@ export interface InventoryState {
   readonly isLoaded: boolean;
   readonly settings: Settings;
   readonly history: History;
+  /** The changes that the latest commit made to panels. */
+  readonly panelChanges?: ChangeSet['panels'];
 }
 
 export interface SavedResult {
@@ -221,6 +223,10 @@ export class InventoryStore {
   ): Promise<void> {
     const publishDraft = await runTaskInSlices(preparePublication(plan.draft), options);
     const history = await this.repository.applyChangeSet(plan.changeSet, historyUpdate, options);
-    this.state.setState({ inventory: publishDraft(), history });
+    this.state.setState({
+      inventory: publishDraft(),
+      history,
+      panelChanges: plan.changeSet.panels,
+    });
   }
 }

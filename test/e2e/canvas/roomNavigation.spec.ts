@@ -11,7 +11,7 @@ import {
   tapPort,
 } from '../support/canvasSteps';
 import { expect, test } from '../support/fixtures';
-import { patchPort, pickLocation } from '../support/formSteps';
+import { addPanel, patchPort, pickLocation } from '../support/formSteps';
 import { searchFor } from '../support/searchSteps';
 import { createEmptyRoom } from '../support/siteSteps';
 
@@ -78,6 +78,19 @@ for (const viewport of [PHONE, TABLET]) {
       await app.tapButton(closeLabel);
       await expect(getCanvasText(app, 'FO-1')).toBeInViewport();
       expectSamePoint(await getViewport(app), initialViewport);
+    });
+
+    test('a panel that moves to another RU comes into view at the same scale', async ({ app }) => {
+      await openSampleRack(app);
+      await app.tapButton('Zoom in');
+      const { scale } = await getViewport(app);
+      await openPanel(app, 'PP-A');
+      await app.tapButton('Edit panel');
+      await app.saveForm({ 'RU position': '4' });
+      await app.tapButton(closeLabel === 'Back' ? 'Back' : 'Panels');
+      await app.tapButton(closeLabel);
+      await expect(getCanvasText(app, 'PP-A')).toBeInViewport();
+      expect((await getViewport(app)).scale).toBe(scale);
     });
 
     test('deleting the room leaves its canvas, and a link to it is not found', async ({ app }) => {
@@ -190,6 +203,29 @@ test.describe('on a tablet', () => {
     // At rest, the drawing starts a quarter of the 790 pt canvas to its left.
     await expect.poll(async () => (await getDrawing(app).boundingBox())!.x).toBeCloseTo(-197, 0);
     await expect(getSelectionOutline(app)).toBeInViewport({ ratio: 0.99 });
+  });
+
+  test('a focused rack fits beside the side pane, and closing it restores the view', async ({
+    app,
+  }) => {
+    await openSampleRack(app);
+    const initialViewport = await getViewport(app);
+    await tapPort(app, 'PP-A', 3);
+    await expect.poll(async () => (await getViewport(app)).scale).toBeCloseTo(766 / 656);
+    expect((await getViewport(app)).x).toBeCloseTo(12);
+    await app.tapButton('Close');
+    await expect.poll(async () => (await getViewport(app)).scale).toBe(1.5);
+    expectSamePoint(await getViewport(app), initialViewport);
+  });
+
+  test('a new panel comes into view although the side pane shows a distant port', async ({
+    app,
+  }) => {
+    await openSampleRack(app);
+    await tapPort(app, 'PP-A', 3);
+    await addPanel(app, { Name: 'PP-Z', 'RU position': '4' });
+    await getViewport(app);
+    await expect(getCanvasText(app, 'PP-Z')).toBeInViewport();
   });
 
   test('the canvas follows an open panel that moves to another room', async ({ app }) => {

@@ -29,6 +29,7 @@ jest.mock('react-native-worklets', () => ({
 }));
 jest.mock('../../../src/store/state/canvasSelection', () => ({
   useCanvasSelectionState: () => false,
+  clearPendingPanel: jest.fn(),
 }));
 jest.mock('react-native-reanimated', () => ({
   cancelAnimation: 'library worklet',
@@ -64,12 +65,16 @@ test('the UI thread reaches only worklets, and the callbacks that it passes to s
   const limits = { size, bounds: { x: 0, y: 0, ...size }, minScale: 0.25 };
   const [, controller] = useViewport({ x: 0, y: 0, scale: 1 }, limits, { x: 0, y: 0 }, jest.fn());
   useCanvasGesture(controller, { onTap: jest.fn(), onLongPress: jest.fn() });
-  useViewportTracking(controller, limits.bounds, 'beside');
+  useViewportTracking(
+    controller,
+    { selectedRect: limits.bounds, pendingPanelRect: limits.bounds },
+    'beside',
+  );
 
   const callbacks = [
     ...mockGestureCallbacks,
     ...jest.mocked(useAnimatedReaction).mock.calls,
-    jest.mocked(scheduleOnUI).mock.calls[0],
+    ...jest.mocked(scheduleOnUI).mock.calls,
   ];
   expect(new Set(listUncallableNames('callbacks', callbacks))).toEqual(
     new Set(['onTap', 'onLongPress', 'redrawAt']),

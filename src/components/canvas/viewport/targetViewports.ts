@@ -1,5 +1,5 @@
 import type { RuPlacement } from '../../../store/model/records';
-import { getSlotRect } from '../geometry/rackGeometry';
+import { getSlotRect, RACK_WIDTH } from '../geometry/rackGeometry';
 import { getBottom, getCentre, getRight, type Rect, type Size } from '../geometry/rect';
 import {
   alignViewport,
@@ -7,6 +7,7 @@ import {
   getViewCentre,
   MAX_PORTS_SCALE,
   MIN_PORTS_SCALE,
+  toRoomPoint,
   type Viewport,
   type ViewportLimits,
 } from './viewport';
@@ -42,6 +43,11 @@ export function getViewportLimits(bounds: Rect, size: Size): ViewportLimits {
   };
 }
 
+function getRackFitScale(size: Size): number {
+  'worklet';
+  return clampNumber(getInsetRect(size).width / RACK_WIDTH, MIN_PORTS_SCALE, MAX_PORTS_SCALE);
+}
+
 /**
  * Returns the viewport that fits the width of a rack at port level. A rack taller than the view
  * starts at its top, and scrolls towards its lowest panel as far as its highest stays in view.
@@ -52,7 +58,7 @@ export function getRackViewport(
   size: Size,
 ): Viewport {
   const area = getInsetRect(size);
-  const scale = clampNumber(area.width / rackRect.width, MIN_PORTS_SCALE, MAX_PORTS_SCALE);
+  const scale = getRackFitScale(size);
   // On a screen narrower than the rack, the side with the RU numbers stays in view.
   const centreX = Math.max(size.width, rackRect.width * scale) / 2;
   const centred = alignViewport(getCentre(rackRect), { ...getCentre(area), x: centreX }, scale);
@@ -88,4 +94,34 @@ export function panIntoView(rect: Rect, { x, y, scale }: Viewport, size: Size): 
     y: clampBetween(y, area.y - rect.y * scale, getBottom(area) - getBottom(rect) * scale),
     scale,
   };
+}
+
+/** Like `panIntoView`, but a vertical move centres `panelRect`, since a toast covers the bottom. */
+export function getPanelViewport(panelRect: Rect, current: Viewport, size: Size): Viewport {
+  'worklet';
+  const { x, y, scale } = panIntoView(panelRect, current, size);
+  if (y === current.y) return { x, y, scale };
+  const area = getInsetRect(size);
+  const centred = alignViewport(getCentre(panelRect), getCentre(area), scale);
+  return { x, y: Math.max(centred.y, area.y - panelRect.y * scale), scale };
+}
+
+/** Keeps the top centre of a resized view in place. A rack that fitted its width still does. */
+export function getResizedViewport(
+  current: Viewport,
+  previousSize: Size,
+  { size, minScale }: ViewportLimits,
+): Viewport {
+  'worklet';
+  if (size.width === previousSize.width && current.scale >= minScale) return current;
+  const previousFitScale = getRackFitScale(previousSize);
+  const fitScale = getRackFitScale(size);
+  const needsFit =
+    current.scale === previousFitScale ||
+    (current.scale < previousFitScale && current.scale > fitScale);
+  return alignViewport(
+    toRoomPoint(current, { x: previousSize.width / 2, y: INSETS.top }),
+    { x: size.width / 2, y: INSETS.top },
+    needsFit ? fitScale : Math.max(current.scale, minScale),
+  );
 }
