@@ -5,7 +5,7 @@ import { useInventoryState } from '../../store/state/hooks';
 import { useThemeColors } from '../ui/theme';
 import { Screen } from './Screen';
 
-/** Renders `children` once ports, terminations and patch cables are loaded. */
+/** Renders `children` once all records are loaded. */
 export function LoadGate({ children }: { readonly children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const colors = useThemeColors();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { LoadGate } from './LoadGate';
 import { useStackOptions } from './useStackOptions';
 
-/** These routes need only buildings, rooms, racks and panels, which load first. */
+/** These routes need only buildings, rooms and racks, which load first. */
 const HIERARCHY_ROUTE_NAMES = new Set(['index', 'buildings/[buildingId]', 'rooms/[roomId]']);
 
 export function RootStack(): ReactElement {

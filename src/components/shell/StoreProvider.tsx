@@ -6,12 +6,11 @@ import { connectionState, openStore } from '../../store/state/connectionState';
 import { InventoryStoreContext } from '../../store/state/hooks';
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
 
-/** Opens the database, and renders `children` or the reason why it cannot be used. */
+/** Renders `children` once the store is open, or the reason why the database cannot be used. */
 export function StoreProvider({ children }: { readonly children: ReactNode }): ReactElement | null {
   const services = useServices();
   const { store, error } = useStore(connectionState);
 
-  useEffect(() => void openStore(services), [services]);
   useEffect(() => {
     if (store || error) hideSplashScreen();
   }, [store, error]);

@@ -31,20 +31,17 @@ export function LocationRow({ table, record }: LocationRowProps): ReactElement {
       title={record.name}
       subtitle={joinDetails(
         'heightRU' in record && t('common.ruCount', { value: record.heightRU }),
-        t(`common.counts.${CHILD_TABLES[table]}`, { count: childCount }),
+        (isLoaded || table !== 'racks') &&
+          t(`common.counts.${CHILD_TABLES[table]}`, { count: childCount }),
         table === 'buildings' && t('common.counts.racks', { count: grandchildCount }),
       )}
       leading={<IconTile icon={LOCATION_ICONS[table]} />}
       action={<MenuButton title={record.name} items={menuItems} color="secondaryText" />}
       onPress={() => openScreen(getContentsHref(table, record))}
     >
-      {usage.portCount > 0 && (
+      {(usage.portCount > 0 || !isLoaded) && (
         <>
-          <Caption>
-            {isLoaded
-              ? formatPortUsage(t, usage)
-              : t('common.counts.ports', { count: usage.portCount })}
-          </Caption>
+          <Caption>{isLoaded ? formatPortUsage(t, usage) : t('common.loading')}</Caption>
           <ProgressBar fraction={isLoaded ? usage.patchedCount / usage.portCount : 0} />
         </>
       )}

@@ -73,9 +73,12 @@ function* reindexPortLabels(target: Inventory, changeSet: ChangeSet): Task {
   }
 }
 
-/** Returns a draft over `base` with `changeSet` applied to its tables and indexes. */
-export function* applyChangeSet(base: Inventory, changeSet: ChangeSet): Task<Inventory> {
-  const draft = createDraft(base);
+/** Applies `changeSet`, whose `before` records are in `base`, to the tables and indexes of `draft`. */
+export function* applyChangeSet(
+  base: Inventory,
+  changeSet: ChangeSet,
+  draft: Inventory = createDraft(base),
+): Task<Inventory> {
   for (const table of TABLE_NAMES) {
     const records: LayeredMap<InventoryRecord> = draft[table];
     yield* forEachInBatches<RecordChange<InventoryRecord>>(changeSet[table], ({ id, after }) =>

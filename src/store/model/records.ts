@@ -101,10 +101,11 @@ export interface RecordTypes {
   patchCables: PatchCable;
 }
 
-export const HIERARCHY_TABLES = ['buildings', 'rooms', 'racks', 'panels'] as const;
-export const PORT_LEVEL_TABLES = ['ports', 'terminations', 'patchCables'] as const;
+export const LOCATION_TABLES = ['buildings', 'rooms', 'racks'] as const;
+export const RACK_CONTENT_TABLES = ['panels', 'ports', 'terminations', 'patchCables'] as const;
+export const HIERARCHY_TABLES = [...LOCATION_TABLES, 'panels'] as const;
 /** All tables, each after the tables that it refers to. */
-export const TABLE_NAMES = [...HIERARCHY_TABLES, ...PORT_LEVEL_TABLES] as const;
+export const TABLE_NAMES = [...LOCATION_TABLES, ...RACK_CONTENT_TABLES] as const;
 
 export type TableName = keyof RecordTypes;
 export type HierarchyTable = (typeof HIERARCHY_TABLES)[number];

@@ -63,7 +63,9 @@ export function* updateReferenceIndexes(
 ): Task {
   const terminationIds = new Set<string>();
   const affectedKeys = new Set<string>();
-  yield* forEachInBatches(changeSet.terminations, ({ id }) => terminationIds.add(id));
+  yield* forEachInBatches(changeSet.terminations, ({ id, before, after }) => {
+    if (before?.panel || after?.panel) terminationIds.add(id);
+  });
 
   for (const panelId of yield* findAffectedPanelIds(draft, changeSet)) {
     for (const key of listPanelReferenceKeys(base, panelId)) {

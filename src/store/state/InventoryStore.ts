@@ -23,13 +23,13 @@ import {
   toggleEntry,
 } from '../model/history';
 import { createInventory, type Inventory, preparePublication } from '../model/inventory';
-import { HIERARCHY_TABLES, PORT_LEVEL_TABLES } from '../model/records';
+import { LOCATION_TABLES, RACK_CONTENT_TABLES } from '../model/records';
 import type { Settings } from '../model/settings';
 import { runTaskInSlices, type Task, type TaskOptions } from '../model/task';
 
 export interface InventoryState {
   readonly inventory: Inventory;
-  /** False while ports, terminations and patch cables are still loading. */
+  /** False while panels, ports, terminations and patch cables are still loading. */
   readonly isLoaded: boolean;
   readonly settings: Settings;
   readonly history: History;
@@ -71,19 +71,19 @@ export class InventoryStore {
     readonly context: CommandContext,
     readonly state: StoreApi<InventoryState>,
   ) {
-    this.loadCompletion = loadTables(repository, this.inventory, PORT_LEVEL_TABLES).then(
+    this.loadCompletion = loadTables(repository, this.inventory, RACK_CONTENT_TABLES).then(
       (inventory) => state.setState({ inventory, isLoaded: true }),
       (error: unknown) => closeAndRethrow(repository, error),
     );
     this.queueTail = waitUntilSettled(this.loadCompletion);
   }
 
-  /** Resolves once buildings, rooms, racks and panels are loaded; the rest loads in the queue. */
+  /** Resolves once buildings, rooms and racks are loaded; the rest loads in the queue. */
   static async open(dependencies: StoreDependencies): Promise<InventoryStore> {
     const repository = await Repository.open(dependencies.openDatabase);
     try {
       const { history, ...settings } = await repository.readValues();
-      const inventory = await loadTables(repository, createInventory(), HIERARCHY_TABLES);
+      const inventory = await loadTables(repository, createInventory(), LOCATION_TABLES);
       const initialState: InventoryState = { inventory, isLoaded: false, settings, history };
       return new InventoryStore(
         repository,

@@ -19,7 +19,9 @@ function interceptWorkerMessages() {
   const postMessage = (globalThis.originalPostMessage ??= Worker.prototype.postMessage);
   Worker.prototype.postMessage = function (message) {
     const sql = message.data?.source;
-    if (sql && globalThis.sqlObserver?.(sql) === false) return;
+    // `exec` carries a script, and `run` executes a prepared statement.
+    const isStatement = message.type === 'exec' || message.type === 'run';
+    if (isStatement && globalThis.sqlObserver?.(sql ?? '') === false) return;
     const fault = globalThis.scriptFault;
     if (!fault || fault.script !== sql) return postMessage.call(this, message);
     globalThis.scriptFault = undefined;
