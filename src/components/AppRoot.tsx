@@ -16,7 +16,8 @@ import { DialogHost } from './ui/Dialog';
 import { ThemeNameContext } from './ui/theme';
 import { ToastHost } from './ui/Toast';
 
-const routeContext = require.context('../app');
+// Each render of ExpoRoot remounts every screen. React does not render a constant element again.
+const routerElement = <ExpoRoot context={require.context('../app')} />;
 
 // StoreProvider hides the splash screen once it has something to show.
 void preventAutoHideAsync();
@@ -34,7 +35,7 @@ export function AppRoot({ services }: { readonly services: Services }): ReactEle
               <LanguageProvider>
                 <StoreProvider>
                   <ErrorBoundary>
-                    <ExpoRoot context={routeContext} />
+                    {routerElement}
                     <DialogHost />
                   </ErrorBoundary>
                 </StoreProvider>

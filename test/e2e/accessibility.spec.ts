@@ -58,3 +58,17 @@ test('with reduced motion the canvas zooms in one step', async ({ app, page }) =
   await page.emulateMedia({ reducedMotion: 'reduce' });
   expect(await countZoomFrames(app)).toBe(1);
 });
+
+test('a change of the system theme keeps unsaved input', async ({ app, page }) => {
+  await app.openEmptyApp();
+  await app.tapButton('Add building');
+  await app.fillFields({ Name: 'HQ' });
+  for (const [colorScheme, expectedColor] of [
+    ['dark', 'rgb(237, 241, 245)'],
+    ['light', 'rgb(20, 25, 31)'],
+  ] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect(app.getField('Name')).toHaveCSS('color', expectedColor);
+    expect(await app.getField('Name').inputValue()).toBe('HQ');
+  }
+});
