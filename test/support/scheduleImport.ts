@@ -37,13 +37,13 @@ export function convertToWorkbook(text: string) {
 }
 
 /** Formats a rejection as `<line>:<code>`. */
-export function summarizeRejection(rejection: Rejection) {
+function summarizeRejection(rejection: Rejection) {
   const error = 'error' in rejection ? rejection.error : rejection;
   return `${rejection.line ?? ''}:${'violation' in error ? error.violation.code : error.code}`;
 }
 
 /** Returns each distinct trace that has a link, as hop names joined by ` > `. */
-export function listTraces(inventory: Inventory) {
+function listTraces(inventory: Inventory) {
   const traces = listPanelPaths(inventory, ROOT_ID)
     .filter(({ panel }) => panel.role === 'patchPanel')
     .flatMap(({ panel }) => listPorts(inventory, panel.id))

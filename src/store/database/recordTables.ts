@@ -9,7 +9,7 @@ import { splitIntoChunks } from '../model/splitIntoChunks';
 import type { SqlDriver } from './SqlDriver';
 
 /** Rows cross the driver as one JSON text for each batch, which is far faster than one call a row. */
-export const ROWS_PER_BATCH = 2000;
+const ROWS_PER_BATCH = 2000;
 
 const NAMED_COLUMNS = ['id', 'name', 'createdAt', 'updatedAt'] as const;
 const CABLE_COLUMNS = ['id', 'cableId', 'cableType', 'service', 'comment', 'updatedAt'] as const;

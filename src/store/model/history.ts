@@ -41,7 +41,7 @@ export interface History {
 
 export const EMPTY_HISTORY: History = { entries: [], unexportedChangeCount: 0 };
 
-export const MAX_HISTORY_ENTRY_COUNT = 100;
+const MAX_HISTORY_ENTRY_COUNT = 100;
 export const MAX_HISTORY_PATCH_SIZE = 8 * 1024 * 1024;
 
 const BULK_ACTIONS: ReadonlySet<ChangeAction> = new Set<ChangeAction>([

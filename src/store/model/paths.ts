@@ -31,7 +31,7 @@ export interface PortPath extends PanelPath {
 
 type OptionalId = string | undefined;
 
-export function getRoomPath(inventory: Inventory, roomId: OptionalId): RoomPath | undefined {
+function getRoomPath(inventory: Inventory, roomId: OptionalId): RoomPath | undefined {
   const room = getRecord(inventory, 'rooms', roomId);
   const building = getRecord(inventory, 'buildings', room?.buildingId);
   return room && building && { building, room };

@@ -24,7 +24,7 @@ function shiftCharacter(character: string, offset: number): string {
 }
 
 /** Adds `step` to the last number in `text`, keeping its width: `C-0099` becomes `C-0100`. */
-export function incrementLastNumber(text: string, step: number = 1): string | undefined {
+function incrementLastNumber(text: string, step: number = 1): string | undefined {
   if (!LAST_NUMBER.test(text)) return undefined;
   return text.replace(LAST_NUMBER, (digits) => {
     const asciiDigits = digits.replace(FULL_WIDTH_DIGIT, (digit) =>
