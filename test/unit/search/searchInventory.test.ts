@@ -71,6 +71,8 @@ describe('searched text', () => {
   test.each([
     ['Büro Straße', 'BURO strasse'],
     ['Reception', 'réception'],
+    ['Cœur de réseau', 'coeur'],
+    ['Łódź Østerbro', 'lodz osterbro'],
     ['ＡＰ－１２', 'ap-12'],
     ['カメラ', 'ｶﾒﾗ'],
     ['接入交换机', '交换'],
@@ -88,6 +90,22 @@ describe('searched text', () => {
       expect(searchTitles(createSiteWithDevices('desk', 'printer'), queryText)).toEqual([]);
     },
   );
+
+  test('finds exactly the ports that a scan of every port finds', () => {
+    const word = fc.constantFrom('x', 'y', 'z', 'xy', 'zx');
+    const text = fc.array(word, { minLength: 1, maxLength: 3 }).map((words) => words.join(' '));
+    const devices = fc.array(text, { minLength: 1, maxLength: 120, size: 'max' });
+    const getTitle = (index: number) => `P${Math.floor(index / 3)}-${(index % 3) + 1}`;
+    const property = fc.property(devices, text, (deviceTexts, queryText) => {
+      const site = new TestSite();
+      const expectedTitles = deviceTexts.flatMap((device, index) => {
+        site.addTermination(getTitle(index), 'destination', { device });
+        return queryText.split(' ').every((part) => device.includes(part)) ? getTitle(index) : [];
+      });
+      expect(searchTitles(site, queryText, Infinity).sort()).toEqual(expectedTitles.sort());
+    });
+    fc.assert(property, { seed: 1, numRuns: 30 });
+  });
 
   test('a location narrows the results, and alone finds only itself', () => {
     const site = createSiteWithDevices('Printer');
@@ -110,6 +128,7 @@ describe('ports by panel and number', () => {
     'pp-a/03',
     '3 PP-A',
     'PP-A · Port 3',
+    'Port 3 PP-A',
     'hq r1 pp-a 3',
     'pp-a 3 roo',
     'ＰＰ－Ａ　ポート３',
@@ -120,6 +139,12 @@ describe('ports by panel and number', () => {
   test('a number in the name of a panel is not its port number', () => {
     expect(searchTitles(site, 'panel 2 1')[0]).toBe('Panel 2-1');
     expect(searchTitles(site, 'panel 2')[0]).toBe('HQ › Room › R1 › Panel 2');
+  });
+
+  test('a word in the notes of a panel does not name its ports', () => {
+    const notedSite = new TestSite();
+    notedSite.addPanel('PP-A', { notes: 'Serves the floor above' });
+    expect(searchTitles(notedSite, 'floor 3')).toEqual([]);
   });
 
   test('finds no port past portCount, and keeps the panel while a title is typed', () => {
@@ -209,8 +234,8 @@ describe('the index', () => {
       buildSearchIndex(site.addTermination('B-2', 'source', { device: 'c' }).inventory),
     );
     expect(after.hierarchyBlocks).toBe(before.hierarchyBlocks);
-    expect(after.portBlocks[0]).toBe(before.portBlocks[0]);
-    expect(after.portBlocks[1]!.entries).toHaveLength(2);
+    expect(after.portGroups[0]!.entries[0]).toBe(before.portGroups[0]!.entries[0]);
+    expect(after.portGroups[0]!.entries[1]!.entries).toHaveLength(2);
   });
 
   test('is unaffected by an uncommitted draft and by a commit during its build', () => {

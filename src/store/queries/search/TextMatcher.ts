@@ -1,9 +1,9 @@
-import type { SearchBlock, SearchTarget } from './searchIndex';
+import type { SearchBlock, SearchTarget } from './searchBlock';
 import { joinFields } from './searchText';
 
 /** Matches a target that has every pattern in one of its texts, and at least one in `ownText`. */
-export class TextMatcher {
-  /** Likeliest to reject first: the longest, and later the one that rejected the last target. */
+class TextMatcher {
+  /** Likeliest to reject first: the longest, and later the ones that rejected an entry last. */
   private readonly patterns: string[];
 
   constructor(patterns: readonly string[]) {
@@ -11,28 +11,40 @@ export class TextMatcher {
   }
 
   isMatch({ ownText, pathText }: SearchTarget): boolean {
-    const { patterns } = this;
-    if (patterns.length === 1) return ownText.includes(patterns[0] as string);
-    let hasOwnMatch = false;
-    for (let index = 0; index < patterns.length; index++) {
-      const pattern = patterns[index] as string;
-      if (pathText.includes(pattern)) continue;
-      hasOwnMatch = ownText.includes(pattern);
-      if (hasOwnMatch) continue;
-      patterns[index] = patterns[0] as string;
-      patterns[0] = pattern;
-      return false;
-    }
-    return hasOwnMatch || patterns.some((pattern) => ownText.includes(pattern));
+    return (
+      this.hasAnyPattern(ownText) &&
+      this.patterns.every((pattern) => pathText.includes(pattern) || ownText.includes(pattern))
+    );
   }
 
+  /** When an entry lacks a pattern, one `indexOf` skips to the next entry that has it. */
   listMatchingEntries<Entry extends SearchTarget>(block: SearchBlock<Entry>): Entry[] {
-    let candidates = block.entries;
-    for (const pattern of this.patterns) {
-      if (block.pathText.includes(pattern)) continue;
-      candidates = candidates.filter((entry) => entry.ownText.includes(pattern));
+    const { entries, offsets, ownText, pathText } = block;
+    const patterns = pathText
+      ? this.patterns.filter((pattern) => !pathText.includes(pattern))
+      : this.patterns;
+    const matches: Entry[] = [];
+    for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
+      for (let patternIndex = 0; patternIndex < patterns.length; patternIndex++) {
+        const pattern = patterns[patternIndex] as string;
+        const offset = ownText.indexOf(pattern, offsets[entryIndex]);
+        if (offset >= 0 && offset < (offsets[entryIndex + 1] as number)) continue;
+        // `pattern` moves to the front, and the loop tests all others on the new entry.
+        for (; patternIndex > 0; patternIndex--) {
+          patterns[patternIndex] = patterns[patternIndex - 1] as string;
+        }
+        patterns[0] = pattern;
+        if (offset < 0) return matches;
+        while (offset >= (offsets[entryIndex + 1] as number)) entryIndex++;
+      }
+      const entry = entries[entryIndex] as Entry;
+      if (this.hasAnyPattern(entry.ownText)) matches.push(entry);
     }
-    return candidates.filter((entry) => this.isMatch(entry));
+    return matches;
+  }
+
+  hasAnyPattern(text: string): boolean {
+    return this.patterns.some((pattern) => text.includes(pattern));
   }
 }
 

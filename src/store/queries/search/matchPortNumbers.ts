@@ -1,11 +1,11 @@
 import { MAX_PANEL_PORT_COUNT } from '../../model/limits';
 import { getPortId } from '../../model/records';
 import { type RankedHits, RANKS } from './RankedHits';
-import type { HierarchyEntry, SearchBlock, SearchTarget } from './searchIndex';
+import type { HierarchyBlock, HierarchyEntry } from './searchIndex';
 import { createRankMatchers } from './TextMatcher';
 
 /** The word for a port in each language, as in the heading `PP-A · Port 3`. */
-const TRAILING_PORT_WORD = /(?: ·)?(?: port| porta| puerto| ?端口| ?ポート)$/;
+const TRAILING_PORT_WORD = /(?: ·)?(?:(?:^| )(?:port|porta|puerto)| ?端口| ?ポート)$/;
 /** `3`, `pp-a-03`, `pp-a/3` or `a12`. */
 const NUMBERED_WORD = /^(.*?)[-/:.#]?(\d+)$/;
 
@@ -32,28 +32,28 @@ function listPortReferences(words: readonly string[]): PortReference[] {
 }
 
 function collectReferenceHits(
-  panelBlocks: readonly SearchBlock<HierarchyEntry>[],
+  panelBlocks: readonly HierarchyBlock[],
   { portNumber, precedingText, panelWords }: PortReference,
   hits: RankedHits,
 ): void {
   const matchers = createRankMatchers(panelWords);
-  const wordPatterns = panelWords.map((word) => ` ${word} `);
-  const isMatch = (target: SearchTarget): boolean =>
-    matchers[RANKS.prefix].isMatch(target) &&
-    wordPatterns.some((pattern) => target.ownText.includes(pattern));
+  const wordMatcher = matchers[RANKS.word];
 
   function getRank(panel: HierarchyEntry): number {
     const hasFullName = panel.foldedName.split(' ').every((word) => panelWords.includes(word));
     if (!hasFullName) return RANKS.substring;
-    if (!matchers[RANKS.word].isMatch(panel)) return RANKS.prefix;
+    if (!wordMatcher.isMatch(panel)) return RANKS.prefix;
     return ` ${precedingText}`.endsWith(` ${panel.foldedName}`) ? RANKS.exact : RANKS.word;
   }
 
   for (const block of panelBlocks) {
     if (hits.maxRank < RANKS.exact) return;
-    if (!isMatch(block)) continue;
-    block.entries.forEach((panel) => {
-      if (portNumber > panel.portCount || !isMatch(panel)) return;
+    if (!wordMatcher.hasAnyPattern(block.nameText)) continue;
+    // Even at the last rank, which is for a partial name, each word must be a prefix.
+    const matcher = hits.maxRank > RANKS.word ? matchers[RANKS.prefix] : wordMatcher;
+    matcher.listMatchingEntries(block).forEach((panel) => {
+      const hasNameWord = wordMatcher.hasAnyPattern(` ${panel.foldedName} `);
+      if (!hasNameWord || portNumber > panel.portCount) return;
       const id = getPortId(panel.id, portNumber);
       hits.addHit({ table: 'ports', id, isNumberMatch: true }, getRank(panel));
     });
@@ -62,7 +62,7 @@ function collectReferenceHits(
 
 /** Adds the ports that `words` name by panel and number, as in `PP-A 3` or `Warehouse PP-A-3`. */
 export function collectPortNumberHits(
-  panelBlocks: readonly SearchBlock<HierarchyEntry>[],
+  panelBlocks: readonly HierarchyBlock[],
   words: readonly string[],
   hits: RankedHits,
 ): void {

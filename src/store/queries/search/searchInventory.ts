@@ -1,10 +1,11 @@
 import type { Inventory } from '../../model/inventory';
 import { runTask } from '../../model/task';
 import { collectPortNumberHits } from './matchPortNumbers';
-import { RankedHits, RANKS } from './RankedHits';
+import { RankedHits } from './RankedHits';
+import type { SearchBlock, SearchTarget } from './searchBlock';
 import {
   buildSearchIndex,
-  type SearchBlock,
+  type SearchEntry,
   type SearchHit,
   type SearchIndex,
 } from './searchIndex';
@@ -20,28 +21,6 @@ export interface SearchResults {
   readonly hasMore: boolean;
 }
 
-/**
- * Adds the entries that contain `words`, in one pass. As `hits` fills, the matcher tightens to the
- * ranks that can still enter it, so a query that matches everything skips whole blocks too.
- */
-function collectTextHits(
-  blocks: readonly SearchBlock[],
-  words: readonly string[],
-  hits: RankedHits,
-): void {
-  const matchers = createRankMatchers(words);
-  blocks.some((block) => {
-    const matcher = matchers[hits.maxRank];
-    if (matcher?.isMatch(block)) {
-      for (const entry of matcher.listMatchingEntries(block)) {
-        const rank = matchers.findIndex((rankMatcher) => rankMatcher.isMatch(entry));
-        hits.addHit(entry, rank);
-      }
-    }
-    return hits.maxRank < RANKS.exact;
-  });
-}
-
 /** Like `searchInventory`, on an index that is already built. */
 export function querySearchIndex(
   index: SearchIndex,
@@ -51,9 +30,23 @@ export function querySearchIndex(
   const words = splitQueryWords(queryText);
   if (words.length === 0) return { hits: [], hasMore: false };
   const rankedHits = new RankedHits(limit + 1);
-  collectTextHits(index.hierarchyBlocks, words, rankedHits);
+  const matchers = createRankMatchers(words);
+
+  /** As `rankedHits` fills, the matcher tightens to the ranks that can still enter it. */
+  function listCandidates<Entry extends SearchTarget>(block: SearchBlock<Entry>): Entry[] {
+    return matchers[rankedHits.maxRank]?.listMatchingEntries(block) ?? [];
+  }
+
+  function collectTextHits(block: SearchBlock<SearchEntry>): void {
+    listCandidates(block).forEach((entry) => {
+      const rank = matchers.findIndex((matcher) => matcher.isMatch(entry));
+      rankedHits.addHit(entry, rank);
+    });
+  }
+
+  index.hierarchyBlocks.forEach(collectTextHits);
   collectPortNumberHits(index.panelBlocks, words, rankedHits);
-  collectTextHits(index.portBlocks, words, rankedHits);
+  index.portGroups.forEach((group) => listCandidates(group).forEach(collectTextHits));
   const hits = rankedHits.listHits();
   return { hits: hits.slice(0, limit), hasMore: hits.length > limit };
 }

@@ -4,15 +4,25 @@ import { foldAccents } from '../../model/names';
 export const RECORD_SEPARATOR = '\0';
 const FIELD_SEPARATOR = '\x01';
 
-/**
- * Removes case, accents and character width, and the typographic dashes and quotes that keyboards
- * and spreadsheets substitute.
- */
+/** Letters without a Unicode decomposition, and the quotes that keyboards substitute. */
+const REPLACEMENTS: Readonly<Record<string, string>> = {
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+};
+
+/** Removes case, accents, character width, and typographic quotes and dashes. */
 export function foldSearchText(text: string): string {
-  return foldAccents(text).replace(/[\u2010-\u2015\u2212‘’“”]/g, (character) => {
-    if ('‘’'.includes(character)) return "'";
-    return '“”'.includes(character) ? '"' : '-';
-  });
+  return foldAccents(text).replace(
+    /[æœøłđ‘’“”\u2010-\u2015\u2212]/g,
+    (character) => REPLACEMENTS[character] ?? '-',
+  );
 }
 
 /**
