@@ -20,7 +20,8 @@ export function createBlock<Entry extends SearchTarget>(
   entries: readonly Entry[],
   sharedPathText: string = '',
 ): SearchBlock<Entry> {
-  const texts = entries.map((entry) => entry.ownText + (sharedPathText ? '' : entry.pathText));
+  // The path is first, so that a scan for one of its words ends before the longer `ownText`.
+  const texts = entries.map(({ ownText, pathText }) => (sharedPathText ? '' : pathText) + ownText);
   let offset = 0;
   const offsets = [0, ...texts.map(({ length }) => (offset += length))];
   return { ownText: texts.join(''), pathText: sharedPathText, entries, offsets };
