@@ -19,7 +19,11 @@ export const RACK_ROWS: ImportCells[] = [
   { record: 'rack', ...RACK_PATH },
 ];
 
-export function createPanelRow(panel: string, ruPosition: number, cells: ImportCells = {}): ImportCells {
+export function createPanelRow(
+  panel: string,
+  ruPosition: number,
+  cells: ImportCells = {},
+): ImportCells {
   const size = { portCount: '24', ruPosition: String(ruPosition), ruSize: '1' };
   return { record: 'panel', ...RACK_PATH, panel, type: 'copper', ...size, ...cells };
 }
@@ -28,7 +32,11 @@ export function createPanelRow(panel: string, ruPosition: number, cells: ImportC
 export const PANEL_ROWS = [...RACK_ROWS, createPanelRow('A', 42), createPanelRow('B', 41)];
 
 /** Ports are written as `<panel>-<number>`. */
-export function createPatchRow(fromTitle: string, toTitle?: string, cells: ImportCells = {}): ImportCells {
+export function createPatchRow(
+  fromTitle: string,
+  toTitle?: string,
+  cells: ImportCells = {},
+): ImportCells {
   const [panel, port] = fromTitle.split('-');
   const [toPanel, toPort] = toTitle?.split('-') ?? [];
   return { record: 'patch', ...RACK_PATH, panel, port, toPanel, toPort, ...cells };
@@ -70,7 +78,9 @@ export class CsvSite extends TestSite {
   }
 
   planImport(text: string, options: Partial<ImportOptions> = {}) {
-    return runTask(planImport(this.inventory, this.context, readSource(text), { mode: 'merge', ...options }));
+    return runTask(
+      planImport(this.inventory, this.context, readSource(text), { mode: 'merge', ...options }),
+    );
   }
 
   listImportErrors(text: string, options?: Partial<ImportOptions>) {
@@ -79,7 +89,8 @@ export class CsvSite extends TestSite {
 
   importText(text: string, options?: Partial<ImportOptions>): this {
     const importPlan = this.planImport(text, options);
-    if (!importPlan.plan) throw new Error(`text has errors: ${formatErrors(importPlan).join('; ')}`);
+    if (!importPlan.plan)
+      throw new Error(`text has errors: ${formatErrors(importPlan).join('; ')}`);
     this.inventory = mergeDraft(importPlan.plan.draft);
     return this;
   }

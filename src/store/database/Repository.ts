@@ -73,7 +73,7 @@ export class Repository {
   readValues(): Promise<StoredValues> {
     return wrapStorageErrors('readFailed', async () => {
       const [row] = await this.driver.queryRows<{ valuesJson: string }>(
-        'SELECT json_group_object(key, json(value)) AS valuesJson FROM keyValues',
+        "SELECT json_group_object(key, json(value)) AS valuesJson FROM keyValues WHERE value <> 'null'",
         [],
       );
       const storedValues = JSON.parse(row?.valuesJson ?? '{}') as Partial<StoredValues>;
@@ -82,9 +82,7 @@ export class Repository {
   }
 
   writeValues(values: Partial<StoredValues>): Promise<void> {
-    const rows = Object.entries(values)
-      .filter(([, value]) => value !== undefined)
-      .map(([key, value]) => [key, JSON.stringify(value)]);
+    const rows = Object.entries(values).map(([key, value]) => [key, JSON.stringify(value ?? null)]);
     return wrapStorageErrors('writeFailed', () =>
       this.driver.runStatement(
         'REPLACE INTO keyValues SELECT value ->> 0, value ->> 1 FROM json_each(?)',

@@ -53,16 +53,22 @@ const BULK_ACTIONS: ReadonlySet<ChangeAction> = new Set<ChangeAction>([
   'deletePanel',
 ]);
 
-/** The size limit exempts the latest import or cascading delete and every entry after it. */
+/**
+ * The size limit exempts the latest import or cascading delete and every entry after it. It also
+ * exempts the latest entry that exceeds it alone, so a small delete keeps a large import undoable.
+ */
 function pruneEntries(allEntries: readonly HistoryEntry[]): HistoryEntry[] {
   const newestFirst = allEntries.slice(-MAX_HISTORY_ENTRY_COUNT).reverse();
   const bulkIndex = newestFirst.findIndex(({ description }) =>
     BULK_ACTIONS.has(description.action),
   );
+  const oversizedIndex = newestFirst.findIndex(
+    ({ patchSize }) => patchSize > MAX_HISTORY_PATCH_SIZE,
+  );
   let totalSize = 0;
   return newestFirst
     .filter(({ patchSize }, index) => {
-      if (index > Math.max(bulkIndex, 0)) totalSize += patchSize;
+      if (index > Math.max(bulkIndex, oversizedIndex)) totalSize += patchSize;
       return totalSize <= MAX_HISTORY_PATCH_SIZE;
     })
     .reverse();

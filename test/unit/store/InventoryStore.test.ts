@@ -6,6 +6,7 @@ import {
   EMPTY_HISTORY,
   MAX_HISTORY_PATCH_SIZE,
 } from '../../../src/store/model/history';
+import { DEFAULT_SETTINGS } from '../../../src/store/model/settings';
 import { TestSite } from '../../support/TestSite';
 import { createCopyCommand, listAllRecords, openTestStore } from '../../support/testStore';
 
@@ -14,10 +15,11 @@ const createAddBuilding = (name) => (builder) => saveRecord(builder, 'buildings'
 test('a restart loads the same records and settings', async () => {
   const { store, database } = await openTestStore();
   expect(await store.executeCommand(addSampleSite)).toMatchObject({ status: 'saved' });
-  await store.updateSettings({ lengthUnit: 'ft' });
+  await store.updateSettings({ lengthUnit: 'ft', lastPatchPanelId: 'panel' });
+  await store.updateSettings({ lastPatchPanelId: undefined });
   const restarted = (await openTestStore(database)).store;
   expect(listAllRecords(restarted.inventory)).toEqual(listAllRecords(store.inventory));
-  expect(restarted.state.getState().settings.lengthUnit).toBe('ft');
+  expect(restarted.state.getState().settings).toEqual({ ...DEFAULT_SETTINGS, lengthUnit: 'ft' });
 });
 
 test('a change set of many batches is stored, loaded and undone whole', async () => {
@@ -123,16 +125,28 @@ test('keeps the last 100 entries and their patches', async () => {
   expect(await database.queryRows('SELECT entryId FROM historyPatches', [])).toHaveLength(100);
 });
 
-test('the size limit exempts the latest import and everything after it', () => {
-  const history = ['addRack', 'importReplace', 'importReplace', 'editRack', 'editRack'].reduce(
-    (previous, action, id) =>
-      appendEntry(previous, {
-        id,
-        description: { action, subject: '' },
-        createdAt: 0,
-        patchSize: MAX_HISTORY_PATCH_SIZE + 1,
-      }),
-    EMPTY_HISTORY,
-  );
-  expect(history.entries.map(({ id }) => id)).toEqual([2, 3, 4]);
+describe('the history size limit', () => {
+  const listKeptIds = (...entries) =>
+    entries
+      .reduce(
+        (history, [action, patchSize], id) =>
+          appendEntry(history, {
+            id,
+            description: { action, subject: '' },
+            createdAt: 0,
+            patchSize,
+          }),
+        EMPTY_HISTORY,
+      )
+      .entries.map(({ id }) => id);
+  const limit = MAX_HISTORY_PATCH_SIZE;
+
+  test('exempts the latest import and everything after it', () => {
+    const actions = ['addRack', 'importReplace', 'importReplace', 'editRack', 'editRack'];
+    expect(listKeptIds(...actions.map((action) => [action, limit + 1]))).toEqual([2, 3, 4]);
+  });
+
+  test('keeps a large import undoable after a small delete', () => {
+    expect(listKeptIds(['importReplace', limit + 1], ['deletePanel', 200])).toEqual([0, 1]);
+  });
 });
