@@ -3,14 +3,13 @@
 export type SceneFont = 'regular' | 'semibold' | 'mono';
 
 const ELLIPSIS = '…';
-const MONO_WIDTH_EM = 0.6;
 const UNKNOWN_LETTER_WIDTH_EM = 0.7;
 const FIRST_WIDE_CODE_POINT = 0x2000;
 
 const PRINTABLE_ASCII = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
 const TABLE_CHARACTERS = [...PRINTABLE_ASCII, ELLIPSIS, '·', 'ß', '–'];
 
-/** The advance widths of `TABLE_CHARACTERS` in IBM Plex Sans, in hundredths of an em. */
+/** The advance widths of `TABLE_CHARACTERS` in IBM Plex, in hundredths of an em. */
 const TABLE_WIDTHS = {
   regular: [
     24, 28, 42, 71, 60, 93, 69, 24, 34, 34, 45, 60, 27, 40, 27, 38, 60, 60, 60, 60, 60, 60, 60, 60,
@@ -26,6 +25,7 @@ const TABLE_WIDTHS = {
     59, 28, 28, 56, 29, 89, 59, 56, 60, 60, 39, 50, 37, 59, 52, 82, 54, 52, 50, 36, 38, 36, 60, 87,
     35, 68, 59,
   ],
+  mono: TABLE_CHARACTERS.map(() => 60),
 };
 
 /** CJK punctuation, kana, ideographs, Hangul and full-width forms, without combining marks. */
@@ -38,7 +38,6 @@ const tableIndexByCharacter = new Map(
 );
 
 function findKnownWidth(character: string, font: SceneFont): number | undefined {
-  if (font === 'mono') return MONO_WIDTH_EM;
   let index = tableIndexByCharacter.get(character);
   if (index === undefined) {
     index = TABLE_CHARACTERS.indexOf(character.normalize('NFD').charAt(0));
