@@ -13,6 +13,7 @@ import { i18n } from '../i18n/i18n';
 import { createLinkItem } from '../navigation/createLinkItem';
 import { getEditorHref, getPanelHref, getPortHref } from '../navigation/routes';
 import { showMenu } from '../ui/Menu';
+import { RU_HEIGHT } from './geometry/rackGeometry';
 import type { RoomGeometry } from './geometry/roomGeometry';
 import { hitTestScene, type SceneHit } from './scene/hitTestScene';
 import { getRackViewport } from './viewport/targetViewports';
@@ -22,6 +23,15 @@ import { getDetailLevel } from './viewport/viewport';
 
 /** Opens a detail screen in place of any open one. Without `href`, it clears the selection. */
 export type OpenDetail = (href?: Href) => void;
+
+/** In points. A finger cannot aim at a thinner panel, and its name is illegible. */
+const MIN_TAPPABLE_PANEL_HEIGHT = 4;
+
+function shouldZoomToRack(hit: SceneHit, scale: number): boolean {
+  return hit.kind === 'panel'
+    ? hit.panel.ruSize * RU_HEIGHT * scale < MIN_TAPPABLE_PANEL_HEIGHT
+    : getDetailLevel(scale) === 'panels';
+}
 
 function getDetailHref(inventory: Inventory, hit: SceneHit | undefined): Href | undefined {
   if (hit?.kind === 'port') {
@@ -53,8 +63,9 @@ export function usePressHandlers(
       onTap: (point, viewport) => {
         const { inventory } = store;
         const hit = hitTestScene({ inventory, geometry, viewport }, point);
-        const href = getDetailHref(inventory, hit);
-        if (href || !hit || getDetailLevel(viewport.scale) !== 'panels') return openDetail(href);
+        if (!hit || !shouldZoomToRack(hit, viewport.scale)) {
+          return openDetail(getDetailHref(inventory, hit));
+        }
         const { rack, rect } = hit.placedRack;
         const panels = listUnsortedChildren(inventory, 'panels', rack.id);
         scheduleOnUI(animateTo, getRackViewport(rect, panels, limits.size));

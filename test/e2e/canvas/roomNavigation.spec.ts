@@ -6,12 +6,15 @@ import {
   getDrawing,
   getViewport,
   locatePort,
+  locateRU,
   openPanel,
   openSampleRack,
+  tapCanvas,
   tapPort,
 } from '../support/canvasSteps';
 import { expect, test } from '../support/fixtures';
 import { addPanel, patchPort, pickLocation } from '../support/formSteps';
+import { openFullRoom } from '../support/fullRoomSteps';
 import { searchFor } from '../support/searchSteps';
 import { createEmptyRoom } from '../support/siteSteps';
 
@@ -124,6 +127,14 @@ test('an empty room offers to add a rack, and then draws it', async ({ app }) =>
 });
 
 test.describe('on a phone', () => {
+  test('40 full racks fit with every panel drawn, and a tap zooms to one', async ({ app }) => {
+    await openFullRoom(app, { rackCount: 40, heightRU: 12, portCount: 1 });
+    expect(await countShapes(app, 'faceplate-copper')).toBe(40 * 12);
+    await tapCanvas(app, await locateRU(app, 6, 39));
+    await expect(app.getHeading('R40')).toBeVisible();
+    await expect(getCanvasText(app, 'PP-40.6')).toBeInViewport();
+  });
+
   test('"Show on canvas" centres the port with its circuit, and Back returns to the trace', async ({
     app,
   }) => {
