@@ -64,7 +64,10 @@ function findPanelRowRect(
   return rect && { ...rect, x: rect.x - RAIL_WIDTH, width: RACK_WIDTH };
 }
 
-/** The drawing of a room that has racks, with its gestures and buttons, at a measured `size`. */
+/**
+ * The drawing of a room that has racks, with its gestures and buttons, at a measured `size`.
+ * It must not be wrapped in `memo`, where React 19.2 never updates a `useEffectEvent` callback.
+ */
 export function CanvasSurface({
   roomId,
   rackId,

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Path, Text } from 'react-native-svg';
+import Svg, { G, Path, Text } from 'react-native-svg';
 import { useFontFamilies } from '../ui/fonts';
 import type { Scene } from './scene/buildScene';
 import type { ScenePath, SceneText } from './scene/SceneBuilder';
@@ -44,18 +44,16 @@ const TextElement = memo(function TextElement({
 export const SceneSvg = memo(function SceneSvg({ scene }: { readonly scene: Scene }): ReactElement {
   const { x, y, width, height } = scene.viewBox;
   return (
-    <Svg
-      testID="canvas-drawing"
-      width={width}
-      height={height}
-      viewBox={`${x} ${y} ${width} ${height}`}
-    >
-      {scene.paths.map(({ key, ...path }) => (
-        <PathElement key={key} testID={key} {...path} />
-      ))}
-      {scene.texts.map(({ key, ...text }) => (
-        <TextElement key={key} {...text} />
-      ))}
+    <Svg testID="canvas-drawing" width={width} height={height}>
+      {/* On every platform, a change of `viewBox` would lay out all text again. */}
+      <G transform={`translate(${-x} ${-y})`}>
+        {scene.paths.map(({ key, ...path }) => (
+          <PathElement key={key} testID={key} {...path} />
+        ))}
+        {scene.texts.map(({ key, ...text }) => (
+          <TextElement key={key} {...text} />
+        ))}
+      </G>
     </Svg>
   );
 });

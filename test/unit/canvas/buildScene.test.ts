@@ -112,6 +112,22 @@ test('truncateText counts a CJK character as one em and keeps surrogate pairs wh
   expect(truncateText('𠮷𠮷𠮷', 'regular', 2.5)).toBe('𠮷…');
 });
 
+test('measureText counts a CJK character as one em in the monospaced font too', () => {
+  expect(measureText('iÜ', 'mono')).toBeCloseTo(1.2);
+  expect(measureText('配线', 'mono')).toBe(2);
+});
+
+test('dense ports in the margin have no text while their labels are illegible', () => {
+  const site = new TestSite();
+  site.addPanel('A', { portCount: 144 });
+  const [illegibleCount, legibleCount] = [1.6, 3].map((scale) => {
+    const scene = buildScene(createRoomView(site.inventory, scale));
+    return countShapes(scene, /^port/)['port-empty-copper']! - listWords(scene, /:numbers/).length;
+  });
+  expect(illegibleCount).toBeGreaterThan(0);
+  expect(legibleCount).toBe(0);
+});
+
 test("outlines the selected port and its circuit's ports in the room, and draws their cable", () => {
   const site = new TestSite().addPatchCable('A-3', 'B-7', { colour: 'blue' });
   site.addPanel('C');

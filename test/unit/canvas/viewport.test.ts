@@ -12,7 +12,9 @@ import {
 } from '../../../src/components/canvas/viewport/drawingArea';
 import {
   getFitViewport,
+  getPanelViewport,
   getRackViewport,
+  getResizedViewport,
   getViewportLimits,
   panIntoView,
 } from '../../../src/components/canvas/viewport/targetViewports';
@@ -126,4 +128,25 @@ test('panIntoView moves only for a rectangle that is out of view', () => {
   expect(panIntoView(rect, viewport, SIZE)).toEqual(viewport);
   const distantRect = { ...rect, x: 5000, y: -700 };
   expect(isFullyVisible(distantRect, panIntoView(distantRect, viewport, SIZE))).toBe(true);
+});
+
+test('getPanelViewport keeps the scale, and moves only for a panel that is out of view', () => {
+  const viewport = getRackViewport(RACK_RECT, [], SIZE);
+  const visibleSlot = getSlotRect(RACK_RECT, { ruPosition: 40, ruSize: 1 });
+  expect(getPanelViewport(visibleSlot, viewport, SIZE)).toEqual(viewport);
+  const distantSlot = getSlotRect(getRackRect({ heightRU: 42 }, 3), { ruPosition: 1, ruSize: 10 });
+  const target = getPanelViewport(distantSlot, viewport, SIZE);
+  expect(target.scale).toBe(viewport.scale);
+  expect(isFullyVisible(distantSlot, target)).toBe(true);
+});
+
+test.each([
+  [0.6, 0.6],
+  [1.3, 766 / 656],
+  [1.5, 766 / 656],
+  [3, 3],
+])('opening the side pane at 1180 pt turns scale %d into %d', (scale, expectedScale) => {
+  const limits = getViewportLimits(RACK_RECT, { ...SIZE, width: 790 });
+  const viewport = getResizedViewport({ x: 0, y: 0, scale }, { ...SIZE, width: 1180 }, limits);
+  expect(viewport.scale).toBe(expectedScale);
 });

@@ -5,7 +5,7 @@ import type { Rect } from './rect';
 export const NAME_STRIP_HEIGHT = 14;
 /** The distance from a faceplate's left edge to its name and to a full-size first port. */
 export const PANEL_PADDING = 15;
-export const MAX_PORT_SIZE = 18;
+const MAX_PORT_SIZE = 18;
 
 const STANDARD_COLUMN_COUNT = 24;
 const MAX_COLUMN_COUNT = 48;

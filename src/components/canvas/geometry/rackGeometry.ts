@@ -10,7 +10,7 @@ export const RACK_PITCH = RACK_WIDTH + RACK_GAP;
 export const RU_HEIGHT = 56;
 /** The left side of the frame, which has the RU numbers. */
 export const RAIL_WIDTH = 36;
-export const PANEL_WIDTH = 608;
+const PANEL_WIDTH = 608;
 
 const FRAME_THICKNESS = 6;
 const PANEL_CLEARANCE = 1;

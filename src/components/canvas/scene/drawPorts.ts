@@ -30,6 +30,8 @@ export const PORT_RADIUS_RATIO = 0.17;
 const MARKER_SIZE_RATIO = 0.36;
 const MAX_NUMBER_HEIGHT = 7.3;
 const MAX_LABEL_FONT_SIZE = 13;
+/** Ports with smaller labels have no text in the margin, which would double the text to lay out. */
+const MIN_MARGIN_LABEL_FONT_SIZE = 6;
 /** These fills need an outline against the faceplate, and a light port number. */
 const DARK_FILLS = new Set([CABLE_COLORS.black, CABLE_COLORS.brown]);
 
@@ -95,6 +97,10 @@ function drawReservedMarker({ builder }: SceneContext, rect: Rect): void {
   );
 }
 
+function getLabelFontSize({ labelHeight }: PortGrid, scale: number): number {
+  return Math.min(0.76 * labelHeight * scale, MAX_LABEL_FONT_SIZE);
+}
+
 function drawPortText(context: SceneContext, panel: Panel, grid: PortGrid, port: DrawnPort): void {
   const { builder, inventory, scale } = context;
   const rowKey = `${panel.id}:${getPortRowIndex(grid, port.number)}`;
@@ -109,7 +115,7 @@ function drawPortText(context: SceneContext, panel: Panel, grid: PortGrid, port:
 
   const label = getShortLabel(inventory, port.id);
   if (!label) return;
-  const fontSize = Math.min(0.76 * grid.labelHeight * scale, MAX_LABEL_FONT_SIZE);
+  const fontSize = getLabelFontSize(grid, scale);
   builder.addWord(
     `${rowKey}:labels`,
     { font: 'regular', fontSize, fill: RACK_COLORS.text },
@@ -122,6 +128,10 @@ export function drawPorts(context: SceneContext, { panel, rect: panelRect }: Pla
   const { builder, inventory, scale, detailLevel } = context;
   const grid = getPortGrid(panel);
   const area = inflateRect(context.drawnRect, grid.labelHeight);
+  const textArea =
+    getLabelFontSize(grid, scale) < MIN_MARGIN_LABEL_FONT_SIZE
+      ? inflateRect(context.visibleRect, grid.labelHeight)
+      : area;
   const strokeWidth = clampNumber(0.6 * scale, 1, 2);
   for (let number = 1; number <= panel.portCount; number++) {
     const rect = getPortRect(panelRect, grid, number);
@@ -132,6 +142,8 @@ export function drawPorts(context: SceneContext, { panel, rect: panelRect }: Pla
     const outline = style.stroke ? inflateRect(rect, -strokeWidth / 2 / scale) : rect;
     builder.addRect(style, outline, grid.portSize * PORT_RADIUS_RATIO);
     if (isReserved) drawReservedMarker(context, rect);
-    if (detailLevel === 'labels') drawPortText(context, panel, grid, { id, number, rect, style });
+    if (detailLevel === 'labels' && intersectsRect(rect, textArea)) {
+      drawPortText(context, panel, grid, { id, number, rect, style });
+    }
   }
 }

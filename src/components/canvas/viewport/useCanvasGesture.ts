@@ -99,7 +99,6 @@ function createPanGesture(controller: ViewportController, state: GestureState): 
         hasPinched.set(false);
         beginInteraction();
       })
-
       .onTouchesDown((event) => touchPair.set(getTouchPair(event)))
       .onTouchesUp(() => touchPair.set(undefined))
       .onTouchesMove((event) => {
