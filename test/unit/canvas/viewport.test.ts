@@ -134,6 +134,8 @@ test('getPanelViewport keeps the scale, and moves only for a panel that is out o
   const viewport = getRackViewport(RACK_RECT, [], SIZE);
   const visibleSlot = getSlotRect(RACK_RECT, { ruPosition: 40, ruSize: 1 });
   expect(getPanelViewport(visibleSlot, viewport, SIZE)).toEqual(viewport);
+  const slotUnderToast = getSlotRect(RACK_RECT, { ruPosition: 22, ruSize: 1 });
+  expect(getPanelViewport(slotUnderToast, viewport, SIZE).y).toBeLessThan(viewport.y);
   const distantSlot = getSlotRect(getRackRect({ heightRU: 42 }, 3), { ruPosition: 1, ruSize: 10 });
   const target = getPanelViewport(distantSlot, viewport, SIZE);
   expect(target.scale).toBe(viewport.scale);

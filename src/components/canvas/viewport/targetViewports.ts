@@ -14,6 +14,8 @@ import {
 
 /** In points. The top leaves space for rack captions, and the bottom for the floating buttons. */
 const INSETS = { side: 12, top: 46, bottom: 72 };
+/** The points above `INSETS.bottom` that the toast of a save covers. */
+const TOAST_HEIGHT = 64;
 const DEFAULT_MIN_SCALE = 0.25;
 /** The size in points of a revealed port, at which its number and label are legible. */
 const REVEALED_PORT_SIZE = 32;
@@ -96,10 +98,11 @@ export function panIntoView(rect: Rect, { x, y, scale }: Viewport, size: Size): 
   };
 }
 
-/** Like `panIntoView`, but a vertical move centres `panelRect`, since a toast covers the bottom. */
+/** Like `panIntoView`, but a vertical move centres `panelRect`, clear of the toast. */
 export function getPanelViewport(panelRect: Rect, current: Viewport, size: Size): Viewport {
   'worklet';
-  const { x, y, scale } = panIntoView(panelRect, current, size);
+  const uncoveredSize = { width: size.width, height: size.height - TOAST_HEIGHT };
+  const { x, y, scale } = panIntoView(panelRect, current, uncoveredSize);
   if (y === current.y) return { x, y, scale };
   const area = getInsetRect(size);
   const centred = alignViewport(getCentre(panelRect), getCentre(area), scale);
