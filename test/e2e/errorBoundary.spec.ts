@@ -1,23 +1,14 @@
 import type { AppDriver } from './support/AppDriver';
 import { exportCsv, readSharedFile } from './support/csvSteps';
 import { expect, test } from './support/fixtures';
+import { failRenderingAfterTap } from './support/renderingFaults';
 import { createEmptyRoom } from './support/siteSteps';
 
-/** Makes every plural throw, from the tap in `tapControl` until the crash screen is visible. */
 async function causeRenderingError(app: AppDriver, tapControl: () => Promise<void>) {
-  const restorePlurals = await app.page.evaluateHandle(() => {
-    const { select } = Intl.PluralRules.prototype;
-    const injectFailure = () => {
-      Intl.PluralRules.prototype.select = () => {
-        throw new Error('Injected failure of select');
-      };
-    };
-    addEventListener('click', injectFailure, { capture: true, once: true });
-    return () => void (Intl.PluralRules.prototype.select = select);
-  });
+  const restoreRendering = await failRenderingAfterTap(app.page);
   await tapControl();
   await expect(app.getHeading('Something went wrong')).toBeVisible();
-  await restorePlurals.evaluate((restore) => restore());
+  await restoreRendering();
 }
 
 test('a rendering error offers a complete export and a restart', async ({ app }) => {

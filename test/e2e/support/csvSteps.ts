@@ -12,7 +12,7 @@ export async function chooseFile(
   app: AppDriver,
   contents: string | Uint8Array,
   name = 'site.csv',
-  buttonName = 'Choose file',
+  buttonName: string | RegExp = 'Choose file',
 ) {
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.tapButton(buttonName);
