@@ -66,7 +66,7 @@ export function useCommandForm<Values extends FieldValues, Parsed extends FieldV
     (inventory) => recordKey && getRecord(inventory, recordKey.table, recordKey.id),
   );
   const statusRef = useRef<FormStatus>('editing');
-  useLeaveGuard(form.formState.isDirty || form.formState.isSubmitting, () => statusRef.current);
+  useLeaveGuard(form.formState.isDirty, () => statusRef.current);
 
   function closeForm(): void {
     if (navigation.isFocused()) navigateBack(parentHref);

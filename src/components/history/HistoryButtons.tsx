@@ -1,25 +1,29 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getRedoEntry, getUndoEntry, type History } from '../../store/model/history';
+import {
+  getRedoEntry,
+  getUndoEntry,
+  type History,
+  type HistoryEntry,
+} from '../../store/model/history';
 import { useInventoryStore } from '../../store/state/hooks';
 import { redoChange, undoChange } from '../changes/changeFeedback';
+import { useExclusiveCall } from '../progress/useExclusiveCall';
 import { Button, ButtonRow } from '../ui/Button';
-
-/** An undo can commit between the two taps of a double tap, and the second would undo another. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { waitForDoubleTapInterval } from '../ui/doubleTap';
 
 export function HistoryButtons({ history }: { readonly history: History }): ReactElement {
   const { t } = useTranslation();
   const store = useInventoryStore();
-  const [isBusy, setIsBusy] = useState(false);
+  const { isBusy, callExclusively } = useExclusiveCall();
   const undoEntry = getUndoEntry(history);
   const redoEntry = getRedoEntry(history);
 
-  async function disableDuring(operation: Promise<void>): Promise<void> {
-    setIsBusy(true);
-    const interval = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
-    await Promise.all([operation, interval]);
-    setIsBusy(false);
+  // An undo can commit between the two taps of a double tap, and the second would undo another.
+  function restoreEntry(restoreChange: typeof undoChange, entry: HistoryEntry): Promise<void> {
+    return callExclusively(async () => {
+      await Promise.all([restoreChange(store, entry), waitForDoubleTapInterval()]);
+    });
   }
 
   return (
@@ -28,12 +32,12 @@ export function HistoryButtons({ history }: { readonly history: History }): Reac
         variant="secondary"
         label={t('history.redo')}
         disabled={isBusy || !redoEntry}
-        onPress={() => redoEntry && disableDuring(redoChange(store, redoEntry))}
+        onPress={() => redoEntry && restoreEntry(redoChange, redoEntry)}
       />
       <Button
         label={t('common.undo')}
         disabled={isBusy || !undoEntry}
-        onPress={() => undoEntry && disableDuring(undoChange(store, undoEntry))}
+        onPress={() => undoEntry && restoreEntry(undoChange, undoEntry)}
       />
     </ButtonRow>
   );

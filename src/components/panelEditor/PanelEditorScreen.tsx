@@ -13,6 +13,7 @@ import { numberTextSchema } from '../forms/fieldSchemas';
 import { FormScreen } from '../forms/FormScreen';
 import { FormSegmentedField } from '../forms/FormSegmentedField';
 import { FormTextField } from '../forms/FormTextField';
+import { NoteField } from '../forms/NoteField';
 import { PresetNumberField } from '../forms/PresetNumberField';
 import { useCommandForm } from '../forms/useCommandForm';
 import { useSuggestedValues } from '../forms/useSuggestedValues';
@@ -132,12 +133,7 @@ function PanelForm({
         presets={COMMON_RU_SIZES}
         onValueChange={handleSizeChange}
       />
-      <FormTextField
-        control={control}
-        name="notes"
-        kind="multiline"
-        label={t('common.fields.notes')}
-      />
+      <NoteField control={control} name="notes" />
     </FormScreen>
   );
 }

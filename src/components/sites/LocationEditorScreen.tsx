@@ -9,6 +9,7 @@ import { useInventorySnapshot } from '../../store/state/hooks';
 import { numberTextSchema } from '../forms/fieldSchemas';
 import { FormScreen } from '../forms/FormScreen';
 import { FormTextField } from '../forms/FormTextField';
+import { NoteField } from '../forms/NoteField';
 import { PresetNumberField } from '../forms/PresetNumberField';
 import { useCommandForm } from '../forms/useCommandForm';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
@@ -81,12 +82,7 @@ function LocationForm({ table, record, parentId, parentPath }: LocationFormProps
           presets={COMMON_RACK_HEIGHTS}
         />
       ) : (
-        <FormTextField
-          control={control}
-          name="notes"
-          kind="multiline"
-          label={t('common.fields.notes')}
-        />
+        <NoteField control={control} name="notes" />
       )}
     </FormScreen>
   );

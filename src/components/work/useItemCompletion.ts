@@ -3,8 +3,7 @@ import { useServices } from '../../store/services/useServices';
 import { useInventoryStore } from '../../store/state/hooks';
 import { submitCommand } from '../changes/changeFeedback';
 import { useExclusiveCall } from '../progress/useExclusiveCall';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
+import { waitForDoubleTapInterval } from '../ui/doubleTap';
 
 export interface ItemCompletion {
   readonly isLocked: boolean;
@@ -22,7 +21,7 @@ export function useItemCompletion(): ItemCompletion {
 
   async function completeItem(itemId: string): Promise<void> {
     if (await submitCommand(store, (builder) => completeWorkItem(builder, itemId))) triggerHaptic();
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
+    await waitForDoubleTapInterval();
   }
 
   return {

@@ -1,5 +1,6 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import type { Inventory } from '../model/inventory';
 import type { InventoryState, InventoryStore } from './InventoryStore';
 
@@ -16,17 +17,37 @@ export function useInventoryState<Value>(selectValue: (state: InventoryState) =>
   return useStore(useInventoryStore().state, selectValue);
 }
 
+/** Runs `query` once for each `Inventory`, and keeps a result that is shallowly unchanged. */
+function createQuerySelector<Result>(
+  query: (inventory: Inventory) => Result,
+): (state: InventoryState) => Result {
+  let latest: { inventory: Inventory; result: Result } | undefined;
+  return ({ inventory }) => {
+    if (inventory !== latest?.inventory) {
+      const result = query(inventory);
+      latest = {
+        inventory,
+        result: latest && shallow(latest.result, result) ? latest.result : result,
+      };
+    }
+    return latest.result;
+  };
+}
+
 /**
- * Returns `query(inventory, ...parameters)`, computed again after each commit. `query` must be a
- * module-level function, and `parameters` are compared by identity.
+ * Returns `query(inventory, ...parameters)`, and renders again when a commit changes it. `query`
+ * must be a module-level function, and `parameters` are compared by identity.
  */
 export function useInventoryQuery<Parameters extends unknown[], Result>(
   query: (inventory: Inventory, ...parameters: Parameters) => Result,
   ...parameters: Parameters
 ): Result {
-  const inventory = useInventoryState((state) => state.inventory);
-  // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- each call site passes a fixed number of parameters
-  return useMemo(() => query(inventory, ...parameters), [inventory, query, ...parameters]);
+  const selectResult = useMemo(
+    () => createQuerySelector((inventory) => query(inventory, ...parameters)),
+    // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- each call site passes a fixed number of parameters
+    [query, ...parameters],
+  );
+  return useInventoryState(selectResult);
 }
 
 /** Runs `query` once, at mount. A form uses it to keep its input if its record is then deleted. */

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSegmentedField } from '../../forms/FormSegmentedField';
 import { FormTextField } from '../../forms/FormTextField';
+import { NoteField } from '../../forms/NoteField';
 import { ColourField } from '../ColourField';
 import { LengthField } from '../LengthField';
 import { SuggestionField } from '../SuggestionField';
@@ -47,12 +48,7 @@ export function PatchDetailFields({ form, target }: PatchFieldProps): ReactEleme
         label={t('common.fields.cableId')}
       />
       {target.intent !== 'planMove' && <StatusField form={form} target={target} />}
-      <FormTextField
-        control={control}
-        name="comment"
-        kind="multiline"
-        label={t('common.fields.comment')}
-      />
+      <NoteField control={control} name="comment" />
     </>
   );
 }

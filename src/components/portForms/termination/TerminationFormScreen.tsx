@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getTerminationId, type Termination } from '../../../store/model/records';
 import { useInventoryStore } from '../../../store/state/hooks';
 import { FormScreen } from '../../forms/FormScreen';
-import { FormTextField } from '../../forms/FormTextField';
+import { NoteField } from '../../forms/NoteField';
 import { useCommandForm } from '../../forms/useCommandForm';
 import { formatPortHeading } from '../../i18n/formatters';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
@@ -43,12 +43,7 @@ function TerminationFields({ form, target }: TerminationFieldProps): ReactElemen
       <SuggestionField {...suggestionProps} name="cableType" source="terminationCableType" />
       <SuggestionField {...suggestionProps} name="service" source="service" />
       <FarEndTextFields form={form} target={target} />
-      <FormTextField
-        control={control}
-        name="comment"
-        kind="multiline"
-        label={t('common.fields.comment')}
-      />
+      <NoteField control={control} name="comment" />
     </>
   );
 }

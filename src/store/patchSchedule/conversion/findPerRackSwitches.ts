@@ -38,7 +38,10 @@ function hasRepeatedPorts(switchName: string, uses: readonly PortUse[]): boolean
   const counts = keyLists.map((keys) => new Set(keys).size);
   const totalCount = counts.reduce((sum, count) => sum + count, 0);
   const repeatCount = totalCount - new Set(keyLists.flat()).size;
-  return repeatCount > 0 && repeatCount * 2 >= totalCount - Math.max(...counts);
+  return (
+    repeatCount > 0 &&
+    repeatCount * 2 >= totalCount - counts.reduce((left, right) => Math.max(left, right))
+  );
 }
 
 /**
