@@ -5,7 +5,6 @@ import { openScreen } from '../navigation/navigate';
 import { getEditorHref } from '../navigation/routes';
 import { LocationPicker } from '../picker/LocationPicker';
 import { showDialog } from '../ui/Dialog';
-import { CancelButton } from '../ui/prompts';
 
 function chooseRack(store: InventoryStore, roomId: string): Promise<string | undefined> {
   return showDialog<string>({ title: i18n.t('canvas.chooseRack') }, (closeDialog) => (
@@ -16,7 +15,6 @@ function chooseRack(store: InventoryStore, roomId: string): Promise<string | und
         initialParentId={roomId}
         onChange={(rackId) => rackId && closeDialog(rackId)}
       />
-      <CancelButton onPress={closeDialog} />
     </InventoryStoreContext>
   ));
 }

@@ -18,7 +18,6 @@ import { TextButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { showDialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
-import { CancelButton } from '../ui/prompts';
 import { Column, Row } from '../ui/Stacks';
 import { TextBox } from '../ui/TextField';
 
@@ -30,10 +29,7 @@ interface TargetFieldsProps {
 
 function selectRecord(title: string, table: HierarchyTable): Promise<string | undefined> {
   return showDialog<string>({ title }, (closeDialog) => (
-    <>
-      <LocationPicker table={table} value={undefined} onChange={(id) => id && closeDialog(id)} />
-      <CancelButton onPress={closeDialog} />
-    </>
+    <LocationPicker table={table} value={undefined} onChange={(id) => id && closeDialog(id)} />
   ));
 }
 

@@ -11,7 +11,6 @@ import {
 import { ChipGroup } from '../ui/Chip';
 import { type DialogText, showDialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
-import { CancelButton } from '../ui/prompts';
 
 type NearField = Exclude<ScheduleField, `far.${string}`>;
 
@@ -87,7 +86,6 @@ export function selectField(
           />
         </Field>
       ))}
-      <CancelButton onPress={closeDialog} />
     </>
   ));
 }

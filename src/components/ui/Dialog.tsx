@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   Modal,
@@ -12,11 +13,13 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { createThemedStyles, GUTTER, MAX_CONTENT_WIDTH } from './theme';
 
 export interface DialogText {
   readonly title: string;
   readonly message?: string;
+  readonly cancelLabel?: string;
 }
 
 interface OpenDialog extends DialogText {
@@ -58,10 +61,12 @@ export function showDialog<Result>(
 
 /** Renders the open dialog: at the bottom of a phone, within reach of a thumb, or else centred. */
 export function DialogHost(): ReactElement | null {
+  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCentred = useWindowDimensions().width > MAX_CONTENT_WIDTH;
   const dialog = useDialogState((state) => state.dialog);
+  const scrollRef = useRef<ScrollView>(null);
   if (!dialog) return null;
   const insetStyle = { paddingTop: insets.top + 8, paddingBottom: insets.bottom + 8 };
   return (
@@ -72,18 +77,25 @@ export function DialogHost(): ReactElement | null {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={dialog.title}
       visible={dialog.isVisible}
+      onShow={() => scrollRef.current?.flashScrollIndicators()}
       onRequestClose={dialog.closeDialog}
       onDismiss={dialog.resolveResult}
     >
       <View style={[styles.scrim, insetStyle, isCentred && styles.centred]}>
         <View style={styles.sheet} onAccessibilityEscape={dialog.closeDialog}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView ref={scrollRef} persistentScrollbar contentContainerStyle={styles.content}>
             <AppText role="heading" size="heading" font="semibold">
               {dialog.title}
             </AppText>
             {!!dialog.message && <AppText color="secondaryText">{dialog.message}</AppText>}
             {dialog.content}
           </ScrollView>
+          <Button
+            variant="secondary"
+            label={dialog.cancelLabel ?? t('common.cancel')}
+            onPress={dialog.closeDialog}
+            style={styles.cancel}
+          />
         </View>
         {/* After the sheet, so that focus starts on the sheet's first control. */}
         <Pressable
@@ -117,5 +129,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  content: { padding: GUTTER, gap: 12 },
+  content: { padding: GUTTER, paddingBottom: 0, gap: 12 },
+  cancel: { margin: GUTTER, marginTop: 8 },
 }));

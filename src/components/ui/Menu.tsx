@@ -7,7 +7,6 @@ import { type DialogText, showDialog } from './Dialog';
 import { Icon, type IconComponent } from './Icon';
 import { ListRow } from './ListRow';
 import type { ColorName } from './palette';
-import { CancelButton } from './prompts';
 
 export interface MenuItem {
   readonly label: string;
@@ -35,14 +34,11 @@ function MenuRow({ label, icon, onSelect, isDestructive, disabledReason }: MenuI
 
 export async function showMenu(text: DialogText, items: readonly MenuItem[]): Promise<void> {
   const selectedItem = await showDialog<MenuItem>(text, (closeDialog) => (
-    <>
-      <RowGroup>
-        {items.map((item) => (
-          <MenuRow key={item.label} {...item} onSelect={() => closeDialog(item)} />
-        ))}
-      </RowGroup>
-      <CancelButton onPress={closeDialog} />
-    </>
+    <RowGroup>
+      {items.map((item) => (
+        <MenuRow key={item.label} {...item} onSelect={() => closeDialog(item)} />
+      ))}
+    </RowGroup>
   ));
   await selectedItem?.onSelect();
 }

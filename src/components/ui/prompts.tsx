@@ -1,30 +1,8 @@
-import type { ReactElement } from 'react';
-import { i18n } from '../i18n/i18n';
 import { Button, type ButtonVariant } from './Button';
 import { RadioList } from './ChoiceRows';
 import { type DialogText, showDialog } from './Dialog';
 import type { Option } from './SegmentedControl';
 import { Column } from './Stacks';
-
-export function CancelButton({
-  label,
-  onPress,
-}: {
-  readonly label?: string;
-  readonly onPress: () => void;
-}): ReactElement {
-  return (
-    <Button
-      variant="secondary"
-      label={label ?? i18n.t('common.cancel')}
-      onPress={() => onPress()}
-    />
-  );
-}
-
-interface Prompt extends DialogText {
-  readonly cancelLabel?: string;
-}
 
 export interface PromptAction<Value> extends Option<Value> {
   readonly variant?: ButtonVariant;
@@ -32,7 +10,7 @@ export interface PromptAction<Value> extends Option<Value> {
 
 /** Asks a question with one button for each action. Resolves with undefined on Cancel. */
 export function chooseAction<Value>(
-  prompt: Prompt,
+  prompt: DialogText,
   actions: readonly PromptAction<Value>[],
 ): Promise<Value | undefined> {
   return showDialog<Value>(prompt, (closeDialog) => (
@@ -40,12 +18,14 @@ export function chooseAction<Value>(
       {actions.map(({ value, label, variant }) => (
         <Button key={label} label={label} variant={variant} onPress={() => closeDialog(value)} />
       ))}
-      <CancelButton label={prompt.cancelLabel} onPress={closeDialog} />
     </Column>
   ));
 }
 
-export async function confirmDestructiveAction(prompt: Prompt, label: string): Promise<boolean> {
+export async function confirmDestructiveAction(
+  prompt: DialogText,
+  label: string,
+): Promise<boolean> {
   return (await chooseAction(prompt, [{ value: true, label, variant: 'destructive' }])) ?? false;
 }
 
@@ -56,9 +36,6 @@ export function selectOption<Value extends string>(
   value: Value | undefined,
 ): Promise<Value | undefined> {
   return showDialog<Value>({ title }, (closeDialog) => (
-    <>
-      <RadioList label={title} options={options} value={value} onChange={closeDialog} />
-      <CancelButton onPress={closeDialog} />
-    </>
+    <RadioList label={title} options={options} value={value} onChange={closeDialog} />
   ));
 }
