@@ -152,3 +152,10 @@ test.each([
   const viewport = getResizedViewport({ x: 0, y: 0, scale }, { ...SIZE, width: 1180 }, limits);
   expect(viewport.scale).toBe(expectedScale);
 });
+
+test('a rotation to landscape leaves no empty space above a rack that was centred', () => {
+  const rackRect = { ...RACK_RECT, height: 672 };
+  const limits = getViewportLimits(rackRect, { width: 844, height: 330 });
+  const { y, scale } = getResizedViewport(getRackViewport(rackRect, [], SIZE), SIZE, limits);
+  expect(y + rackRect.y * scale).toBeCloseTo(46);
+});

@@ -113,7 +113,7 @@ export function getPanelViewport(panelRect: Rect, current: Viewport, size: Size)
 export function getResizedViewport(
   current: Viewport,
   previousSize: Size,
-  { size, minScale }: ViewportLimits,
+  { size, bounds, minScale }: ViewportLimits,
 ): Viewport {
   'worklet';
   if (size.width === previousSize.width && current.scale >= minScale) return current;
@@ -122,9 +122,13 @@ export function getResizedViewport(
   const needsFit =
     current.scale === previousFitScale ||
     (current.scale < previousFitScale && current.scale > fitScale);
-  return alignViewport(
+  const { x, y, scale } = alignViewport(
     toRoomPoint(current, { x: previousSize.width / 2, y: INSETS.top }),
     { x: size.width / 2, y: INSETS.top },
     needsFit ? fitScale : Math.max(current.scale, minScale),
   );
+  if (size.height === previousSize.height) return { x, y, scale };
+  // After a rotation, the space that was above a centred rack must not push it out of view.
+  const spareHeight = Math.max(0, getInsetRect(size).height - bounds.height * scale);
+  return { x, y: Math.min(y, INSETS.top + spareHeight / 2 - bounds.y * scale), scale };
 }
