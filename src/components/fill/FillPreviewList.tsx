@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FillInput } from '../../store/commands/fill/fillInput';
 import type { FillPreview, FillPreviewRow } from '../../store/commands/fill/previewFill';
 import type { LengthUnit } from '../../store/model/settings';
+import type { Panel } from '../../store/model/records';
 import { useInventoryState } from '../../store/state/hooks';
 import { formatColour, formatLength, joinDetails } from '../i18n/formatters';
 import { Caption } from '../ui/AppText';
@@ -29,11 +30,13 @@ function formatPatchDetails(t: TFunction, input: FillInput, unit: LengthUnit): s
 interface FillPreviewListProps {
   readonly input: FillInput;
   readonly preview: FillPreview;
+  readonly panelType: Panel['type'];
 }
 
 export const FillPreviewList = memo(function FillPreviewList({
   input,
   preview,
+  panelType,
 }: FillPreviewListProps): ReactElement {
   const { t } = useTranslation();
   const unit = useInventoryState(({ settings }) => settings.lengthUnit);
@@ -54,7 +57,7 @@ export const FillPreviewList = memo(function FillPreviewList({
   const listedRows = isCollapsed && changedRows.length > 0 ? changedRows : rows;
   const leadingRows = listedRows.slice(0, -1).slice(0, isCollapsed ? LEADING_ROW_COUNT : undefined);
   const renderRow = (row: FillPreviewRow): ReactElement => (
-    <PreviewRow key={row.portId} row={row} mode={input.mode} />
+    <PreviewRow key={row.portId} row={row} mode={input.mode} panelType={panelType} />
   );
   return (
     <Field label={joinDetails(t('fill.preview.title'), formatPatchDetails(t, input, unit))}>

@@ -56,7 +56,7 @@ function FillPortsForm({ path }: { readonly path: PanelPath }): ReactElement {
       />
       <ModeFields {...fieldProps} />
       {preview.status === 'valid' && <OccupiedPorts {...fieldProps} rows={preview.rows} />}
-      <FillPreviewList input={input} preview={preview} />
+      <FillPreviewList input={input} preview={preview} panelType={path.panel.type} />
       <DetailFields {...fieldProps} />
     </FormScreen>
   );

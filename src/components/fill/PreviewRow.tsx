@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { FillMode } from '../../store/commands/fill/fillInput';
 import type { Occupant } from '../../store/commands/fill/fillStep';
 import type { FillPreviewRow } from '../../store/commands/fill/previewFill';
+import type { Panel } from '../../store/model/records';
 import { joinDetails } from '../i18n/formatters';
 import { usePortName } from '../portForms/usePortName';
 import { AppText, Caption } from '../ui/AppText';
@@ -40,13 +41,17 @@ function OccupantLine({
   );
 }
 
-export function PreviewRow({ row, mode }: PreviewRowProps): ReactElement {
+export function PreviewRow({
+  row,
+  mode,
+  panelType,
+}: PreviewRowProps & { readonly panelType: Panel['type'] }): ReactElement {
   const { t } = useTranslation();
   const { result, occupants } = row;
   const unchangedText = t(occupants.length > 0 ? 'fill.preview.skipped' : 'fill.preview.unchanged');
   const details = joinDetails(
     result?.cableId !== result?.value && result?.cableId,
-    result?.strandPair && t('fill.preview.strands', { strands: result.strandPair }),
+    result?.strandPair && t(`trace.strandPair.${panelType}`, { value: result.strandPair }),
   );
   return (
     <Row accessible gap={12} style={styles.row}>
