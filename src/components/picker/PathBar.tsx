@@ -37,7 +37,14 @@ export function PathBar({ path, listedLevel, onToggleLevel }: PathBarProps): Rea
               style={styles.shrinking}
             >
               <Row gap={2} style={[styles.name, level === activeLevel && styles.activeName]}>
-                <AppText size="small" font="medium" color="accent" style={styles.text}>
+                <AppText
+                  size="small"
+                  font="medium"
+                  color="accent"
+                  numberOfLines={1}
+                  ellipsizeMode="middle"
+                  style={styles.shrinking}
+                >
                   {name}
                 </AppText>
                 {level === activeLevel && <Icon icon={ChevronDown} size={16} color="accent" />}
@@ -54,7 +61,6 @@ export function PathBar({ path, listedLevel, onToggleLevel }: PathBarProps): Rea
 const useStyles = createThemedStyles((colors) => ({
   bar: { paddingHorizontal: 10 },
   shrinking: { flexShrink: 1, maxWidth: '100%' },
-  text: { flexShrink: 1, minWidth: 0 },
   name: { justifyContent: 'center', paddingHorizontal: 4, paddingVertical: 3, borderRadius: 6 },
   activeName: { marginHorizontal: 4, paddingLeft: 8, backgroundColor: colors.accentSurface },
 }));

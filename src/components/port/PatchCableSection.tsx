@@ -33,9 +33,11 @@ interface CableProps {
 
 /** Completes or cancels the pending work on `cable`. */
 function PendingWorkButtons({ path, cable }: CableProps): ReactElement {
+  // A menu has its main action first, and a row of buttons has it last.
+  const actions = usePlanningMenuItems(path.port.id, cable).reverse();
   return (
     <ButtonRow>
-      {usePlanningMenuItems(path.port.id, cable).map(({ label, isDestructive, onSelect }) => (
+      {actions.map(({ label, isDestructive, onSelect }) => (
         <Button
           key={label}
           label={label}

@@ -8,7 +8,7 @@ import { getWorkList, type WorkRow } from '../../store/queries/work/workList';
 import { useInventoryState } from '../../store/state/hooks';
 import { formatRackPath } from '../i18n/formatters';
 import { openScreen } from '../navigation/navigate';
-import { Screen } from '../navigation/Screen';
+import { Screen, SearchButton } from '../navigation/Screen';
 import { useFocusedQuery } from '../navigation/useFocusedQuery';
 import { AppText, SectionHeading } from '../ui/AppText';
 import { Button, TextButton } from '../ui/Button';
@@ -85,6 +85,7 @@ export function WorkListScreen(): ReactElement {
     <Screen
       title={t('common.workList')}
       subtitle={itemCount > 0 ? t('work.itemCount', { count: itemCount }) : undefined}
+      headerActions={<SearchButton />}
       bottomBar={
         itemCount > 0 && (
           <Button
