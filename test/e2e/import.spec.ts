@@ -16,6 +16,7 @@ import {
   releaseHeldScript,
 } from './support/databaseFaults';
 import { expect, test } from './support/fixtures';
+import { keepToastsOpen } from './support/toastSteps';
 
 const SITE_TEXT = createCsv(
   ...PANEL_ROWS,
@@ -137,14 +138,8 @@ test('Merge waits for a choice about newer records, and offers to remove missing
 });
 
 test('plans a stale preview again instead of committing it', async ({ app }) => {
-  // The toast with Undo must outlast the next preview, however slow the machine is.
-  await app.page.evaluate(() => {
-    const scheduleCall = window.setTimeout.bind(window);
-    Object.assign(window, {
-      setTimeout: (callback: () => void, delayMs = 0) =>
-        scheduleCall(callback, delayMs < 5000 ? delayMs : 100 * delayMs),
-    });
-  });
+  await keepToastsOpen(app.page);
+  await app.openEmptyApp();
   await importFile(app, createCsv(...RACK_ROWS));
   await previewFile(app, SITE_TEXT);
   await expectCounts(app, '5 Added', '3 Unchanged');
