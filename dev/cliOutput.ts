@@ -43,14 +43,14 @@ function formatFindings(inventory: Inventory): string {
   );
 }
 
-export function formatReport(inventory: Inventory): string {
+export function formatReport(inventory: Inventory, recordId: string = ROOT_ID): string {
   const options = {
     language: 'en',
     paperSize: 'a4',
     lengthUnit: 'm',
     createdAt: FIXED_TIME,
   } as const;
-  return runTask(renderRackReport(inventory, ROOT_ID, options)).html;
+  return runTask(renderRackReport(inventory, recordId, options)).html;
 }
 
 /** What each CLI command prints for the imported inventory. */
