@@ -63,6 +63,7 @@ test.each(
     'whole numbers as decimals': CLEAN_TEXT.replace(/,(\d+)(?=,)/g, ',$1.0'),
     'full-width digits': replaceText(',7,', ',７,').replace('2.5', '２．５'),
     'a quoted decimal comma': replaceText('2.5', '"2,5"'),
+    'an exponent': replaceText('2.5', '2.50E+00'),
     'a length with its unit': replaceText('2.5', '2.5 m'),
     'a port label for a port number': replaceText('Büro,4', 'Büro,a04'),
     'a timestamp without an offset': replaceText('T09:00:00.000Z', ' 09:00'),

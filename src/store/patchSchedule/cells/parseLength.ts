@@ -23,12 +23,11 @@ export function findHeaderLengthUnit(header: string): CellLengthUnit | undefined
 
 /** Returns `text` in metres, or undefined if it is not a number with an optional unit. */
 export function parseLength(text: string, defaultUnit: CellLengthUnit): number | undefined {
-  const [, numberText = '', exponent = 0, unitText] =
-    /^([\d.,]+)(?:e([+-]\d+))? ?(.*)$/.exec(normalizeName(text)) ?? [];
+  const [, numberText = '', unitText] =
+    /^([\d.,]+(?:e[+-]\d+)?) ?(.*)$/.exec(normalizeName(text)) ?? [];
   const unit = unitText ? findLengthUnit(unitText) : defaultUnit;
   // No length is stated to a thousandth of a millimetre, so `1,000 mm` has a thousands separator.
   const isGrouped = unit === 'mm' && /^[1-9]\d{0,2}[.,]\d{3}$/.test(numberText);
-  const value =
-    parseDecimal(isGrouped ? numberText.replace(/\D/, '') : numberText) * 10 ** Number(exponent);
+  const value = parseDecimal(isGrouped ? numberText.replace(/\D/, '') : numberText);
   return unit && value > 0 ? value * METRES_PER_CELL_UNIT[unit] : undefined;
 }
