@@ -2,13 +2,13 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { formatNumber } from './formatNumber';
-import de from './locales/de';
-import en from './locales/en';
-import es from './locales/es';
-import fr from './locales/fr';
-import it from './locales/it';
-import ja from './locales/ja';
-import zh from './locales/zh';
+import de from './locales/de.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import it from './locales/it.json';
+import ja from './locales/ja.json';
+import zh from './locales/zh.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

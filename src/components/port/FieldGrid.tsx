@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PatchCable, Termination } from '../../store/model/records';
 import { formatColour } from '../i18n/formatters';
-import type common from '../i18n/locales/en/common.json';
+import type en from '../i18n/locales/en.json';
 import { AppText, Caption } from '../ui/AppText';
 import { ColourDot } from '../ui/ColourDot';
 import { Row } from '../ui/Stacks';
 
-type FieldName = keyof typeof common.fields & (keyof Termination | keyof PatchCable);
+type FieldName = keyof typeof en.common.fields & (keyof Termination | keyof PatchCable);
 
 const IDENTIFIER_FIELDS: readonly FieldName[] = [
   'device',

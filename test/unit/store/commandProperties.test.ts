@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { deepStrictEqual } from 'node:assert';
 import { formatExport } from '../../../dev/cliOutput';
-import changeTexts from '../../../src/components/i18n/locales/en/changes.json';
+import en from '../../../src/components/i18n/locales/en.json';
 import { IMPORT_MODES, planImport } from '../../../src/store/csv/planImport';
 import { readImportText } from '../../../src/store/csv/readImportSource';
 import { getRedoEntry, getUndoEntry } from '../../../src/store/model/history';
@@ -116,5 +116,5 @@ test('any sequence of commands is undone and redone exactly, and the database eq
     }
   });
   await fc.assert(property, { seed: 5, numRuns: 50 });
-  expect(Array.from(savedActions).sort()).toEqual(Object.keys(changeTexts).sort());
+  expect(Array.from(savedActions).sort()).toEqual(Object.keys(en.changes).sort());
 });
