@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import {
   decodeUtf8,
   MAX_FILE_BYTE_COUNT,

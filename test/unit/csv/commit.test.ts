@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 import { IMPORT_MODES, type ImportMode, planImport } from '../../../src/store/csv/planImport';
 import { StorageError } from '../../../src/store/database/StorageError';

@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { i18n } from '../../../src/components/i18n/i18n';
 import { formatLineError } from '../../../src/components/import/formatLineError';
 import type { ImportCells } from '../../../src/store/csv/importSource';

@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import { MAX_FILE_BYTE_COUNT } from '../../../src/store/csv/decodeFile';
 import { getExportFileName, getPartFileName } from '../../../src/store/csv/exportFileName';
 import { exportInventory } from '../../../src/store/csv/exportInventory';

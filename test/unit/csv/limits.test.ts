@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { readPickedFile } from '../../../src/components/import/readPickedFile';
 import { MAX_FILE_BYTE_COUNT } from '../../../src/store/csv/decodeFile';
 import { createCsv, createPanelRow, CsvSite, RACK_ROWS } from '../../support/CsvSite';

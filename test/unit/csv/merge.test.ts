@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import type { ImportCells } from '../../../src/store/csv/importSource';
 import { getTerminationId } from '../../../src/store/model/records';
 import {

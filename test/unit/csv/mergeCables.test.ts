@@ -1,4 +1,3 @@
-import { describe, expect, test } from '@jest/globals';
 import { completeWorkItem } from '../../../src/store/commands/workItems';
 import type { ImportCells } from '../../../src/store/csv/importSource';
 import { createCsv, createPatchRow, CsvSite, PANEL_ROWS } from '../../support/CsvSite';

@@ -1,4 +1,3 @@
-import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 import { CSV_DELIMITERS, parseCsv } from '../../../src/store/csv/parseCsv';
 import { IMPORT_MODES } from '../../../src/store/csv/planImport';
