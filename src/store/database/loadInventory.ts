@@ -2,7 +2,7 @@ import { applyChangeSet } from '../model/applyChangeSet';
 import { EMPTY_CHANGE_SET } from '../model/changeSet';
 import { createInventory, type Inventory } from '../model/inventory';
 import type { TableName } from '../model/records';
-import { runTaskInSlices } from '../model/task';
+import { BACKGROUND_TIME_SLICE_MS, runTaskInSlices } from '../model/task';
 import type { RecordBatch } from './recordTables';
 import type { Repository } from './Repository';
 
@@ -19,7 +19,9 @@ export async function loadTables(
   const emptyBase = createInventory();
   let pendingChangeSet = EMPTY_CHANGE_SET;
   const indexPendingBatch = (): Promise<unknown> =>
-    runTaskInSlices(applyChangeSet(emptyBase, pendingChangeSet, inventory));
+    runTaskInSlices(applyChangeSet(emptyBase, pendingChangeSet, inventory), {
+      timeSliceMs: BACKGROUND_TIME_SLICE_MS,
+    });
 
   for (const table of tables) {
     for (let afterId: string | undefined = ''; afterId !== undefined;) {

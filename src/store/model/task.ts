@@ -22,6 +22,8 @@ export class TaskCancelledError extends Error {
 
 const BATCH_SIZE = 128;
 const TIME_SLICE_MS = 24;
+/** Half a frame, so that rendering and scrolling stay smooth during work that nobody waits for. */
+export const BACKGROUND_TIME_SLICE_MS = 8;
 
 export function* forEachInBatches<Item>(
   items: Iterable<Item>,

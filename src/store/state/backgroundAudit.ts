@@ -1,11 +1,8 @@
 import type { Inventory } from '../model/inventory';
-import { runTaskInSlices, TaskCancelledError } from '../model/task';
+import { BACKGROUND_TIME_SLICE_MS, runTaskInSlices, TaskCancelledError } from '../model/task';
 import { auditInventory } from '../queries/audit/auditInventory';
 import type { Finding } from '../queries/audit/findings';
 import type { InventoryStore } from './InventoryStore';
-
-/** Half a frame, so that scrolling stays smooth. */
-const AUDIT_TIME_SLICE_MS = 8;
 
 const findingsByInventory = new WeakMap<Inventory, readonly Finding[]>();
 
@@ -23,7 +20,7 @@ async function runAudit(store: InventoryStore, signal: AbortSignal): Promise<voi
   try {
     const findings = await runTaskInSlices(auditInventory(inventory), {
       signal,
-      timeSliceMs: AUDIT_TIME_SLICE_MS,
+      timeSliceMs: BACKGROUND_TIME_SLICE_MS,
       waitUntilRunnable: () => store.waitUntilIdle(),
     });
     findingsByInventory.set(inventory, findings);
