@@ -37,6 +37,7 @@ import {
 import type { ChangeSetBuilder } from '../../src/store/model/ChangeSetBuilder';
 import type { ChangeDescription } from '../../src/store/model/history';
 import type { Inventory } from '../../src/store/model/inventory';
+import { getPresentCable } from '../../src/store/model/lookups';
 import {
   HIERARCHY_TABLES,
   PANEL_ROLES,
@@ -95,8 +96,13 @@ export class RandomInput {
     return this.pickItem([undefined, '', this.pickName()]);
   }
 
-  pickId(mapName: TableName | 'pendingCables' | 'presentCableIdByPortId') {
+  pickId(mapName: TableName | 'pendingCables') {
     return this.pickItem(this.inventory[mapName].listOwnKeys()) ?? 'missing';
+  }
+
+  pickPatchedPortId() {
+    const portIds = this.inventory.ports.listOwnKeys();
+    return this.pickItem(portIds.filter((id) => getPresentCable(this.inventory, id))) ?? 'missing';
   }
 
   pickPlacement() {
@@ -231,13 +237,8 @@ export const RANDOM_COMMANDS: readonly RandomCommand[] = [
   (builder, input) =>
     planCableMove(builder, { ...input.pickCable(), id: input.pickId('patchCables') }),
   (builder, input) => deletePatchCable(builder, input.pickId('patchCables')),
-  (builder, input) => planRemoval(builder, input.pickId('presentCableIdByPortId')),
-  (builder, input) =>
-    planSwap(
-      builder,
-      input.pickId('presentCableIdByPortId'),
-      input.pickId('presentCableIdByPortId'),
-    ),
+  (builder, input) => planRemoval(builder, input.pickPatchedPortId()),
+  (builder, input) => planSwap(builder, input.pickPatchedPortId(), input.pickPatchedPortId()),
   (builder, input) => completeWorkItem(builder, input.pickId('pendingCables')),
   (builder, input) => cancelWorkItem(builder, input.pickId('pendingCables')),
 ];

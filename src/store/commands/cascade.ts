@@ -2,25 +2,31 @@ import type { ChangeSetBuilder } from '../model/ChangeSetBuilder';
 import { hasValidPortCount } from '../model/fieldRules';
 import { countRecords } from '../model/inventory';
 import { MAX_INVENTORY_PORT_COUNT } from '../model/limits';
-import { listPortCables, listPorts, listTerminations } from '../model/lookups';
-import { CHILD_TABLES, getParentId, getPortId, listCablePortIds } from '../model/records';
+import { listPortEntries, type PortEntry } from '../model/portIndex';
+import {
+  CHILD_TABLES,
+  getParentId,
+  getPortId,
+  listCablePortIds,
+  LOCATION_TABLES,
+} from '../model/records';
 import { forEachInBatches, type Task } from '../model/task';
 import type { RuleViolation } from '../model/validationErrors';
 
-function removePortWithLinks(builder: ChangeSetBuilder, portId: string): void {
-  builder.remove('ports', portId);
-  for (const { id } of listTerminations(builder.inventory, portId)) {
-    builder.remove('terminations', id);
-  }
-  for (const { id } of listPortCables(builder.inventory, portId)) {
-    const cable = builder.get('patchCables', id);
-    if (cable && listCablePortIds(cable).includes(portId)) builder.remove('patchCables', id);
+function removePortWithLinks(builder: ChangeSetBuilder, entry: PortEntry): void {
+  const { port, source, destination, presentCable, plannedCable } = entry;
+  builder.remove('ports', port.id);
+  if (source) builder.remove('terminations', source.id);
+  if (destination) builder.remove('terminations', destination.id);
+  for (const storedCable of [presentCable, plannedCable]) {
+    const cable = storedCable && builder.get('patchCables', storedCable.id);
+    if (cable && listCablePortIds(cable).includes(port.id)) builder.remove('patchCables', cable.id);
   }
 }
 
 /** Removes every record that depends on a removed building, room, rack or panel. */
 export function* cascadeDeletions(builder: ChangeSetBuilder): Task {
-  for (const table of ['buildings', 'rooms', 'racks'] as const) {
+  for (const table of LOCATION_TABLES) {
     const childTable = CHILD_TABLES[table];
     yield* forEachInBatches(builder.listChanges(table), ({ id, after }) => {
       if (after) return;
@@ -32,7 +38,7 @@ export function* cascadeDeletions(builder: ChangeSetBuilder): Task {
   }
   for (const { id, after } of builder.listChanges('panels')) {
     if (after) continue;
-    for (const port of listPorts(builder.inventory, id)) removePortWithLinks(builder, port.id);
+    for (const entry of listPortEntries(builder.inventory, id)) removePortWithLinks(builder, entry);
     yield;
   }
 }

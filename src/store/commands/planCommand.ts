@@ -3,7 +3,7 @@ import type { ChangeSet, TablePatch } from '../model/changeSet';
 import { ChangeSetBuilder, type CommandContext } from '../model/ChangeSetBuilder';
 import type { ChangeDescription } from '../model/history';
 import type { Inventory } from '../model/inventory';
-import { updateRevisions } from '../model/revisions';
+import { updateHierarchyRevision } from '../model/revisions';
 import { forEachInBatches, type Task } from '../model/task';
 import { validateChangeSet } from '../model/validateChangeSet';
 import { RejectedCommandError, type RuleViolation } from '../model/validationErrors';
@@ -34,7 +34,7 @@ function* applyEdits(builder: ChangeSetBuilder): Task<ValidPlan> {
   const base = builder.inventory;
   const changeSet = builder.build();
   const draft = yield* applyChangeSet(base, changeSet);
-  yield* updateRevisions(draft, changeSet);
+  updateHierarchyRevision(draft, changeSet);
   return { status: 'valid', base, changeSet, draft };
 }
 
@@ -49,7 +49,7 @@ export function* planChanges(
   yield* synchronizePorts(builder);
 
   const plan = yield* applyEdits(builder);
-  const violations = yield* validateChangeSet(plan.draft, plan.changeSet);
+  const violations = yield* validateChangeSet(plan.base, plan.draft, plan.changeSet);
   if (violations.length > 0) return { status: 'invalid', violations };
   const rewriteCount = yield* preserveLinks(builder, plan.draft, shouldPreserveLink);
   return rewriteCount > 0 ? yield* applyEdits(builder) : plan;

@@ -1,5 +1,6 @@
 import type { ChangeSetBuilder } from '../model/ChangeSetBuilder';
 import type { ChangeDescription } from '../model/history';
+import { getPresentCable } from '../model/lookups';
 import { getFarPortId, type PatchCable } from '../model/records';
 import { listDisplacedCables } from '../queries/work/plannedMoves';
 import { listWorkItems, type PendingCable, type WorkItem } from '../queries/work/workItems';
@@ -15,8 +16,7 @@ function listItemCables(items: readonly WorkItem[], patchCableId: string): Patch
 
 /** Rejects the command with `recordMissing` if no cable is plugged into `portId`. */
 function getRequiredCable(builder: ChangeSetBuilder, portId: string): PatchCable {
-  const patchCableId = builder.inventory.presentCableIdByPortId.get(portId);
-  return builder.getRequired('patchCables', patchCableId ?? '');
+  return builder.getRequired('patchCables', getPresentCable(builder.inventory, portId)?.id ?? '');
 }
 
 /** Marks the cable in `portId` for removal. It stays physically present until completed. */

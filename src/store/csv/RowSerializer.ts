@@ -4,6 +4,7 @@ import { listPathRecords } from '../model/paths';
 import {
   FAR_END_FIELDS,
   type HierarchyRecord,
+  parsePortId,
   type PatchCable,
   type Port,
   type Termination,
@@ -117,9 +118,8 @@ export class RowSerializer {
   }
 
   private writePortPath(cells: string[], startIndex: number, portId: string): void {
-    const port = this.inventory.ports.get(portId);
-    if (!port) throw new Error(`portId ${portId} of a stored record is not in the inventory`);
-    cells[this.writePath(cells, startIndex, port.panelId)] = String(port.number);
+    const { panelId, number } = parsePortId(portId);
+    cells[this.writePath(cells, startIndex, panelId)] = String(number);
   }
 
   /** Neighbouring records were often saved together, so the last result is kept. */

@@ -3,6 +3,7 @@ import { createDraft, type Inventory } from './inventory';
 import { addToGroup, type LayeredMap, removeFromGroup } from './LayeredMap';
 import { getNameKey, listPorts } from './lookups';
 import { normalizeName } from './names';
+import { getCableField, getWritableEntry, putPortEntry, removePortEntry } from './portIndex';
 import {
   getParentId,
   HIERARCHY_TABLES,
@@ -12,37 +13,39 @@ import {
   parsePortId,
   type PatchCable,
   TABLE_NAMES,
+  type Termination,
 } from './records';
 import { updateReferenceIndexes } from './referenceIndexes';
 import { forEachInBatches, type Task } from './task';
 
-/** A unique key stays with its first holder, which is how validation detects the second. */
-function claimUniqueKey(index: LayeredMap<string>, key: string, id: string): void {
-  if (index.get(key) === undefined) index.set(key, id);
-}
+/*
+ * A name or a port stays with the first record that claims it, which is how validation detects the
+ * second.
+ */
 
 function indexHierarchyRecord(target: Inventory, record: HierarchyRecord, isAdded: boolean): void {
   const parentId = getParentId(record);
   const nameKey = getNameKey(parentId, record.name);
   if (isAdded) {
     addToGroup(target.childIdsByParentId, parentId, record.id);
-    claimUniqueKey(target.childIdByNameKey, nameKey, record.id);
+    if (!target.childIdByNameKey.get(nameKey)) target.childIdByNameKey.set(nameKey, record.id);
   } else {
     removeFromGroup(target.childIdsByParentId, parentId, record.id);
     target.childIdByNameKey.set(nameKey, undefined);
   }
 }
 
-export function getCableIndex(inventory: Inventory, cable: PatchCable): LayeredMap<string> {
-  const { plannedCableIdByPortId, presentCableIdByPortId } = inventory;
-  return cable.status === 'planned' ? plannedCableIdByPortId : presentCableIdByPortId;
+function indexTermination(target: Inventory, termination: Termination, isAdded: boolean): void {
+  const entry = getWritableEntry(target, termination.portId);
+  if (entry) entry[termination.side] = isAdded ? termination : undefined;
 }
 
 function indexPatchCable(target: Inventory, cable: PatchCable, isAdded: boolean): void {
   if (cable.status !== 'installed') target.pendingCables.set(cable.id, isAdded ? cable : undefined);
+  const field = getCableField(cable);
   for (const portId of listCablePortIds(cable)) {
-    if (isAdded) claimUniqueKey(getCableIndex(target, cable), portId, cable.id);
-    else getCableIndex(target, cable).set(portId, undefined);
+    const entry = getWritableEntry(target, portId);
+    if (entry) entry[field] = isAdded ? (entry[field] ?? cable) : undefined;
     if (cable.status === 'planned') continue;
     const { panelId } = parsePortId(portId);
     const patchedCount = (target.patchedCountByPanelId.get(panelId) ?? 0) + (isAdded ? 1 : -1);
@@ -88,6 +91,10 @@ export function* applyChangeSet(
   for (const table of HIERARCHY_TABLES) {
     yield* reindexRecords<HierarchyRecord>(draft, changeSet[table], indexHierarchyRecord);
   }
+  yield* forEachInBatches(changeSet.ports, ({ before, after }) =>
+    after ? putPortEntry(draft, after) : before && removePortEntry(draft, before),
+  );
+  yield* reindexRecords(draft, changeSet.terminations, indexTermination);
   yield* reindexRecords(draft, changeSet.patchCables, indexPatchCable);
   yield* reindexPortLabels(draft, changeSet);
   yield* updateReferenceIndexes(base, draft, changeSet);

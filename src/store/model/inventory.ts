@@ -1,4 +1,5 @@
 import { type GroupIndex, LayeredMap } from './LayeredMap';
+import type { MutablePortEntry } from './portIndex';
 import { type RecordTypes, TABLE_NAMES, type TableName } from './records';
 import type { Task } from './task';
 
@@ -10,8 +11,8 @@ interface Indexes {
   readonly childIdByNameKey: LayeredMap<string>;
   /** Normalized port labels in port order, up to the last labelled port of the panel. */
   readonly labelKeysByPanelId: LayeredMap<readonly string[]>;
-  readonly presentCableIdByPortId: LayeredMap<string>;
-  readonly plannedCableIdByPortId: LayeredMap<string>;
+  /** Port N is at index N - 1, so that reading a whole panel takes one lookup. */
+  readonly portEntriesByPanelId: LayeredMap<MutablePortEntry[]>;
   /** The `planned` and `plannedRemoval` cables, by ID. */
   readonly pendingCables: LayeredMap<RecordTypes['patchCables']>;
   readonly patchedCountByPanelId: LayeredMap<number>;
@@ -19,8 +20,7 @@ interface Indexes {
   readonly panelIdsByReferenceKey: GroupIndex;
   readonly terminationIdsByReferenceKey: GroupIndex;
   readonly farPortIdByTerminationId: LayeredMap<string>;
-  readonly terminationIdsByFarPortId: GroupIndex;
-  /** The `Revision` of each panel, and of `ROOT_ID`, that has been edited since the load. */
+  /** The hierarchy's `Revision` under `ROOT_ID`, once it has been edited since the load. */
   readonly revisionById: LayeredMap<object>;
 }
 
@@ -35,14 +35,12 @@ const MAP_NAMES = [
   'childIdsByParentId',
   'childIdByNameKey',
   'labelKeysByPanelId',
-  'presentCableIdByPortId',
-  'plannedCableIdByPortId',
+  'portEntriesByPanelId',
   'pendingCables',
   'patchedCountByPanelId',
   'panelIdsByReferenceKey',
   'terminationIdsByReferenceKey',
   'farPortIdByTerminationId',
-  'terminationIdsByFarPortId',
   'revisionById',
 ] as const satisfies readonly (keyof Inventory)[];
 

@@ -1,8 +1,7 @@
 import { getRecord, getRecords, type Inventory } from './inventory';
 import { compareByName, normalizeName } from './names';
+import { getPortEntry, listPortEntries } from './portIndex';
 import {
-  getPortId,
-  getTerminationId,
   type HierarchyTable,
   type Panel,
   type PatchCable,
@@ -54,12 +53,7 @@ export function listPanelsWithin(inventory: Inventory, recordId: string): Panel[
 
 /** Returns the ports of `panelId` in number order. */
 export function listPorts(inventory: Inventory, panelId: string): Port[] {
-  const ports: Port[] = [];
-  for (;;) {
-    const port = inventory.ports.get(getPortId(panelId, ports.length + 1));
-    if (!port) return ports;
-    ports.push(port);
-  }
+  return listPortEntries(inventory, panelId).map(({ port }) => port);
 }
 
 export function getTermination(
@@ -67,34 +61,32 @@ export function getTermination(
   portId: string,
   side: TerminationSide,
 ): Termination | undefined {
-  return inventory.terminations.get(getTerminationId(portId, side));
+  return getPortEntry(inventory, portId)?.[side];
 }
 
 /** Returns the terminations recorded on `portId`, source first. */
 export function listTerminations(inventory: Inventory, portId: string): Termination[] {
-  const ids = TERMINATION_SIDES.map((side) => getTerminationId(portId, side));
-  return getRecords(inventory, 'terminations', ids);
+  const entry = getPortEntry(inventory, portId);
+  return [entry?.source, entry?.destination].filter((termination) => termination !== undefined);
 }
 
 /** Returns the terminations of other ports whose far-end text resolves to `portId`. */
 export function listInboundTerminations(inventory: Inventory, portId: string): Termination[] {
-  const ids = inventory.terminationIdsByFarPortId.get(portId);
-  return getRecords(inventory, 'terminations', ids).filter((record) => record.portId !== portId);
+  return Array.from(getPortEntry(inventory, portId)?.inboundTerminations ?? []);
 }
 
 /** Returns the cable that is physically plugged into `portId`. */
 export function getPresentCable(inventory: Inventory, portId: string): PatchCable | undefined {
-  return getRecord(inventory, 'patchCables', inventory.presentCableIdByPortId.get(portId));
+  return getPortEntry(inventory, portId)?.presentCable;
 }
 
 /** Returns the `planned` cable that reserves `portId`. */
 export function getPlannedCable(inventory: Inventory, portId: string): PatchCable | undefined {
-  return getRecord(inventory, 'patchCables', inventory.plannedCableIdByPortId.get(portId));
+  return getPortEntry(inventory, portId)?.plannedCable;
 }
 
 /** Returns the present cable and then the planned cable of `portId`, where they exist. */
 export function listPortCables(inventory: Inventory, portId: string): PatchCable[] {
-  return [getPresentCable(inventory, portId), getPlannedCable(inventory, portId)].filter(
-    (cable) => cable !== undefined,
-  );
+  const entry = getPortEntry(inventory, portId);
+  return [entry?.presentCable, entry?.plannedCable].filter((cable) => cable !== undefined);
 }

@@ -1,6 +1,6 @@
 import { getRecord, type Inventory } from './inventory';
-import { listPanelsWithin } from './lookups';
 import { compareByName } from './names';
+import { listPanelsInReadingOrder } from './readingOrder';
 import {
   type Building,
   type FarEndText,
@@ -11,6 +11,7 @@ import {
   type Rack,
   type Room,
 } from './records';
+import { runTask } from './task';
 
 export interface RoomPath {
   readonly building: Building;
@@ -68,9 +69,8 @@ export function listPathRecords(inventory: Inventory, recordId: string): Hierarc
  * racks by name, and each rack from the top down.
  */
 export function listPanelPaths(inventory: Inventory, recordId: string): PanelPath[] {
-  return listPanelsWithin(inventory, recordId)
-    .flatMap(({ id }) => getPanelPath(inventory, id) ?? [])
-    .sort(comparePanelPaths);
+  const panels = runTask(listPanelsInReadingOrder(inventory, recordId));
+  return panels.flatMap(({ id }) => getPanelPath(inventory, id) ?? []);
 }
 
 export function comparePanelPaths(left: PanelPath, right: PanelPath): number {

@@ -3,6 +3,7 @@ import type { Inventory } from './inventory';
 import { addToGroup, removeFromGroup } from './LayeredMap';
 import { listPanelsWithin, listPorts, listTerminations } from './lookups';
 import { getPanelPath } from './paths';
+import { indexInboundTermination } from './portIndex';
 import { getParentId, HIERARCHY_TABLES, type HierarchyRecord } from './records';
 import { getReferenceKey, listMatchingPortIds, listPanelReferenceKeys } from './resolveTermination';
 import { forEachInBatches, type Task } from './task';
@@ -45,11 +46,10 @@ function reindexTermination(base: Inventory, draft: Inventory, id: string): void
   const matches = after && newKey ? listMatchingPortIds(draft, after, 2, newKey) : [];
   const oldPortId = base.farPortIdByTerminationId.get(id);
   const newPortId = matches.length === 1 ? matches[0] : undefined;
-  if (oldPortId !== newPortId) {
-    if (oldPortId) removeFromGroup(draft.terminationIdsByFarPortId, oldPortId, id);
-    if (newPortId) addToGroup(draft.terminationIdsByFarPortId, newPortId, id);
-    draft.farPortIdByTerminationId.set(id, newPortId);
-  }
+  if (oldPortId !== newPortId) draft.farPortIdByTerminationId.set(id, newPortId);
+  else if (before === after) return;
+  if (before && oldPortId) indexInboundTermination(draft, oldPortId, before, false);
+  if (after && newPortId) indexInboundTermination(draft, newPortId, after, true);
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { Inventory } from './inventory';
 import { normalizeName } from './names';
 import { getPanelPath, getPortPath } from './paths';
+import { listPortEntries } from './portIndex';
 import { type FarEndText, getPortId } from './records';
 
 /** Far-end text together with the port that records it. */
@@ -59,8 +60,8 @@ export function listMatchingPortIds(
   const portIds: string[] = [];
   for (const panelId of inventory.panelIdsByReferenceKey.get(referenceKey ?? '') ?? []) {
     if (isPortNumber) {
-      const port = inventory.ports.get(getPortId(panelId, Number(portKey)));
-      if (port) portIds.push(port.id);
+      const entry = listPortEntries(inventory, panelId)[Number(portKey) - 1];
+      if (entry) portIds.push(entry.port.id);
     } else if (portKey !== '') {
       const labelKeys = inventory.labelKeysByPanelId.get(panelId) ?? [];
       for (let number = 0; (number = labelKeys.indexOf(portKey, number) + 1) > 0;) {

@@ -1,7 +1,7 @@
 import type { ChangeSet } from './changeSet';
 import type { Inventory } from './inventory';
-import { HIERARCHY_TABLES, listCablePortIds, parsePortId, ROOT_ID } from './records';
-import { forEachInBatches, type Task } from './task';
+import { listPortEntries } from './portIndex';
+import { HIERARCHY_TABLES, ROOT_ID } from './records';
 
 /** An object whose identity is a cache key: it is replaced when the records it covers change. */
 export type Revision = object;
@@ -13,28 +13,12 @@ export function getHierarchyRevision(inventory: Inventory): Revision {
 
 /** Covers the ports of `panelId`, with their terminations and patch cables, once they are loaded. */
 export function getPanelRevision(inventory: Inventory, panelId: string): Revision {
-  return inventory.revisionById.get(panelId) ?? inventory.panels.get(panelId) ?? {};
+  return listPortEntries(inventory, panelId);
 }
 
-/** Replaces each `Revision` of `draft` that covers a record in `changeSet`. Loading needs none. */
-export function* updateRevisions(draft: Inventory, changeSet: ChangeSet): Task {
+/** Replaces the hierarchy's `Revision` in `draft` if `changeSet` affects it. Loading needs none. */
+export function updateHierarchyRevision(draft: Inventory, changeSet: ChangeSet): void {
   if (HIERARCHY_TABLES.some((table) => changeSet[table].length > 0)) {
     draft.revisionById.set(ROOT_ID, {});
   }
-
-  const panelIds = new Set<string>();
-  const addPanelOfPort = (portId: string): unknown => panelIds.add(parsePortId(portId).panelId);
-  yield* forEachInBatches(changeSet.ports, ({ before, after = before }) => {
-    if (after) panelIds.add(after.panelId);
-  });
-  yield* forEachInBatches(changeSet.terminations, ({ before, after = before }) => {
-    if (after) addPanelOfPort(after.portId);
-  });
-  yield* forEachInBatches(changeSet.patchCables, ({ before, after }) => {
-    if (before) listCablePortIds(before).forEach(addPanelOfPort);
-    if (after) listCablePortIds(after).forEach(addPanelOfPort);
-  });
-  yield* forEachInBatches(panelIds, (panelId) =>
-    draft.revisionById.set(panelId, draft.panels.get(panelId) && {}),
-  );
 }

@@ -37,6 +37,22 @@ export function* forEachInBatches<Item>(
   }
 }
 
+export function* flatMapInBatches<Item, Result>(
+  items: Iterable<Item>,
+  mapItem: (item: Item) => readonly Result[],
+): Task<Result[]> {
+  const results: Result[] = [];
+  yield* forEachInBatches(items, (item) => {
+    for (const result of mapItem(item)) results.push(result);
+  });
+  return results;
+}
+
+/** Resolves in a later macrotask, so that input and rendering come first. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 export function throwIfCancelled({ signal }: TaskOptions): void {
   if (signal?.aborted) throw new TaskCancelledError();
 }
@@ -63,7 +79,7 @@ export async function runTaskInSlices<Result>(
       progress = step.value ?? progress;
     } while (Date.now() < deadline);
     if (progress !== undefined) options.onProgress?.(progress);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     await options.waitUntilRunnable?.();
   }
 }

@@ -1,9 +1,9 @@
-import { getCableIndex } from './applyChangeSet';
 import type { ChangeSet, RecordChange } from './changeSet';
 import { hasValidPortCount, validateFields } from './fieldRules';
 import { getRecord, type Inventory } from './inventory';
 import { getNameKey, listPortCables, listTerminations } from './lookups';
 import { formatPortTitle, getPortPath } from './paths';
+import { getCableField, getPortEntry } from './portIndex';
 import {
   getParentId,
   getPortId,
@@ -58,8 +58,8 @@ function validateCableEnds(draft: Inventory, cable: PatchCable, reportError: Rep
     const portId = cable[field];
     if (portId === undefined) continue;
     reportError(field, validatePortExists(draft, portId));
-    const holderId = getCableIndex(draft, cable).get(portId);
-    const path = holderId === cable.id ? undefined : getPortPath(draft, portId);
+    const holderId = getPortEntry(draft, portId)?.[getCableField(cable)]?.id;
+    const path = holderId && holderId !== cable.id && getPortPath(draft, portId);
     if (!path) continue;
     const code = cable.status === 'planned' ? 'portAlreadyReserved' : 'portAlreadyPatched';
     reportError(field, { code, portTitle: formatPortTitle(path) }, holderId);
@@ -67,14 +67,15 @@ function validateCableEnds(draft: Inventory, cable: PatchCable, reportError: Rep
 }
 
 /** A changed termination or cable on a removed port is reported on that record instead. */
-function hasUnchangedLink(draft: Inventory, portId: string): boolean {
+function hasUnchangedLink(base: Inventory, draft: Inventory, portId: string): boolean {
   return (
-    listTerminations(draft, portId).some(({ id }) => !draft.terminations.getOwn(id)) ||
-    listPortCables(draft, portId).some(({ id }) => !draft.patchCables.getOwn(id))
+    listTerminations(base, portId).some((record) => draft.terminations.get(record.id) === record) ||
+    listPortCables(base, portId).some((record) => draft.patchCables.get(record.id) === record)
   );
 }
 
 function validateRemovedPorts(
+  base: Inventory,
   draft: Inventory,
   before: Panel,
   after: Panel,
@@ -82,7 +83,7 @@ function validateRemovedPorts(
   if (!hasValidPortCount(after)) return undefined;
   const portNumbers: number[] = [];
   for (let number = after.portCount + 1; number <= before.portCount; number++) {
-    if (hasUnchangedLink(draft, getPortId(after.id, number))) portNumbers.push(number);
+    if (hasUnchangedLink(base, draft, getPortId(after.id, number))) portNumbers.push(number);
   }
   return portNumbers.length > 0 ? { code: 'portsInUse', portNumbers } : undefined;
 }
@@ -92,7 +93,11 @@ function validateRemovedPorts(
  * change set may swap names, positions or cables. Of two changed records that conflict, the later
  * one is reported.
  */
-export function* validateChangeSet(draft: Inventory, changeSet: ChangeSet): Task<RuleViolation[]> {
+export function* validateChangeSet(
+  base: Inventory,
+  draft: Inventory,
+  changeSet: ChangeSet,
+): Task<RuleViolation[]> {
   const violations: RuleViolation[] = [];
   for (const table of TABLE_NAMES) {
     yield* forEachInBatches<RecordChange<InventoryRecord>>(changeSet[table], (change) => {
@@ -104,7 +109,7 @@ export function* validateChangeSet(draft: Inventory, changeSet: ChangeSet): Task
       validateFields(after, reportError);
       if ('name' in after) validateHierarchy(draft, table as HierarchyTable, after, reportError);
       if ('portCount' in after && before) {
-        reportError('portCount', validateRemovedPorts(draft, before as Panel, after));
+        reportError('portCount', validateRemovedPorts(base, draft, before as Panel, after));
       }
       if ('side' in after) reportError('portId', validatePortExists(draft, after.portId));
       if ('fromPortId' in after) validateCableEnds(draft, after, reportError);

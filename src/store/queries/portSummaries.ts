@@ -1,7 +1,7 @@
 import type { Inventory } from '../model/inventory';
-import { getPlannedCable, getPresentCable, getTermination, listPorts } from '../model/lookups';
+import { listPortEntries, type PortEntry } from '../model/portIndex';
 import type { PatchCable, Port } from '../model/records';
-import { listPortLinks } from './trace/listPortLinks';
+import { listEntryLinks } from './trace/listPortLinks';
 
 /** Every field is a primitive or a stored record, so a shallow comparison detects a change. */
 export interface PortSummary {
@@ -15,11 +15,9 @@ export interface PortSummary {
   readonly isReserved: boolean;
 }
 
-function summarizePort(inventory: Inventory, port: Port): PortSummary {
-  const source = getTermination(inventory, port.id, 'source');
-  const destination = getTermination(inventory, port.id, 'destination');
-  const presentCable = getPresentCable(inventory, port.id);
-  const linkedSides = listPortLinks(inventory, port.id).flatMap(({ sides }) => sides);
+function summarizePort(inventory: Inventory, entry: PortEntry): PortSummary {
+  const { port, source, destination, presentCable, plannedCable } = entry;
+  const linkedSides = listEntryLinks(inventory, entry).flatMap(({ sides }) => sides);
   return {
     port,
     caption:
@@ -35,10 +33,10 @@ function summarizePort(inventory: Inventory, port: Port): PortSummary {
     hasSource: !!source || linkedSides.includes('source'),
     hasDestination: !!destination || linkedSides.includes('destination'),
     presentCable,
-    isReserved: !!getPlannedCable(inventory, port.id),
+    isReserved: !!plannedCable,
   };
 }
 
 export function listPortSummaries(inventory: Inventory, panelId: string): PortSummary[] {
-  return listPorts(inventory, panelId).map((port) => summarizePort(inventory, port));
+  return listPortEntries(inventory, panelId).map((entry) => summarizePort(inventory, entry));
 }

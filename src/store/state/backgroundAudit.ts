@@ -1,5 +1,10 @@
 import type { Inventory } from '../model/inventory';
-import { BACKGROUND_TIME_SLICE_MS, runTaskInSlices, TaskCancelledError } from '../model/task';
+import {
+  BACKGROUND_TIME_SLICE_MS,
+  runTaskInSlices,
+  TaskCancelledError,
+  yieldToEventLoop,
+} from '../model/task';
 import { auditInventory } from '../queries/audit/auditInventory';
 import type { Finding } from '../queries/audit/findings';
 import type { InventoryStore } from './InventoryStore';
@@ -13,7 +18,7 @@ export function getAuditFindings(store: InventoryStore): readonly Finding[] | un
 
 async function runAudit(store: InventoryStore, signal: AbortSignal): Promise<void> {
   // The commit or navigation that requested the audit renders first.
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await yieldToEventLoop();
   await store.waitUntilIdle();
   const { inventory, isLoaded } = store.state.getState();
   if (!isLoaded || findingsByInventory.has(inventory)) return;

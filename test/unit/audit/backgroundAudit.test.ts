@@ -21,7 +21,7 @@ async function openAuditedStore() {
   await store.executeCommand(createCopyCommand(site.inventory));
   let currentTime = 0;
   jest.spyOn(Date, 'now').mockImplementation(() => (currentTime += 100));
-  const portReadSpy = jest.spyOn(store.inventory.presentCableIdByPortId, 'get');
+  const portReadSpy = jest.spyOn(store.inventory.portEntriesByPanelId, 'get');
   const correctFirstFinding = () =>
     store.executeCommand((builder) =>
       deleteTermination(builder, site.getPortId('A-1'), 'destination'),

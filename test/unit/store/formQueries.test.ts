@@ -122,7 +122,7 @@ describe('suggestions', () => {
       for (let index = 0; index < rackCount; index++) {
         site.addPanel('A', { rack: `R${index}`, portCount: 144 });
       }
-      const getSpy = jest.spyOn(site.inventory.terminations, 'get');
+      const getSpy = jest.spyOn(site.inventory.portEntriesByPanelId, 'get');
       listSuggestions(site, 'service', '');
       return getSpy.mock.calls.length;
     });
