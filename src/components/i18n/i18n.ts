@@ -18,12 +18,28 @@ declare module 'i18next' {
 
 export const LOCALES = { en, fr, de, it, es, zh, ja };
 
+/**
+ * French, Italian and Spanish have the plural category `many` for exact millions. For a missing
+ * form i18next falls back to English, so this copies each `other` form to `many`.
+ */
+function addManyForms(messages: object): object {
+  const result: Record<string, unknown> = {};
+  for (const [key, value] of Object.entries(messages)) {
+    result[key] = typeof value === 'string' ? value : addManyForms(value);
+    if (key.endsWith('_other')) result[key.replace(/other$/, 'many')] ??= value;
+  }
+  return result;
+}
+
 /** Imports neither React nor Expo, so the CLI and print templates can use it. */
 export const i18n = createInstance();
 
 void i18n.init({
   resources: Object.fromEntries(
-    Object.entries(LOCALES).map(([language, translation]) => [language, { translation }]),
+    Object.entries(LOCALES).map(([language, messages]) => [
+      language,
+      { translation: addManyForms(messages) },
+    ]),
   ),
   lng: 'en',
   fallbackLng: 'en',

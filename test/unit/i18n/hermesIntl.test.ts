@@ -11,6 +11,7 @@ test.each([
   ['en', 1, '1 room'],
   ['fr', 0, '0 local'],
   ['de', 1200, '1.200 Räume'],
+  ['fr-FR', 2_000_000, '2\u202f000\u202f000 locaux'],
 ])('selects the plural form in %s for a count of %d', (lng, count, expectedText) => {
   expect(i18n.t('common.counts.rooms', { lng, count })).toBe(expectedText);
 });

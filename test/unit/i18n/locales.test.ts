@@ -14,7 +14,7 @@ describe.each(LANGUAGES)('locale %s', (language) => {
   const messages = getMessages(language);
 
   test('has the English keys, in its own plural forms', () => {
-    // French, Italian and Spanish use `many` only for exact millions, which fall back to English.
+    // The `many` forms are copied from `other` when the locales load.
     const categories = new Intl.PluralRules(language)
       .resolvedOptions()
       .pluralCategories.filter((category) => category !== 'many');
@@ -34,7 +34,7 @@ describe.each(LANGUAGES)('locale %s', (language) => {
     }
   });
 
-  test.each([0, 1, 2, 500_000])('translates a count of %d', (count) => {
+  test.each([0, 1, 2, 500_000, 1_000_000])('translates a count of %d', (count) => {
     const details = i18n.t('common.counts.ports', { lng: language, count, returnDetails: true });
     expect(details.usedLng).toBe(language);
     expect(details.res).toContain(count.toLocaleString(language));
