@@ -100,15 +100,16 @@ class CsvReader {
       return unquotedText;
     }
     const closingIndex = this.findClosingQuote(openingIndex);
-    if (closingIndex === undefined) {
-      this.reportError({ code: 'unclosedQuote' }, unquotedText);
-      return undefined;
-    }
+    if (closingIndex === undefined)
+      return this.reportError({ code: 'unclosedQuote' }, unquotedText);
     this.position = closingIndex + 1;
     if (this.readUntilCellEnd().trim() === '') {
       return text.slice(openingIndex + 1, closingIndex).replaceAll('""', '"');
     }
     const literalText = text.slice(cellStart, this.position);
+    // A quote on a later line that does not end a cell probably opens one in another row.
+    if (/[\r\n]/.test(literalText))
+      return this.reportError({ code: 'unclosedQuote' }, unquotedText);
     this.reportError({ code: 'textAfterQuote' }, literalText);
     return literalText;
   }
@@ -138,7 +139,7 @@ class CsvReader {
   }
 
   /** Keeps the first error of each row. */
-  private reportError(error: FileError, value?: string): void {
+  private reportError(error: FileError, value?: string): undefined {
     if (this.errors.at(-1)?.line !== this.line) this.errors.push({ line: this.line, value, error });
   }
 }

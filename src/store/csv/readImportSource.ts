@@ -13,6 +13,7 @@ import { createKeywordSet } from './keywords';
 import type { LineError } from './lineErrors';
 import { CSV_DELIMITERS, type CsvRow, type CsvTable, parseCsv } from './parseCsv';
 import { forEachWithProgress, scaleProgress } from './progress';
+import { removeUnclosedTitleQuotes } from './removeUnclosedTitleQuotes';
 import { unescapeText } from './textEscape';
 
 const { findKeyword: findColumn } = createKeywordSet(CSV_COLUMNS);
@@ -29,12 +30,14 @@ function listColumns(row: CsvRow): HeaderColumns {
   return row.cells.map((cell) => (cell === '' ? undefined : findColumn(cell.trim())));
 }
 
+function isHeaderRow(row: CsvRow): boolean {
+  const columns = listColumns(row);
+  return columns.includes('record') && columns.some((column) => column && column !== 'record');
+}
+
 /** Returns the first row that holds `record` and another known column. */
 export function findHeaderRow(rows: readonly CsvRow[]): CsvRow | undefined {
-  return rows.slice(0, HEADER_SEARCH_ROW_COUNT).find((row) => {
-    const columns = listColumns(row);
-    return columns.includes('record') && columns.some((column) => column && column !== 'record');
-  });
+  return rows.slice(0, HEADER_SEARCH_ROW_COUNT).find(isHeaderRow);
 }
 
 /** Returns the delimiter that gives `text` its earliest header row. */
@@ -114,8 +117,9 @@ export function* readImportTable(table: CsvTable): Task<ImportSource> {
 }
 
 /** Reads text in the app's own format. Returns undefined for other text, such as a schedule. */
-export function* readImportText(text: string): Task<ImportSource | undefined> {
-  if (!CELL_CONTENT.test(text)) return { rows: [] };
+export function* readImportText(rawText: string): Task<ImportSource | undefined> {
+  if (!CELL_CONTENT.test(rawText)) return { rows: [] };
+  const text = yield* removeUnclosedTitleQuotes(rawText, isHeaderRow);
   const delimiter = yield* scaleProgress(findDelimiter(text), 0, 0);
   if (delimiter === undefined) return undefined;
   const table = yield* scaleProgress(parseCsv(text, delimiter), 0, 0.5);

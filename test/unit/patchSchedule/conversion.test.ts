@@ -146,12 +146,36 @@ describe('nothing is dropped', () => {
 
   test.each([
     ['Panel,Port\nA,1\n"B,2\nC,3', '3:unclosedQuote'],
+    ['Panel,Port,Outlet\nA,1,"a\nA,2,b\nA,3,"c"\nA,4,d', '2:unclosedQuote'],
     ['Panel,Port', ':noDataRows'],
     ['Name,Age\nKim,30', ':noUsableRow'],
     [joinRows('Panel,Port', 1400, (index) => `P${index},1–144`), ':tooManyPorts'],
     [`Port${',Note'.repeat(200)}\n1`, ':tooManyColumns'],
   ])('refuses a file that cannot be read whole (%#)', (text, error) => {
     expect(importScheduleText(text)).toMatchObject({ errors: [error], panels: [] });
+  });
+});
+
+describe('quotes above the header', () => {
+  test.each([
+    ['no other quote', 'Panel,Port,Outlet\nA,1,a\nA,2,b'],
+    ['a quoted cell', 'Panel;Port;Outlet\nA;1;"a"\nA;2;b'],
+    ['a quoted header', '"Panel","Port","Outlet"\nA,1,a\nA,2,b'],
+    ['an inch mark', 'Panel\tPort\tOutlet\tNotes\nA\t1\ta\t19"\nA\t2\tb'],
+    ['a repeated header', 'Panel,Port,Outlet,Notes\nA,1,a,19"\nPanel,Port,Outlet,Notes\nA,2,b'],
+  ])('ignores an unclosed quote in a title above %s', (_name, text) => {
+    expect(importScheduleText(`"Rack R2\n${text}`)).toMatchObject({
+      traces: ['A-1 > a', 'A-2 > b'],
+      panelPaths: ['Building/Room/R2/A'],
+      skipped: [],
+    });
+  });
+
+  test.each([
+    ['title', '"Fill in each\nrack, panel, port\nbelow"\nPanel,Port,Outlet\nA,1,a'],
+    ['header', '"Cable\nID",Panel,Port,"Wall\noutlet"\nC1,A,1,a'],
+  ])('keeps a quoted %s that has line breaks', (_name, text) => {
+    expect(importScheduleText(text)).toMatchObject({ traces: ['A-1 > a'], skipped: [] });
   });
 });
 

@@ -1,5 +1,6 @@
 import { CSV_DELIMITERS, type CsvRow, type CsvTable, parseCsv } from '../../csv/parseCsv';
 import { scaleProgress } from '../../csv/progress';
+import { removeUnclosedTitleQuotes } from '../../csv/removeUnclosedTitleQuotes';
 import type { Task } from '../../model/task';
 import { HEADER_SEARCH_ROW_COUNT, listFilledCells, scoreHeaderRow } from './scheduleTable';
 
@@ -12,7 +13,8 @@ function scoreRows(rows: readonly CsvRow[]): number {
 }
 
 /** Parses a file's text or pasted cells with the delimiter that gives the best header row. */
-export function* parseScheduleText(text: string): Task<CsvTable> {
+export function* parseScheduleText(rawText: string): Task<CsvTable> {
+  const text = yield* removeUnclosedTitleQuotes(rawText, (row) => scoreHeaderRow(row) >= 2);
   let best = { delimiter: '', score: -1 };
   for (const delimiter of CSV_DELIMITERS) {
     const { rows } = yield* scaleProgress(parseCsv(text.slice(0, SAMPLE_LENGTH), delimiter), 0, 0);
