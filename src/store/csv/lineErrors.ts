@@ -1,4 +1,6 @@
+import { forEachInBatches, type Task } from '../model/task';
 import type { ValidationError } from '../model/validationErrors';
+import { appendToList } from './appendToList';
 
 /** A fault that only a file can have. Components translate it as `csvImport.errors.<code>`. */
 export type FileError =
@@ -7,7 +9,7 @@ export type FileError =
   | { readonly code: 'tooManyRows'; readonly maxRowCount: number }
   | { readonly code: 'rowTooLong'; readonly maxLength: number }
   | { readonly code: 'unclosedQuote' | 'textAfterQuote' | 'duplicateColumn' | 'extraCell' }
-  | { readonly code: 'missingValue' | 'unknownParent' | 'duplicateRow' }
+  | { readonly code: 'missingValue' | 'unknownParent' | 'duplicateRow' | 'struckThrough' }
   | { readonly code: 'unknownValue'; readonly allowedValues: readonly string[] }
   | { readonly code: 'unknownPort' | 'ambiguousPort' | 'invalidTimestamp' | 'ambiguousDate' };
 
@@ -22,4 +24,17 @@ export interface LineError {
   readonly error: ImportError;
   /** The line of the row that this row conflicts with. */
   readonly conflictingLine?: number;
+}
+
+/** Groups by line and sorts the line numbers natively, which avoids one long comparison sort. */
+export function* sortByLine<Item extends Pick<LineError, 'line'>>(
+  errors: Iterable<Item>,
+): Task<Item[]> {
+  const errorsByLine = new Map<number, Item[]>();
+  yield* forEachInBatches(errors, (error) => appendToList(errorsByLine, error.line ?? 0, error));
+  const sortedErrors: Item[] = [];
+  yield* forEachInBatches(Uint32Array.from(errorsByLine.keys()).sort(), (line) => {
+    errorsByLine.get(line)?.forEach((error) => sortedErrors.push(error));
+  });
+  return sortedErrors;
 }

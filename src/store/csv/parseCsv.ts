@@ -12,11 +12,16 @@ const MAX_ROW_LENGTH = 250_000;
 const YIELD_INTERVAL_LENGTH = 8192;
 const LINE_BREAKS = /\r\n?|\n/g;
 
+/** A `full` cell holds its struck-through text, and a `partial` one only its other text. */
+export type Strikethrough = 'full' | 'partial';
+
 export interface CsvRow {
   /** The physical line where the row starts, from 1. */
   readonly line: number;
   /** Not trimmed. */
   readonly cells: readonly string[];
+  /** By cell index. Only a workbook row with formatted text has it. */
+  readonly strikethroughs?: readonly (Strikethrough | undefined)[];
 }
 
 export interface CsvTable {

@@ -84,7 +84,7 @@ export function* readImportTable(table: CsvTable): Task<ImportSource> {
   const rows: ImportRow[] = [];
   const filledUnknownIndexes = new Set<number>();
 
-  yield* forEachWithProgress(table.rows, ({ line, cells: texts }) => {
+  yield* forEachWithProgress(table.rows, ({ line, cells: texts, strikethroughs }) => {
     if (line <= header.line) return;
     const cells: ImportCells = {};
     for (let index = 0; index < texts.length; index++) {
@@ -93,6 +93,9 @@ export function* readImportTable(table: CsvTable): Task<ImportSource> {
       const column = columns[index];
       if (column) {
         cells[column] = unescapeText(column === 'toPort' ? normalizeFarPort(text) : text);
+        if (strikethroughs?.[index] === 'full' && errors.at(-1)?.line !== line) {
+          errors.push({ line, column, value: text, error: { code: 'struckThrough' } });
+        }
       } else if (index < columns.length) {
         filledUnknownIndexes.add(index);
       } else {

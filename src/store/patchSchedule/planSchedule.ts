@@ -1,3 +1,4 @@
+import { sortByLine } from '../csv/lineErrors';
 import { type ImportPlan, planImport } from '../csv/planImport';
 import { scaleProgress } from '../csv/progress';
 import type { CommandContext } from '../model/ChangeSetBuilder';
@@ -32,9 +33,13 @@ function addRejections(rejections: RejectionsByLine, errors: readonly Rejection[
   }
 }
 
-function listInLineOrder(rejections: RejectionsByLine): Rejection[] {
-  const lines = Array.from(Uint32Array.from(rejections.keys()).sort());
-  return lines.flatMap((line) => rejections.get(line) ?? []);
+function listSkippedRows(
+  rejections: RejectionsByLine,
+  struckRows: readonly Rejection[],
+): Task<Rejection[]> {
+  const allRejections: RejectionsByLine = new Map(rejections);
+  addRejections(allRejections, struckRows);
+  return sortByLine(allRejections.values());
 }
 
 /** Plans the Merge of a mapped schedule, without the rows that have errors or touch no panel. */
@@ -52,7 +57,7 @@ export function* planSchedule(
   if (fileErrors.length > 0) return { skippedRows: [], errors: fileErrors };
   const rejections: RejectionsByLine = new Map();
   addRejections(rejections, request.table.errors);
-  const rows = yield* scaleProgress(readScheduleRows(request, rejections), 0, 0.1);
+  const { rows, struckRows } = yield* scaleProgress(readScheduleRows(request, rejections), 0, 0.1);
   const circuits = yield* scaleProgress(
     parseCircuits(inventory, request, rows, rejections),
     0.1,
@@ -68,8 +73,9 @@ export function* planSchedule(
     const rejectionCount = rejections.size;
     const conversion = yield* convertSchedule(inventory, request, circuits, rejections);
     if (rejections.size > rejectionCount) continue;
-    if (conversion.rows.length === 0 && rejections.size > 0) {
-      return { skippedRows: listInLineOrder(rejections), errors: [{ code: 'noUsableRow' }] };
+    const skippedRows = yield* listSkippedRows(rejections, struckRows);
+    if (conversion.rows.length === 0 && skippedRows.length > 0) {
+      return { skippedRows, errors: [{ code: 'noUsableRow' }] };
     }
     const importTask = planImport(inventory, context, { rows: conversion.rows }, { mode: 'merge' });
     const importPlan = yield* scaleProgress(importTask, 0.4, 1);
@@ -80,8 +86,8 @@ export function* planSchedule(
     );
     addRejections(rejections, importPlan.errors);
     if (rejections.size > rejectionCount) continue;
-    const result = { skippedRows: listInLineOrder(rejections), errors: importPlan.errors };
+    const result = { skippedRows, errors: importPlan.errors };
     return importPlan.plan ? { ...result, importPlan, conversion } : result;
   }
-  return { skippedRows: [], errors: listInLineOrder(rejections) };
+  return { skippedRows: [], errors: yield* sortByLine(rejections.values()) };
 }

@@ -70,6 +70,18 @@ test("imports a sheet with a record column in the app's own format", async () =>
   expect(inventory.buildings.listValues()).toMatchObject([{ name: 'HQ' }]);
 });
 
+test('imports hidden rows', async () => {
+  const workbook = createEditedWorkbook((xml) =>
+    xml
+      .replace('<row r="2"', '$& hidden="1"')
+      .replace('</sheetData>', '$&<autoFilter ref="A1:C2"/>'),
+  );
+  expect(await importScheduleBytes(workbook)).toMatchObject({
+    traces: ['A-1 > Desk'],
+    skipped: [],
+  });
+});
+
 test('can be cancelled while it unpacks', async () => {
   const controller = new AbortController();
   const options = {

@@ -1,5 +1,6 @@
 import { normalizeName } from '../../model/names';
 import { END_SIDES, FIELDS_BY_SIDE, type ScheduleField } from '../mapping/scheduleFields';
+import type { RowCells } from './readRowCells';
 import type { RowValues, ScheduleRequest } from './scheduleRequest';
 
 const DITTO_MARK = /^(?:["”〃↑]|''|-"-|同上|ditto|idem|dito)$/i;
@@ -57,6 +58,8 @@ function listFillRules(request: ScheduleRequest): FillRule[] {
 /** Fills location, panel and switch cells that are left empty below their first row. */
 export class FillDownState {
   private readonly previousValues: RowValues = {};
+  /** The fields of `previousValues` that are struck through for the rows below as well. */
+  private readonly struckFields = new Set<ScheduleField>();
   private readonly rules: readonly FillRule[];
 
   constructor(request: ScheduleRequest) {
@@ -66,15 +69,23 @@ export class FillDownState {
   setValue(field: ScheduleField, value: string): void {
     const rule = this.rules.find((other) => other.field === field);
     if (rule) this.rememberValue(rule, value);
+    this.struckFields.delete(field);
   }
 
-  fillValues(values: RowValues): void {
+  fillCells({ values, struckFields }: RowCells): void {
     for (const rule of this.rules) {
       const value = values[rule.field];
       if (value === undefined || DITTO_MARK.test(value)) {
         values[rule.field] = values[rule.portField] ? this.previousValues[rule.field] : '';
+        if (values[rule.field] && this.struckFields.has(rule.field)) struckFields.push(rule.field);
       } else if (value !== '') {
         this.rememberValue(rule, value);
+        // A name that is struck through together with its port cancels only its own row.
+        if (struckFields.includes(rule.field) && !struckFields.includes(rule.portField)) {
+          this.struckFields.add(rule.field);
+        } else {
+          this.struckFields.delete(rule.field);
+        }
       }
     }
   }

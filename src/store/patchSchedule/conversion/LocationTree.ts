@@ -1,3 +1,4 @@
+import { appendToList } from '../../csv/appendToList';
 import type { Inventory } from '../../model/inventory';
 import { DEFAULT_RACK_HEIGHT_RU, HEIGHT_RU_RANGE } from '../../model/limits';
 import { listUnsortedChildren } from '../../model/lookups';
@@ -6,7 +7,6 @@ import { HIERARCHY_TABLES, ROOT_ID } from '../../model/records';
 import type { Task } from '../../model/task';
 import { LOCATION_LEVELS } from '../mapping/scheduleFields';
 import { RejectedRowError } from '../scheduleErrors';
-import { appendToList } from './appendToList';
 import { requireValidText } from './cellRules';
 import type { DefaultNames } from './scheduleRequest';
 

@@ -1,9 +1,9 @@
+import { appendToList } from '../../csv/appendToList';
 import { normalizeName } from '../../model/names';
 import type { Panel, PanelRole, RuPlacement } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import { createPortNameParser, getShortPanelKey, type PortName } from '../cells/portNames';
 import { RejectedRowError } from '../scheduleErrors';
-import { appendToList } from './appendToList';
 import { requireValidText } from './cellRules';
 import {
   type LocationNode,

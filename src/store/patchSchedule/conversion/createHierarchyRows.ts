@@ -1,3 +1,4 @@
+import { appendToList } from '../../csv/appendToList';
 import { HIERARCHY_RECORD_TYPES, PORT_LABEL_DELIMITER } from '../../csv/columns';
 import type { ImportCells, ImportRow } from '../../csv/importSource';
 import { serializeCsvRow } from '../../csv/serializeCsv';
@@ -9,7 +10,6 @@ import { getLastRU, type RuPlacement } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import { isFibreText } from '../cells/portKinds';
 import { type LocationNode, PANEL_DEPTH, RACK_DEPTH } from './LocationTree';
-import { appendToList } from './appendToList';
 import type { PanelRegistry, SchedulePanel } from './PanelRegistry';
 
 const USUAL_RACK_HEIGHTS = [DEFAULT_RACK_HEIGHT_RU, 45, 48, 52];

@@ -1,3 +1,4 @@
+import { appendToList } from '../../csv/appendToList';
 import {
   DEFAULT_NOTATION,
   detectNotation,
@@ -13,7 +14,6 @@ import {
   PORT_FIELDS,
   type ScheduleField,
 } from '../mapping/scheduleFields';
-import { appendToList } from './appendToList';
 import { rejectCell, requireValidText, validateCells } from './cellRules';
 import type { ScheduleRow } from './readScheduleRows';
 import { type RowValues, type ScheduleRequest, takeValue } from './scheduleRequest';

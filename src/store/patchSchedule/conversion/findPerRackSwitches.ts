@@ -1,3 +1,4 @@
+import { appendToList } from '../../csv/appendToList';
 import { getPresentCable, listPorts } from '../../model/lookups';
 import { normalizeName } from '../../model/names';
 import { getPortPath } from '../../model/paths';
@@ -5,7 +6,6 @@ import { getFarPortId } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import { createPortNameParser } from '../cells/portNames';
 import { type LocationNode, type LocationTree, RACK_DEPTH } from './LocationTree';
-import { appendToList } from './appendToList';
 import type { NamedPort } from './parseCircuits';
 
 /** A switch port, and the panel that a row patches it to. */

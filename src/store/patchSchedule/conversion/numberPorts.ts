@@ -1,3 +1,4 @@
+import { appendToList } from '../../csv/appendToList';
 import type { Inventory } from '../../model/inventory';
 import { MAX_PANEL_PORT_COUNT } from '../../model/limits';
 import { listPortCables, listPorts, listTerminations } from '../../model/lookups';
@@ -6,7 +7,6 @@ import { getPortId } from '../../model/records';
 import { isSwitchName } from '../cells/portNames';
 import { RejectedRowError } from '../scheduleErrors';
 import { findChild, RACK_DEPTH } from './LocationTree';
-import { appendToList } from './appendToList';
 import type { PanelRegistry, SchedulePanel, SchedulePort } from './PanelRegistry';
 
 const PANEL_PORT_COUNTS = [24, 48, 72, 96];

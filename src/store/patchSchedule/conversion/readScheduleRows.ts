@@ -1,20 +1,13 @@
+import type { LineError } from '../../csv/lineErrors';
 import type { CsvRow } from '../../csv/parseCsv';
 import { forEachWithProgress } from '../../csv/progress';
-import { unescapeText } from '../../csv/textEscape';
 import { foldAccents } from '../../model/names';
 import type { Task } from '../../model/task';
 import { findEmptyMarker } from '../cells/emptyMarkers';
 import { parseHeading } from '../cells/parseHeading';
-import { normalizePortCell } from '../cells/portNames';
 import { classifyHeader } from '../mapping/classifyHeader';
 import { listSampleCells } from '../mapping/columnProfiles';
-import {
-  LOCATION_LEVELS,
-  PORT_FIELDS,
-  type ScheduleField,
-  type ScheduleTarget,
-  TARGET_LEVELS,
-} from '../mapping/scheduleFields';
+import { LOCATION_LEVELS, type ScheduleTarget, TARGET_LEVELS } from '../mapping/scheduleFields';
 import {
   createRepeatedHeaderTest,
   isPortHeaderRow,
@@ -24,7 +17,8 @@ import {
 import type { RejectionsByLine } from '../scheduleErrors';
 import { TOTAL_ROW_PATTERN } from '../vocabulary/cellWords';
 import { FillDownState } from './FillDownState';
-import { formatNote, type RowValues, type ScheduleRequest } from './scheduleRequest';
+import { readRowCells, type RowCells } from './readRowCells';
+import { getFieldHeader, type RowValues, type ScheduleRequest } from './scheduleRequest';
 
 export interface ScheduleRow {
   readonly line: number;
@@ -36,8 +30,11 @@ export interface ScheduleRow {
   readonly target: ScheduleTarget;
 }
 
-/** In these fields a word such as "spare" is information, and no empty marker. */
-const PROSE_FIELDS = new Set<ScheduleField>(['comment', 'unmapped', 'service', 'status']);
+interface ScheduleRows {
+  readonly rows: ScheduleRow[];
+  /** Unlike a rejection, one of these leaves the side-by-side blocks of its line importable. */
+  readonly struckRows: LineError[];
+}
 
 function getTextShape(text: string): string {
   return text.replace(/\d+/g, '0').replace(/[a-z]/gi, 'a');
@@ -57,8 +54,9 @@ function findThirdPortColumn({ table, mapping }: ScheduleRequest): ScheduleColum
 }
 
 /** Reads rows in order, and keeps what headings and earlier rows say about the rows below them. */
-class RowReader {
+class ScheduleRowReader {
   readonly rows: ScheduleRow[] = [];
+  readonly struckRows: LineError[] = [];
   private target: ScheduleTarget;
   private readonly fillDown: FillDownState;
   private readonly isRepeatedHeader: (row: CsvRow) => boolean;
@@ -66,7 +64,9 @@ class RowReader {
   private readonly hasPanelColumn: boolean;
   private readonly thirdPortColumn?: ScheduleColumn;
   /** A row with one cell that is a section's name if the port numbers start again below it. */
-  private pendingTitle?: { line: number; text: string; values: RowValues };
+  private pendingTitle?: { row: CsvRow; text: string; values: RowValues };
+  /** The line of the current section's heading, if that is struck through. */
+  private struckHeadingLine?: number;
   private sectionStart?: 'named' | 'unnamed';
   /** The line of a header whose columns differ from the mapped ones. */
   private otherHeaderLine?: number;
@@ -94,42 +94,50 @@ class RowReader {
       return;
     }
     if (isPortHeaderRow(row)) this.otherHeaderLine = row.line;
-    const { values, notes, filledCount, firstText } = this.readCells(row);
+    const cells = readRowCells(this.request, row);
+    const { values, notes, filledCount, firstText } = cells;
     if (filledCount === 0) return;
     const isTitle = filledCount === 1 && !this.isPortText(values.port);
-    if (
-      (isTitle || /[:：]/.test(firstText)) &&
-      this.applyHeading(parseHeading(listFilledCells(row)))
-    ) {
-      return;
-    }
+    if ((isTitle || /[:：]/.test(firstText)) && this.applyHeading(row)) return;
+    const { line } = row;
     if (this.otherHeaderLine) {
-      const { line } = row;
       this.rejections.set(line, {
         line,
         code: 'otherHeader',
         conflictingLine: this.otherHeaderLine,
       });
     } else if (firstText !== values.outlet && TOTAL_ROW_PATTERN.test(foldAccents(firstText))) {
-      this.rejectRow(row.line, firstText);
+      this.rejectRow(line, firstText);
     } else if (isTitle) {
       this.rejectPendingTitle();
-      this.pendingTitle = { line: row.line, text: firstText, values };
+      this.pendingTitle = { row, text: firstText, values };
     } else {
       this.startSection(values);
-      this.fillDown.fillValues(values);
-      this.rows.push({ line: row.line, values, notes, target: this.target });
+      this.fillDown.fillCells(cells);
+      if (this.skipStruckRow(line, cells)) return;
+      this.rows.push({ line, values, notes, target: this.target });
       this.rejectThirdPanel(row);
     }
   }
 
   rejectPendingTitle(): void {
-    if (this.pendingTitle) this.rejectRow(this.pendingTitle.line, this.pendingTitle.text);
+    if (this.pendingTitle) this.rejectRow(this.pendingTitle.row.line, this.pendingTitle.text);
     this.pendingTitle = undefined;
   }
 
   private rejectRow(line: number, value: string): void {
     this.rejections.set(line, { line, value, code: 'noPanel' });
+  }
+
+  /** Adds the row to `struckRows` and returns true if it or its heading is struck through. */
+  private skipStruckRow(line: number, { values, struckFields }: RowCells): boolean {
+    const field = struckFields.includes('port') ? 'port' : struckFields[0];
+    if (!field && !this.struckHeadingLine) return false;
+    const location = field
+      ? { column: getFieldHeader(this.request, field), value: values[field] }
+      : { conflictingLine: this.struckHeadingLine };
+    this.struckRows.push({ line, ...location, error: { code: 'struckThrough' } });
+    return true;
   }
 
   private rejectThirdPanel({ line, cells }: CsvRow): void {
@@ -148,49 +156,18 @@ class RowReader {
     );
   }
 
-  /** An empty marker becomes an empty string, which unlike an absent value is not filled down. */
-  private readCells({ cells }: CsvRow): Pick<ScheduleRow, 'values' | 'notes'> & {
-    filledCount: number;
-    firstText: string;
-  } {
-    const result = {
-      values: {} as RowValues,
-      notes: [] as string[],
-      filledCount: 0,
-      firstText: '',
-    };
-    this.request.table.columns.forEach((column, index) => {
-      const field = this.request.mapping.fields[index] ?? 'unmapped';
-      const text = unescapeText(cells[column.cellIndex]?.trim() ?? '');
-      if (text === '') return;
-      // A panel X or a rack NA is a name.
-      const isCode =
-        text.length <= 2 && /^[A-Z]+$/.test(text) && /building|room|rack|panel/i.test(field);
-      const marker = isCode ? undefined : findEmptyMarker(text);
-      const isEmpty = marker === 'noValue' || (marker && !PROSE_FIELDS.has(field));
-      if (!isEmpty) {
-        result.filledCount++;
-        result.firstText ||= text;
-      }
-      if (field === 'ignored') return;
-      if (field !== 'unmapped') {
-        result.values[field] = isEmpty
-          ? ''
-          : PORT_FIELDS.includes(field)
-            ? normalizePortCell(text)
-            : text;
-      } else if (!isEmpty) {
-        result.notes.push(formatNote(column.header, text));
-      }
-    });
-    return result;
+  private setHeading(row: CsvRow | undefined): void {
+    this.struckHeadingLine = row?.strikethroughs?.includes('full') ? row.line : undefined;
+    this.pendingTitle = undefined;
   }
 
-  /** Returns false if `names` is empty. */
-  private applyHeading(names: ScheduleTarget): boolean {
+  /** Returns false if `row` names no rack, panel or switch. */
+  private applyHeading(row: CsvRow): boolean {
+    const names = parseHeading(listFilledCells(row));
     // A room alone groups outlets; the rack's room comes with a rack or a panel.
     if (!names.rack && !names.panel && !names.switch) return false;
     this.rejectPendingTitle();
+    this.setHeading(row);
     this.target = { ...this.target, ...names };
     for (const level of TARGET_LEVELS)
       if (names[level]) this.fillDown.setValue(level, names[level]);
@@ -206,7 +183,7 @@ class RowReader {
       const level = LOCATION_LEVELS.find((other) => title?.values[other] && !values[other]);
       if (title && level) {
         this.fillDown.setValue(level, title.text);
-        this.pendingTitle = undefined;
+        this.setHeading(title.row);
       } else if (
         !this.hasPanelColumn &&
         this.sectionStart !== 'named' &&
@@ -217,7 +194,7 @@ class RowReader {
           ...this.target,
           panel: title?.text ?? `${baseName} (${++this.sectionCount})`,
         };
-        this.pendingTitle = undefined;
+        this.setHeading(title?.row);
       }
     }
     this.rejectPendingTitle();
@@ -230,9 +207,9 @@ class RowReader {
 export function* readScheduleRows(
   request: ScheduleRequest,
   rejections: RejectionsByLine,
-): Task<ScheduleRow[]> {
-  const reader = new RowReader(request, rejections);
+): Task<ScheduleRows> {
+  const reader = new ScheduleRowReader(request, rejections);
   yield* forEachWithProgress(request.table.rows, (row) => reader.readRow(row));
   reader.rejectPendingTitle();
-  return reader.rows;
+  return { rows: reader.rows, struckRows: reader.struckRows };
 }

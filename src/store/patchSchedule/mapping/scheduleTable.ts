@@ -130,12 +130,19 @@ function* stackBlocks(
   const width = headers.length > MAX_COLUMN_COUNT ? undefined : findBlockWidth(headers);
   if (!width) return [headers, rows];
   const firstEnd = headers.findIndex(Boolean) + width;
-  const padding = headers.slice(0, firstEnd - width);
   const stackedRows: CsvRow[] = [];
   for (let end = firstEnd; end - width < headers.length; end += width) {
-    yield* forEachInBatches(rows, ({ line, cells: allCells }) => {
-      const blockCells = allCells.slice(end === firstEnd ? 0 : end - width, end);
-      const row = { line, cells: end === firstEnd ? blockCells : [...padding, ...blockCells] };
+    const start = end === firstEnd ? 0 : end - width;
+    const moveBlock = <Item>(items: readonly Item[], emptyItem: Item): Item[] =>
+      Array<Item>(firstEnd - (end - start))
+        .fill(emptyItem)
+        .concat(items.slice(start, end));
+    yield* forEachInBatches(rows, ({ line, cells, strikethroughs }) => {
+      const row = {
+        line,
+        cells: moveBlock(cells, ''),
+        strikethroughs: strikethroughs && moveBlock(strikethroughs, undefined),
+      };
       if (listFilledCells(row).length > 0) stackedRows.push(row);
     });
   }

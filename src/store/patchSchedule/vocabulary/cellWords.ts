@@ -50,6 +50,12 @@ export const ABSENT_CABLE_WORDS = `n no false unpatched not-patched disconnected
   non non-brassé non-brassée débrassé retiré déposé nein nicht-gepatcht ungepatcht entfernt
   non-permutato scollegato rimosso sin-parchear desconectado retirado 否 未跳线 已拆除 撤去済み 撤去済`;
 
+/** Words that start a remark on a struck-through value, and so are not its replacement. */
+export const REMOVAL_REMARK_WORDS = `removed decommissioned disconnected unpatched moved gone dead
+  faulty abandoned old retiré déposé débrassé déplacé supprimé entfernt abgebaut stillgelegt defekt
+  umgezogen rimosso dismesso scollegato spostato guasto retirado eliminado desconectado movido
+  已拆除 拆除 废弃 撤去 撤去済み 撤去済 移設 廃止`;
+
 export const LENGTH_UNIT_WORDS = {
   m: 'm mt mtr metre metres meter meters metro metri metros 米 メートル',
   cm: 'cm centimetre centimetres centimeter centimeters zentimeter 厘米 センチ',

@@ -7,18 +7,14 @@ export interface NumberFormat {
   readonly suffix: string;
 }
 
-const BUILT_IN_FORMAT_CODES = [['2', '0.00']] as const;
 const FORMAT_CODE_PATTERN = /^((?:"[^"]*"|\\.|[ -])*)#*(0+)(?:\.(0+))?((?:"[^"]*"|\\.|[ -])*)$/;
-
-function readAttribute(tag: string, name: string): string {
-  return new RegExp(`\\s${name}=(["'])(.*?)\\1`).exec(tag)?.[2] ?? '';
-}
 
 function unquoteLiteral(literal: string): string {
   return literal.replace(/"([^"]*)"|\\(.)/g, '$1$2');
 }
 
-function parseFormatCode(code: string): NumberFormat | undefined {
+/** Returns undefined for other kinds of format. */
+export function parseFormatCode(code: string): NumberFormat | undefined {
   const [, prefix = '', integerZeros, fractionZeros = '', suffix = ''] =
     FORMAT_CODE_PATTERN.exec(code.replace(/&quot;/g, '"')) ?? [];
   if (!integerZeros) return undefined;
@@ -28,19 +24,6 @@ function parseFormatCode(code: string): NumberFormat | undefined {
     fractionDigitCount: fractionZeros.length,
     suffix: unquoteLiteral(suffix),
   };
-}
-
-/** Returns the format of each cell style, by style index; undefined for other kinds of format. */
-export function listNumberFormats(stylesXml: string): (NumberFormat | undefined)[] {
-  const codesById = new Map<string, string>(BUILT_IN_FORMAT_CODES);
-  // The length limit bounds the text that a format can add to each cell.
-  for (const [tag] of stylesXml.matchAll(/<(?:\w+:)?numFmt\s[^<>]{0,120}>/g)) {
-    codesById.set(readAttribute(tag, 'numFmtId'), readAttribute(tag, 'formatCode'));
-  }
-  const [, cellStylesXml = ''] = stylesXml.split(/<\/?(?:\w+:)?cellXfs\b/);
-  return Array.from(cellStylesXml.matchAll(/<(?:\w+:)?xf\b[^<>]*>/g), ([tag]) =>
-    parseFormatCode(codesById.get(readAttribute(tag, 'numFmtId')) ?? ''),
-  );
 }
 
 /** A spreadsheet shows 15 significant digits, which hides the rounding errors of formulas. */

@@ -11,15 +11,19 @@ import {
   type TaskOptions,
 } from '../../model/task';
 import type { ScheduleError } from '../scheduleErrors';
-import { formatGeneralNumber, listNumberFormats } from './numberFormats';
+import { listCellStyles } from './cellStyles';
+import { formatGeneralNumber } from './numberFormats';
+import { markStruckCell, markTextRuns, parseMarkedRow } from './strikethrough';
 import {
+  type CellAddress,
   type CellRange,
   countSpannedCells,
   exposeErrorValues,
   exposeFormattedNumbers,
   listMergedRanges,
   listSheetPaths,
-  splitAtRows,
+  listStruckCells,
+  splitXml,
 } from './worksheetXml';
 import { concatChunks, packEntries, readEntrySizes, unpackEntries } from './zipArchive';
 
@@ -55,25 +59,37 @@ function formatCell(value: unknown): string {
     : value.toISOString().slice(0, 16).replace('T00:00', '').replace('T', ' ');
 }
 
-function* convertSheetData(data: SheetData, mergedRanges: readonly CellRange[]): Task<CsvRow[]> {
+interface SheetFormatting {
+  readonly struckCells: readonly CellAddress[];
+  readonly mergedRanges: readonly CellRange[];
+}
+
+function* convertSheetData(data: SheetData, formatting?: SheetFormatting): Task<CsvRow[]> {
   const rows: string[][] = [];
-  const filledRows: CsvRow[] = [];
-  yield* forEachInBatches(data, (values) => {
-    const cells = values.map(formatCell);
-    rows.push(cells);
-    if (cells.some(Boolean)) filledRows.push({ line: rows.length, cells });
+  yield* forEachInBatches(data, (values) => rows.push(values.map(formatCell)));
+  yield* forEachInBatches(formatting?.struckCells ?? [], ({ column, row }) => {
+    const cells = rows[row - 1] ?? [];
+    const text = cells[column - 1];
+    if (text) cells[column - 1] = markStruckCell(text);
   });
-  yield* forEachInBatches(mergedRanges, ({ column, firstRow, lastRow }) => {
+  // A row that has only the lower part of a merged range stays empty.
+  const filledRows: CsvRow[] = [];
+  yield* forEachInBatches(rows.entries(), ([index, cells]) => {
+    if (cells.some(Boolean)) filledRows.push({ line: index + 1, cells });
+  });
+  yield* forEachInBatches(formatting?.mergedRanges ?? [], ({ column, firstRow, lastRow }) => {
     const text = rows[firstRow - 1]?.[column - 1];
     if (text) rows.slice(firstRow, lastRow).forEach((cells) => (cells[column - 1] = text));
   });
-  return filledRows;
+  const parsedRows: CsvRow[] = [];
+  yield* forEachInBatches(filledRows, (row) => parsedRows.push(parseMarkedRow(row)));
+  return parsedRows;
 }
 
 interface RepackedWorkbook {
   readonly archive: Uint8Array;
   /** By sheet index. */
-  readonly mergedRanges: readonly CellRange[][];
+  readonly formattings: readonly (SheetFormatting | undefined)[];
 }
 
 /**
@@ -89,25 +105,30 @@ function* repackWorkbook(bytes: Uint8Array): Task<RepackedWorkbook | ScheduleErr
   const entries = yield* scaleProgress(unpackEntries(bytes, sizesByPath), 0, 0.3);
   const readBytes = (path: string): Uint8Array => concatChunks(entries.get(path) ?? []);
   const readText = (path: string): string => strFromU8(readBytes(path));
-  const formats = listNumberFormats(readText('xl/styles.xml'));
+  const styles = listCellStyles(readText('xl/styles.xml'));
   const paths = listSheetPaths(readText('xl/workbook.xml'), readText('xl/_rels/workbook.xml.rels'));
-  const mergedRanges: CellRange[][] = [];
+  const formattingsByPath = new Map<string, SheetFormatting>();
   let cellCount = 0;
   for (const path of entries.keys()) {
     const xml = yield* scaleProgress(decodeUtf8(readBytes(path)), 0.3, 0.3);
     if (xml === undefined) return { code: 'damagedWorkbook' };
-    if (!xml.includes('sheetData')) continue;
+    if (!xml.includes('sheetData') && !xml.includes('rPr')) continue;
     cellCount += yield* countSpannedCells(xml);
     if (!(cellCount <= MAX_CELL_COUNT)) return { code: 'tooManyCells', limit: MAX_CELL_COUNT };
-    if (paths.includes(path)) mergedRanges[paths.indexOf(path)] = listMergedRanges(xml);
+    const struckCells: CellAddress[] = [];
     const chunks: Uint8Array[] = [];
-    for (const rowsXml of splitAtRows(xml)) {
-      chunks.push(strToU8(exposeErrorValues(exposeFormattedNumbers(rowsXml, formats))));
+    for (const xmlPart of splitXml(xml)) {
+      for (const address of listStruckCells(xmlPart, styles)) struckCells.push(address);
+      chunks.push(
+        strToU8(markTextRuns(exposeErrorValues(exposeFormattedNumbers(xmlPart, styles)))),
+      );
       yield;
     }
     entries.set(path, chunks);
+    formattingsByPath.set(path, { struckCells, mergedRanges: listMergedRanges(xml) });
   }
-  return { archive: yield* packEntries(entries), mergedRanges };
+  const formattings = paths.map((path) => formattingsByPath.get(path));
+  return { archive: yield* packEntries(entries), formattings };
 }
 
 /**
@@ -124,7 +145,7 @@ export async function readWorkbook(
     if ('code' in workbook) return { error: workbook };
     const sheets: Sheet[] = [];
     for (const [index, { sheet, data }] of (await readXlsxFile(workbook.archive)).entries()) {
-      const task = convertSheetData(data ?? [], workbook.mergedRanges[index] ?? []);
+      const task = convertSheetData(data ?? [], workbook.formattings[index]);
       const rows = await runTaskInSlices(task, options);
       if (rows.length > 0) sheets.push({ name: sheet, rows, errors: [] });
     }

@@ -1,10 +1,17 @@
 // read-excel-file reports neither a sheet's size before it allocates it, nor merged cells, error
-// values or number formats. These functions read them from the XML.
+// values or cell styles. These functions read them from the XML.
 
 import { forEachInBatches, type Task } from '../../model/task';
-import { applyNumberFormat, type NumberFormat } from './numberFormats';
+import type { CellStyle } from './cellStyles';
+import { applyNumberFormat } from './numberFormats';
 
 const MIN_CHUNK_LENGTH = 64 * 1024;
+
+/** One-based. */
+export interface CellAddress {
+  readonly column: number;
+  readonly row: number;
+}
 
 /** One-based, with inclusive bounds. */
 export interface CellRange {
@@ -17,12 +24,17 @@ function parseColumnLetters(letters: string): number {
   return Array.from(letters).reduce((column, letter) => column * 26 + letter.charCodeAt(0) - 64, 0);
 }
 
-/** Yields consecutive parts of `sheetXml`, none of which splits a cell. */
-export function* splitAtRows(sheetXml: string): Generator<string> {
-  for (let start = 0; start < sheetXml.length;) {
-    const index = sheetXml.indexOf('row>', start + MIN_CHUNK_LENGTH);
-    const end = index < 0 ? sheetXml.length : index + 'row>'.length;
-    yield sheetXml.slice(start, end);
+function getCellStyle(cellTag: string, styles: readonly CellStyle[]): CellStyle | undefined {
+  return styles[Number(/\ss=["'](\d+)/.exec(cellTag)?.[1])];
+}
+
+/** Yields consecutive parts of `xml`, none of which splits a row or a shared string. */
+export function* splitXml(xml: string): Generator<string> {
+  const closingTags = /(?:row|si)>/g;
+  for (let start = 0; start < xml.length;) {
+    closingTags.lastIndex = start + MIN_CHUNK_LENGTH;
+    const end = closingTags.test(xml) ? closingTags.lastIndex : xml.length;
+    yield xml.slice(start, end);
     start = end;
   }
 }
@@ -42,15 +54,12 @@ export function* countSpannedCells(sheetXml: string): Task<number> {
   return Math.max(rowCount * columnCount, lastRowNumber);
 }
 
-/** Makes a number that is displayed as `1.10` or `007` a text cell. `formats` is by style index. */
-export function exposeFormattedNumbers(
-  sheetXml: string,
-  formats: readonly (NumberFormat | undefined)[],
-): string {
+/** Makes a number that is displayed as `1.10` or `007` a text cell. */
+export function exposeFormattedNumbers(sheetXml: string, styles: readonly CellStyle[]): string {
   return sheetXml.replace(
     /(<(?:\w+:)?c\s[^<>]*[^<>/])(>\s*(?:<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?\s*)?<(?:\w+:)?v>)(\d[^<]*)/g,
     (cellXml, openingTag: string, innerXml: string, value: string) => {
-      const format = formats[Number(/\ss=["'](\d+)/.exec(openingTag)?.[1])];
+      const format = getCellStyle(openingTag, styles)?.numberFormat;
       if (!format || /\st=["'][^n]/.test(openingTag)) return cellXml;
       const untypedTag = openingTag.replace(/\st=["']n["']/, '');
       return `${untypedTag} t="str"${innerXml}${applyNumberFormat(Number(value), format)}`;
@@ -61,6 +70,18 @@ export function exposeFormattedNumbers(
 /** Makes `#REF!` a text cell. As an empty cell it would be filled from the row above. */
 export function exposeErrorValues(sheetXml: string): string {
   return sheetXml.replace(/(<(?:\w+:)?c\s[^<>]*?\bt=)["']e["']/g, '$1"str"');
+}
+
+/** Returns the cells with content whose font is struck through. */
+export function listStruckCells(sheetXml: string, styles: readonly CellStyle[]): CellAddress[] {
+  if (!styles.some(({ isStruck }) => isStruck)) return [];
+  const openingTags = sheetXml.match(/<(?:\w+:)?c\s[^<>]*[^<>/]>/g) ?? [];
+  return openingTags
+    .filter((tag) => getCellStyle(tag, styles)?.isStruck)
+    .map((tag) => {
+      const [, letters = '', row] = /\sr\s*=\s*["']([A-Z]+)(\d+)/.exec(tag) ?? [];
+      return { column: parseColumnLetters(letters), row: Number(row) };
+    });
 }
 
 /** Returns the first column of each merged range. */
