@@ -97,11 +97,11 @@ export class RandomInput {
   }
 
   pickId(mapName: TableName | 'pendingCables') {
-    return this.pickItem(this.inventory[mapName].listOwnKeys()) ?? 'missing';
+    return this.pickItem<{ id: string }>(this.inventory[mapName].listValues())?.id ?? 'missing';
   }
 
   pickPatchedPortId() {
-    const portIds = this.inventory.ports.listOwnKeys();
+    const portIds = this.inventory.ports.listValues().map(({ id }) => id);
     return this.pickItem(portIds.filter((id) => getPresentCable(this.inventory, id))) ?? 'missing';
   }
 

@@ -49,7 +49,7 @@ export function* planChanges(
   yield* synchronizePorts(builder);
 
   const plan = yield* applyEdits(builder);
-  const violations = yield* validateChangeSet(plan.base, plan.draft, plan.changeSet);
+  const violations = yield* validateChangeSet(builder, plan.draft, plan.changeSet);
   if (violations.length > 0) return { status: 'invalid', violations };
   const rewriteCount = yield* preserveLinks(builder, plan.draft, shouldPreserveLink);
   return rewriteCount > 0 ? yield* applyEdits(builder) : plan;

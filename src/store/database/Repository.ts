@@ -13,8 +13,8 @@ import { migrateDatabase } from './migrate';
 import {
   deleteRecords,
   insertRecords,
-  readRecordBatch,
-  type RecordBatch,
+  readRowBatch,
+  type RowBatch,
   splitIntoBatches,
 } from './recordTables';
 import type { SqlDriver } from './SqlDriver';
@@ -62,8 +62,8 @@ export class Repository {
     return this.driver.closeConnection();
   }
 
-  readRecordBatch(table: TableName, afterId: string): Promise<RecordBatch> {
-    return wrapStorageErrors('readFailed', () => readRecordBatch(this.driver, table, afterId));
+  readRowBatch(table: TableName, afterId: string): Promise<RowBatch> {
+    return wrapStorageErrors('readFailed', () => readRowBatch(this.driver, table, afterId));
   }
 
   readPatches(entryId: number): Promise<TablePatch[]> {

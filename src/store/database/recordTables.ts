@@ -82,31 +82,42 @@ export async function deleteRecords(
   ]);
 }
 
-export interface RecordBatch {
-  readonly records: InventoryRecord[];
-  /** The `afterId` of the next batch, or undefined at the end of the table. */
-  readonly nextAfterId?: string;
+export interface RowBatch {
+  /** An array with the column values of each row. */
+  readonly rowsJson: string;
+  /** The `afterId` of the next batch, or null at the end of the table. */
+  readonly nextAfterId: string | null;
 }
 
-/** Reads up to `ROWS_PER_BATCH` records whose IDs sort after `afterId`. */
-export async function readRecordBatch(
+/** Returns the SQL for the `RowBatch` of the rows that meet `condition`, after a bound ID. */
+export function buildBatchQuery(table: TableName, condition: string = 'TRUE'): string {
+  return `SELECT json_group_array(json_array(${TABLE_COLUMNS[table].join()})) AS rowsJson,
+      iif(count(*) = ${ROWS_PER_BATCH}, max(id), NULL) AS nextAfterId
+    FROM (SELECT * FROM ${table} WHERE id > ? AND ${condition} ORDER BY id LIMIT ${ROWS_PER_BATCH})`;
+}
+
+/** Reads the rows after `afterId`, except ports without a label, which follow from their panel. */
+export async function readRowBatch(
   driver: SqlDriver,
   table: TableName,
   afterId: string,
-): Promise<RecordBatch> {
+): Promise<RowBatch> {
+  const sql = buildBatchQuery(table, table === 'ports' ? 'label NOT NULL' : undefined);
+  const [batch] = await driver.queryRows<RowBatch>(sql, [afterId]);
+  if (!batch) throw new Error(`the aggregate query on table ${table} returned no row`);
+  return batch;
+}
+
+export function parseRowBatch<Table extends TableName>(
+  table: Table,
+  { rowsJson }: RowBatch,
+): RecordTypes[Table][] {
   const columns: readonly string[] = TABLE_COLUMNS[table];
-  const [result] = await driver.queryRows<{ rowsJson: string; lastId: string }>(
-    `SELECT json_group_array(json_array(${columns.join()})) AS rowsJson, max(id) AS lastId
-     FROM (SELECT * FROM ${table} WHERE id > ? ORDER BY id LIMIT ${ROWS_PER_BATCH})`,
-    [afterId],
-  );
-  const rows = JSON.parse(result?.rowsJson ?? '[]') as unknown[][];
-  const records = rows.map((row) => {
+  return (JSON.parse(rowsJson) as unknown[][]).map((row) => {
     const record: Record<string, unknown> = {};
     columns.forEach((column, index) => {
       if (row[index] !== null) record[column] = row[index];
     });
-    return record as unknown as InventoryRecord;
+    return record as unknown as RecordTypes[Table];
   });
-  return { records, nextAfterId: rows.length === ROWS_PER_BATCH ? result?.lastId : undefined };
 }

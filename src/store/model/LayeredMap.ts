@@ -66,6 +66,11 @@ export class LayeredMap<Value> {
   }
 }
 
+/** Adds `amount` to the count under `key`. A count of zero is not stored. */
+export function addToCount(counts: LayeredMap<number>, key: string, amount: number): void {
+  counts.set(key, (counts.get(key) ?? 0) + amount || undefined);
+}
+
 /** An index from a key to a set of record IDs. */
 export type GroupIndex = LayeredMap<Set<string>>;
 

@@ -1,6 +1,6 @@
 import type { ChangeSet, RecordChange } from './changeSet';
-import { createDraft, type Inventory } from './inventory';
-import { addToGroup, type LayeredMap, removeFromGroup } from './LayeredMap';
+import { createDraft, type Inventory, MAPPED_TABLES } from './inventory';
+import { addToCount, addToGroup, type LayeredMap, removeFromGroup } from './LayeredMap';
 import { getNameKey, listPorts } from './lookups';
 import { normalizeName } from './names';
 import { getCableField, getWritableEntry, putPortEntry, removePortEntry } from './portIndex';
@@ -47,10 +47,15 @@ function indexPatchCable(target: Inventory, cable: PatchCable, isAdded: boolean)
     const entry = getWritableEntry(target, portId);
     if (entry) entry[field] = isAdded ? (entry[field] ?? cable) : undefined;
     if (cable.status === 'planned') continue;
-    const { panelId } = parsePortId(portId);
-    const patchedCount = (target.patchedCountByPanelId.get(panelId) ?? 0) + (isAdded ? 1 : -1);
-    target.patchedCountByPanelId.set(panelId, patchedCount || undefined);
+    const panelId = entry?.port.panelId ?? parsePortId(portId).panelId;
+    addToCount(target.patchedCountByPanelId, panelId, isAdded ? 1 : -1);
   }
+}
+
+function countNetAdditions(changes: readonly RecordChange<InventoryRecord>[]): number {
+  let count = 0;
+  for (const { before, after } of changes) count += (after ? 1 : 0) - (before ? 1 : 0);
+  return count;
 }
 
 /** Removes all old index entries before adding any new one, so that records can swap keys. */
@@ -83,6 +88,9 @@ export function* applyChangeSet(
   draft: Inventory = createDraft(base),
 ): Task<Inventory> {
   for (const table of TABLE_NAMES) {
+    addToCount(draft.recordCountByTable, table, countNetAdditions(changeSet[table]));
+  }
+  for (const table of MAPPED_TABLES) {
     const records: LayeredMap<InventoryRecord> = draft[table];
     yield* forEachInBatches<RecordChange<InventoryRecord>>(changeSet[table], ({ id, after }) =>
       records.set(id, after),

@@ -1,18 +1,23 @@
 import { type GroupIndex, LayeredMap } from './LayeredMap';
-import type { MutablePortEntry } from './portIndex';
-import { type RecordTypes, TABLE_NAMES, type TableName } from './records';
+import type { PortIndex } from './portIndex';
+import { createPortTables, type PortTables, type RecordTable } from './portTables';
+import { HIERARCHY_TABLES, type RecordTypes, type TableName } from './records';
 import type { Task } from './task';
 
-type Tables = { readonly [Table in TableName]: LayeredMap<RecordTypes[Table]> };
+/** The tables that have a map of their own. The `PortIndex` stores the other two. */
+export const MAPPED_TABLES = [...HIERARCHY_TABLES, 'patchCables'] as const;
 
-interface Indexes {
+type MappedTables = {
+  readonly [Table in (typeof MAPPED_TABLES)[number]]: LayeredMap<RecordTypes[Table]>;
+};
+
+interface InventoryMaps extends MappedTables, PortIndex {
+  readonly recordCountByTable: LayeredMap<number>;
   readonly childIdsByParentId: GroupIndex;
   /** Keyed by `getNameKey`. */
   readonly childIdByNameKey: LayeredMap<string>;
   /** Normalized port labels in port order, up to the last labelled port of the panel. */
   readonly labelKeysByPanelId: LayeredMap<readonly string[]>;
-  /** Port N is at index N - 1, so that reading a whole panel takes one lookup. */
-  readonly portEntriesByPanelId: LayeredMap<MutablePortEntry[]>;
   /** The `planned` and `plannedRemoval` cables, by ID. */
   readonly pendingCables: LayeredMap<RecordTypes['patchCables']>;
   readonly patchedCountByPanelId: LayeredMap<number>;
@@ -28,10 +33,11 @@ interface Indexes {
  * All records, in memory, with their indexes. Each commit publishes a new `Inventory` object,
  * usually over the same maps, so an older object must not be read after a commit.
  */
-export type Inventory = Tables & Indexes;
+export type Inventory = InventoryMaps & PortTables;
 
-const MAP_NAMES = [
-  ...TABLE_NAMES,
+export const MAP_NAMES = [
+  ...MAPPED_TABLES,
+  'recordCountByTable',
   'childIdsByParentId',
   'childIdByNameKey',
   'labelKeysByPanelId',
@@ -42,15 +48,15 @@ const MAP_NAMES = [
   'terminationIdsByReferenceKey',
   'farPortIdByTerminationId',
   'revisionById',
-] as const satisfies readonly (keyof Inventory)[];
+] as const satisfies readonly (keyof InventoryMaps)[];
 
 /** Above this many written keys, a draft is published as new maps instead of merged in place. */
 const MAX_IN_PLACE_KEY_COUNT = 20_000;
 
-function buildInventory(createMap: (mapName: keyof Inventory) => unknown): Inventory {
-  return Object.fromEntries(
-    MAP_NAMES.map((mapName) => [mapName, createMap(mapName)]),
-  ) as unknown as Inventory;
+function buildInventory(createMap: (mapName: keyof InventoryMaps) => unknown): Inventory {
+  const entries = MAP_NAMES.map((mapName) => [mapName, createMap(mapName)]);
+  const maps = Object.fromEntries(entries) as InventoryMaps;
+  return { ...maps, ...createPortTables(maps) };
 }
 
 export function createInventory(): Inventory {
@@ -84,7 +90,7 @@ export function getRecord<Table extends TableName>(
   table: Table,
   id: string | undefined,
 ): RecordTypes[Table] | undefined {
-  const tables: Tables = inventory;
+  const tables: { [Name in TableName]: RecordTable<RecordTypes[Name]> } = inventory;
   return id === undefined ? undefined : tables[table].get(id);
 }
 
@@ -102,7 +108,7 @@ export function getRecords<Table extends TableName>(
   return records;
 }
 
-/** Returns the size of `table` in a committed inventory, in constant time. */
+/** Returns the size of `table` in constant time. */
 export function countRecords(inventory: Inventory, table: TableName): number {
-  return inventory[table].ownKeyCount;
+  return inventory.recordCountByTable.get(table) ?? 0;
 }

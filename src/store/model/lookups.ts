@@ -1,6 +1,6 @@
 import { getRecord, getRecords, type Inventory } from './inventory';
 import { compareByName, normalizeName } from './names';
-import { getPortEntry, listPortEntries } from './portIndex';
+import { getPortEntry, listEntryTerminations, listPortEntries } from './portIndex';
 import {
   type HierarchyTable,
   type Panel,
@@ -66,8 +66,7 @@ export function getTermination(
 
 /** Returns the terminations recorded on `portId`, source first. */
 export function listTerminations(inventory: Inventory, portId: string): Termination[] {
-  const entry = getPortEntry(inventory, portId);
-  return [entry?.source, entry?.destination].filter((termination) => termination !== undefined);
+  return listEntryTerminations(getPortEntry(inventory, portId));
 }
 
 /** Returns the terminations of other ports whose far-end text resolves to `portId`. */

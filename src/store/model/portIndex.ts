@@ -1,8 +1,15 @@
-import type { Inventory } from './inventory';
-import { parsePortId, type PatchCable, type Port, type Termination } from './records';
+import type { LayeredMap } from './LayeredMap';
+import {
+  getPortId,
+  type Panel,
+  parsePortId,
+  type PatchCable,
+  type Port,
+  type Termination,
+} from './records';
 
 /** An element of `portEntriesByPanelId`. Only the layer that owns its array may change it. */
-export interface MutablePortEntry {
+interface MutablePortEntry {
   port: Port;
   source: Termination | undefined;
   destination: Termination | undefined;
@@ -17,20 +24,42 @@ export interface MutablePortEntry {
 /** A port with every record that is attached to it. */
 export type PortEntry = Readonly<MutablePortEntry>;
 
+/** The part of the `Inventory` that stores ports and terminations, and indexes cables by port. */
+export interface PortIndex {
+  /** Port N is at index N - 1, so that reading a whole panel takes one lookup. */
+  readonly portEntriesByPanelId: LayeredMap<MutablePortEntry[]>;
+}
+
 const NO_ENTRIES: readonly PortEntry[] = [];
 
 /** Returns the entries of `panelId` in number order. The array is replaced when one changes. */
-export function listPortEntries(inventory: Inventory, panelId: string): readonly PortEntry[] {
+export function listPortEntries(inventory: PortIndex, panelId: string): readonly PortEntry[] {
   return inventory.portEntriesByPanelId.get(panelId) ?? NO_ENTRIES;
 }
 
-export function getPortEntry(inventory: Inventory, portId: string): PortEntry | undefined {
+export function getPortEntry(inventory: PortIndex, portId: string): PortEntry | undefined {
   const { panelId, number } = parsePortId(portId);
   return inventory.portEntriesByPanelId.get(panelId)?.[number - 1];
 }
 
+/** Returns the terminations recorded on the port of `entry`, source first. */
+export function listEntryTerminations(entry: PortEntry | undefined): Termination[] {
+  return [entry?.source, entry?.destination].filter((termination) => termination !== undefined);
+}
+
 export function getCableField({ status }: PatchCable): 'presentCable' | 'plannedCable' {
   return status === 'planned' ? 'plannedCable' : 'presentCable';
+}
+
+function createEntry(port: Port): MutablePortEntry {
+  return {
+    port,
+    source: undefined,
+    destination: undefined,
+    presentCable: undefined,
+    plannedCable: undefined,
+    inboundTerminations: undefined,
+  };
 }
 
 function copyEntry(entry: PortEntry): MutablePortEntry {
@@ -39,7 +68,7 @@ function copyEntry(entry: PortEntry): MutablePortEntry {
 }
 
 /** The first write of `draft` to a panel copies its entries from the base. */
-function getWritableEntries(draft: Inventory, panelId: string): MutablePortEntry[] {
+function getWritableEntries(draft: PortIndex, panelId: string): MutablePortEntry[] {
   let entries = draft.portEntriesByPanelId.getOwn(panelId);
   if (!entries) {
     entries = listPortEntries(draft, panelId).map(copyEntry);
@@ -49,7 +78,7 @@ function getWritableEntries(draft: Inventory, panelId: string): MutablePortEntry
 }
 
 /** Returns undefined for a port that `draft` lacks, which only an invalid record can refer to. */
-export function getWritableEntry(draft: Inventory, portId: string): MutablePortEntry | undefined {
+export function getWritableEntry(draft: PortIndex, portId: string): MutablePortEntry | undefined {
   const { panelId, number } = parsePortId(portId);
   const index = draft.portEntriesByPanelId;
   const entries =
@@ -57,22 +86,25 @@ export function getWritableEntry(draft: Inventory, portId: string): MutablePortE
   return entries?.[number - 1];
 }
 
+/** Gives `panel`, which has no entries yet, its ports without labels. */
+export function addUnlabelledPorts(draft: PortIndex, { id: panelId, portCount }: Panel): void {
+  const entries: MutablePortEntry[] = [];
+  for (let number = 1; number <= portCount; number++) {
+    entries.push(createEntry({ id: getPortId(panelId, number), panelId, number }));
+  }
+  if (portCount > 0) draft.portEntriesByPanelId.set(panelId, entries);
+}
+
 /** Adds or replaces `port`, and keeps the records that are attached to it. */
-export function putPortEntry(draft: Inventory, port: Port): void {
+export function putPortEntry(draft: PortIndex, port: Port): void {
   const entries = getWritableEntries(draft, port.panelId);
-  const entry = (entries[port.number - 1] ??= {
-    port,
-    source: undefined,
-    destination: undefined,
-    presentCable: undefined,
-    plannedCable: undefined,
-    inboundTerminations: undefined,
-  });
-  entry.port = port;
+  const entry = entries[port.number - 1];
+  if (entry) entry.port = port;
+  else entries[port.number - 1] = createEntry(port);
 }
 
 /** A panel's ports are numbered without gaps, so removing one removes all that follow it. */
-export function removePortEntry(draft: Inventory, { panelId, number }: Port): void {
+export function removePortEntry(draft: PortIndex, { panelId, number }: Port): void {
   if (number === 1) draft.portEntriesByPanelId.set(panelId, undefined);
   else if (number <= listPortEntries(draft, panelId).length) {
     getWritableEntries(draft, panelId).length = number - 1;
@@ -80,7 +112,7 @@ export function removePortEntry(draft: Inventory, { panelId, number }: Port): vo
 }
 
 export function indexInboundTermination(
-  draft: Inventory,
+  draft: PortIndex,
   farPortId: string,
   termination: Termination,
   isAdded: boolean,

@@ -141,6 +141,10 @@ export function getTerminationId(portId: string, side: TerminationSide): string 
   return side === 'source' ? `${portId}s` : `${portId}d`;
 }
 
+export function parseTerminationId(id: string): Pick<Termination, 'portId' | 'side'> {
+  return { portId: id.slice(0, -1), side: id.endsWith('s') ? 'source' : 'destination' };
+}
+
 export function getOppositeSide(side: TerminationSide): TerminationSide {
   return side === 'source' ? 'destination' : 'source';
 }

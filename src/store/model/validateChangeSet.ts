@@ -1,4 +1,5 @@
 import type { ChangeSet, RecordChange } from './changeSet';
+import type { ChangeSetBuilder } from './ChangeSetBuilder';
 import { hasValidPortCount, validateFields } from './fieldRules';
 import { getRecord, type Inventory } from './inventory';
 import { getNameKey, listPortCables, listTerminations } from './lookups';
@@ -67,34 +68,36 @@ function validateCableEnds(draft: Inventory, cable: PatchCable, reportError: Rep
 }
 
 /** A changed termination or cable on a removed port is reported on that record instead. */
-function hasUnchangedLink(base: Inventory, draft: Inventory, portId: string): boolean {
+function hasUnchangedLink(builder: ChangeSetBuilder, portId: string): boolean {
+  const { inventory } = builder;
   return (
-    listTerminations(base, portId).some((record) => draft.terminations.get(record.id) === record) ||
-    listPortCables(base, portId).some((record) => draft.patchCables.get(record.id) === record)
+    listTerminations(inventory, portId).some(
+      (link) => builder.get('terminations', link.id) === link,
+    ) ||
+    listPortCables(inventory, portId).some((link) => builder.get('patchCables', link.id) === link)
   );
 }
 
 function validateRemovedPorts(
-  base: Inventory,
-  draft: Inventory,
+  builder: ChangeSetBuilder,
   before: Panel,
   after: Panel,
 ): ValidationError | undefined {
   if (!hasValidPortCount(after)) return undefined;
   const portNumbers: number[] = [];
   for (let number = after.portCount + 1; number <= before.portCount; number++) {
-    if (hasUnchangedLink(base, draft, getPortId(after.id, number))) portNumbers.push(number);
+    if (hasUnchangedLink(builder, getPortId(after.id, number))) portNumbers.push(number);
   }
   return portNumbers.length > 0 ? { code: 'portsInUse', portNumbers } : undefined;
 }
 
 /**
- * Applies every rule to the records that `changeSet` writes. `draft` is the final state, so a
- * change set may swap names, positions or cables. Of two changed records that conflict, the later
- * one is reported.
+ * Applies every rule to the records in `changeSet`, the result of `builder`. `draft` is the final
+ * state, so a change set may swap names, positions or cables. Of two changed records that conflict,
+ * the later one is reported.
  */
 export function* validateChangeSet(
-  base: Inventory,
+  builder: ChangeSetBuilder,
   draft: Inventory,
   changeSet: ChangeSet,
 ): Task<RuleViolation[]> {
@@ -109,7 +112,7 @@ export function* validateChangeSet(
       validateFields(after, reportError);
       if ('name' in after) validateHierarchy(draft, table as HierarchyTable, after, reportError);
       if ('portCount' in after && before) {
-        reportError('portCount', validateRemovedPorts(base, draft, before as Panel, after));
+        reportError('portCount', validateRemovedPorts(builder, before as Panel, after));
       }
       if ('side' in after) reportError('portId', validatePortExists(draft, after.portId));
       if ('fromPortId' in after) validateCableEnds(draft, after, reportError);

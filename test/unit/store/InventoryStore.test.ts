@@ -6,6 +6,7 @@ import {
   EMPTY_HISTORY,
   MAX_HISTORY_PATCH_SIZE,
 } from '../../../src/store/model/history';
+import { MAP_NAMES } from '../../../src/store/model/inventory';
 import { DEFAULT_SETTINGS } from '../../../src/store/model/settings';
 import { TestSite } from '../../support/TestSite';
 import { createCopyCommand, listAllRecords, openTestStore } from '../../support/testStore';
@@ -33,7 +34,9 @@ test('a change set of many batches is stored, loaded and undone whole', async ()
   expect(restarted.inventory.ports.listValues()).toHaveLength(21_600);
   await restarted.undoEntry(entry.id);
   // The revision of the hierarchy is the only entry that outlives its records.
-  expect(Object.values(restarted.inventory).flatMap((map) => map.listOwnKeys())).toEqual(['root']);
+  expect(MAP_NAMES.flatMap((mapName) => restarted.inventory[mapName].listOwnKeys())).toEqual([
+    'root',
+  ]);
 });
 
 test('the second of two concurrent saves validates against the first', async () => {

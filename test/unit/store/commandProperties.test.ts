@@ -5,7 +5,7 @@ import en from '../../../src/components/i18n/locales/en.json';
 import { IMPORT_MODES, planImport } from '../../../src/store/csv/planImport';
 import { readImportText } from '../../../src/store/csv/readImportSource';
 import { getRedoEntry, getUndoEntry } from '../../../src/store/model/history';
-import type { Inventory } from '../../../src/store/model/inventory';
+import { type Inventory, MAP_NAMES } from '../../../src/store/model/inventory';
 import type { LayeredMap } from '../../../src/store/model/LayeredMap';
 import { runTask } from '../../../src/store/model/task';
 import { searchInventory } from '../../../src/store/queries/search/searchInventory';
@@ -63,7 +63,7 @@ function listSortedEntries(map: LayeredMap<unknown>) {
 
 /** Returns the contents of every table and index, and the results of the search index. */
 function describeInventory(inventory: Inventory) {
-  const maps = Object.entries(inventory).map(([mapName, map]) => [mapName, listSortedEntries(map)]);
+  const maps = MAP_NAMES.map((mapName) => [mapName, listSortedEntries(inventory[mapName])]);
   const searchResults = RANDOM_NAMES.map((name) => searchInventory(inventory, name));
   // Revisions are cache keys that exist only after an edit; `searchResults` depends on them.
   return { ...Object.fromEntries(maps), revisionById: undefined, searchResults };
