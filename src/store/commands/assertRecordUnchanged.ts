@@ -1,5 +1,5 @@
 import { getRecord, type Inventory } from '../model/inventory';
-import { listChangedFields } from '../model/normalizeRecord';
+import { hasSameContent } from '../model/normalizeRecord';
 import type { InventoryRecord, TableName } from '../model/records';
 import { RejectedCommandError } from '../model/validationErrors';
 
@@ -15,11 +15,7 @@ export function assertRecordUnchanged(
   expected: InventoryRecord | undefined,
 ): void {
   const stored = getRecord(inventory, table, id);
-  const isUnchanged =
-    stored && expected
-      ? listChangedFields(expected, stored).every((field: string) => field === 'updatedAt')
-      : stored === expected;
-  if (isUnchanged) return;
+  if (stored && expected ? hasSameContent(expected, stored) : stored === expected) return;
   const code = stored ? 'recordChanged' : 'recordMissing';
   throw new RejectedCommandError({ table, recordId: id, field: 'id', error: { code } });
 }

@@ -1,6 +1,6 @@
 import type { ChangeSet, RecordChange } from './changeSet';
 import { getRecord, type Inventory } from './inventory';
-import { listChangedFields, normalizeRecord } from './normalizeRecord';
+import { hasSameContent, listChangedFields, normalizeRecord } from './normalizeRecord';
 import { mapTables, type RecordTypes, type TableName } from './records';
 import { RejectedCommandError } from './validationErrors';
 
@@ -66,9 +66,7 @@ export class ChangeSetBuilder {
       updatedAt: this.currentTime,
     };
     const after = this.put(table, { ...fields, ...timestamps } as unknown as RecordTypes[Table]);
-    const isUnchanged =
-      before && listChangedFields(before, after).every((field) => field === 'updatedAt');
-    return isUnchanged ? this.put(table, before) : after;
+    return before && hasSameContent(before, after) ? this.put(table, before) : after;
   }
 
   /** Removes a record. `planChanges` removes everything that depends on it. */

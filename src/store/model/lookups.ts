@@ -8,7 +8,6 @@ import {
   type Port,
   type RecordTypes,
   type Termination,
-  TERMINATION_SIDES,
   type TerminationSide,
 } from './records';
 
@@ -32,6 +31,13 @@ export function listChildren<Table extends HierarchyTable>(
   parentId: string,
 ): RecordTypes[Table][] {
   return listUnsortedChildren(inventory, table, parentId).sort(compareByName);
+}
+
+/** Returns the panels of `rackId` from the top down. */
+export function listRackPanels(inventory: Inventory, rackId: string): Panel[] {
+  return listUnsortedChildren(inventory, 'panels', rackId).sort(
+    (left, right) => right.ruPosition - left.ruPosition,
+  );
 }
 
 export function findChildByName<Table extends HierarchyTable>(

@@ -58,3 +58,11 @@ export function listChangedFields<Stored extends InventoryRecord>(
   for (const field in before) if (!(field in after)) changedFields.push(field);
   return changedFields;
 }
+
+/** Returns whether two normalized records differ in `updatedAt` at most. */
+export function hasSameContent<Stored extends InventoryRecord>(
+  before: Stored,
+  after: Stored,
+): boolean {
+  return listChangedFields(before, after).every((field) => field === 'updatedAt');
+}

@@ -1,5 +1,5 @@
 import { getRecords, type Inventory } from './inventory';
-import { listChildren, listUnsortedChildren } from './lookups';
+import { listChildren, listRackPanels } from './lookups';
 import type { Building, HierarchyTable, Panel, Rack, RecordTypes, Room } from './records';
 import { flatMapInBatches, type Task } from './task';
 
@@ -31,10 +31,6 @@ export function* listLocations(inventory: Inventory, recordId: string): Task<Loc
 /** Returns the panel `recordId` or those within it: by `listLocations`, each rack from the top. */
 export function* listPanelsInReadingOrder(inventory: Inventory, recordId: string): Task<Panel[]> {
   const { racks } = yield* listLocations(inventory, recordId);
-  const panels = yield* flatMapInBatches(racks, ({ id }) =>
-    listUnsortedChildren(inventory, 'panels', id).sort(
-      (left, right) => right.ruPosition - left.ruPosition,
-    ),
-  );
+  const panels = yield* flatMapInBatches(racks, ({ id }) => listRackPanels(inventory, id));
   return getRecords(inventory, 'panels', [recordId]).concat(panels);
 }

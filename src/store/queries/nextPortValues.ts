@@ -1,5 +1,5 @@
 import type { Inventory } from '../model/inventory';
-import { getPlannedCable, getPresentCable, listPorts } from '../model/lookups';
+import { listPortEntries } from '../model/portIndex';
 import { parsePortId, type PatchStatus, type Termination } from '../model/records';
 import { getNextIdentifier, getNextStrandPair } from '../model/sequence';
 
@@ -11,10 +11,10 @@ export function findNextFreePortId(
   excludedPortId?: string,
 ): string | undefined {
   const { panelId, number } = parsePortId(portId);
-  return listPorts(inventory, panelId)
+  return listPortEntries(inventory, panelId)
     .slice(number)
-    .filter(({ id }) => id !== excludedPortId && !getPresentCable(inventory, id))
-    .find(({ id }) => status !== 'planned' || !getPlannedCable(inventory, id))?.id;
+    .filter(({ port, presentCable }) => port.id !== excludedPortId && !presentCable)
+    .find(({ plannedCable }) => status !== 'planned' || !plannedCable)?.port.id;
 }
 
 type CountedField = 'device' | 'devicePort' | 'cableId' | 'strandPair' | 'port';

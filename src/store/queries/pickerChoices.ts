@@ -1,12 +1,7 @@
 import type { Inventory } from '../model/inventory';
-import {
-  getPlannedCable,
-  getPresentCable,
-  listChildren,
-  listPorts,
-  listUnsortedChildren,
-} from '../model/lookups';
+import { listChildren, listRackPanels } from '../model/lookups';
 import { listPathRecords } from '../model/paths';
+import { listPortEntries } from '../model/portIndex';
 import {
   HIERARCHY_TABLES,
   type HierarchyRecord,
@@ -22,9 +17,7 @@ export function listLocationChoices(
   parentId: string,
 ): HierarchyRecord[] {
   if (table !== 'panels') return listChildren(inventory, table, parentId);
-  return listUnsortedChildren(inventory, table, parentId)
-    .filter(({ portCount }) => portCount > 0)
-    .sort((left, right) => right.ruPosition - left.ruPosition);
+  return listRackPanels(inventory, parentId).filter(({ portCount }) => portCount > 0);
 }
 
 /** Descends from `recordId` through levels with one choice, to at most `maxDepth` path records. */
@@ -52,9 +45,9 @@ export function listPortChoices(
 ): PortChoice[] {
   const omitIgnoredCable = (cable: PatchCable | undefined): PatchCable | undefined =>
     cable?.id === ignoredCableId ? undefined : cable;
-  return listPorts(inventory, panelId).map((port) => ({
+  return listPortEntries(inventory, panelId).map(({ port, presentCable, plannedCable }) => ({
     port,
-    presentCable: omitIgnoredCable(getPresentCable(inventory, port.id)),
-    plannedCable: omitIgnoredCable(getPlannedCable(inventory, port.id)),
+    presentCable: omitIgnoredCable(presentCable),
+    plannedCable: omitIgnoredCable(plannedCable),
   }));
 }

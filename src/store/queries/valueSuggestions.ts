@@ -1,7 +1,7 @@
 import type { Inventory } from '../model/inventory';
-import { listPortCables, listPorts, listTerminations } from '../model/lookups';
 import { foldAccents } from '../model/names';
 import { listPathRecords } from '../model/paths';
+import { listPortEntries } from '../model/portIndex';
 import { type PatchCable, ROOT_ID, type Termination } from '../model/records';
 
 type CablingRecord = Termination | PatchCable;
@@ -52,18 +52,20 @@ function sampleNearbyValues(
   for (const [index, scopeId] of scopeIds.entries()) {
     let visitCount = 0;
     for (const recordId of iterateSubtreeIds(inventory, scopeId, scopeIds[index - 1])) {
-      const ports = listPorts(inventory, recordId);
-      for (const { id } of ports) {
+      const entries = listPortEntries(inventory, recordId);
+      for (const entry of entries) {
         for (const record of [
-          ...listTerminations(inventory, id),
-          ...listPortCables(inventory, id),
+          entry.source,
+          entry.destination,
+          entry.presentCable,
+          entry.plannedCable,
         ]) {
-          const text = VALUE_READERS[source](record);
+          const text = record && VALUE_READERS[source](record);
           if (text && text.length <= MAX_SUGGESTION_LENGTH) valuesByRecord.set(record, text);
         }
       }
       if (valuesByRecord.size >= MAX_SAMPLED_VALUE_COUNT) return valuesByRecord.values();
-      visitCount += 1 + ports.length;
+      visitCount += 1 + entries.length;
       if (visitCount >= MAX_SCOPE_VISIT_COUNT) break;
     }
   }
