@@ -5,6 +5,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IMPORT_MODES, type ImportMode } from '../../store/csv/planImport';
 import { runTaskInSlices } from '../../store/model/task';
+import {
+  type ImportContents,
+  readTextContents,
+} from '../../store/patchSchedule/readImportContents';
 import { useServices } from '../../store/services/useServices';
 import { Screen } from '../navigation/Screen';
 import { OperationProgress } from '../progress/OperationProgress';
@@ -21,7 +25,7 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { showToast } from '../ui/Toast';
 import { FileRow } from './FileRow';
 import { ImportPreview } from './ImportPreview';
-import { type ImportContents, readPickedFile, readTextContents } from './readPickedFile';
+import { readPickedFile } from './readPickedFile';
 
 interface LoadedFile {
   readonly name: string;

@@ -2,7 +2,7 @@ import { parseDecimal } from '../model/numbers';
 import { MAX_PANEL_PORT_COUNT, isIntegerInRange } from '../model/limits';
 import type { Task } from '../model/task';
 import { CSV_COLUMNS, type CsvColumn } from './columns';
-import { decodeUtf8, validateFileSize } from './decodeFile';
+import { decodeFile } from './decodeFile';
 import {
   createRejectedSource,
   type ImportCells,
@@ -131,9 +131,7 @@ export function* readImportText(rawText: string): Task<ImportSource | undefined>
 
 /** Reads a file that must be in the app's own format. Every fault is in the result's `errors`. */
 export function* readImportBytes(bytes: Uint8Array): Task<ImportSource> {
-  const sizeError = validateFileSize(bytes.length);
-  if (sizeError) return createRejectedSource(sizeError);
-  const text = yield* decodeUtf8(bytes);
-  if (text === undefined) return createRejectedSource({ code: 'notUtf8' });
+  const text = yield* decodeFile(bytes);
+  if (typeof text !== 'string') return createRejectedSource(text);
   return (yield* readImportText(text)) ?? createRejectedSource({ code: 'missingHeader' });
 }

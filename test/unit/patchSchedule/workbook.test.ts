@@ -1,4 +1,5 @@
 import { zipSync } from 'fflate';
+import { MAX_FILE_BYTE_COUNT } from '../../../src/store/csv/decodeFile';
 import { TaskCancelledError } from '../../../src/store/model/task';
 import {
   MAX_UNPACKED_MEGABYTES,
@@ -131,6 +132,11 @@ test.each([
   ],
   ['a truncated sheet', () => createEditedWorkbook((xml) => xml.slice(0, -60)), 'damagedWorkbook'],
   ['an encrypted workbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'protectedWorkbook'],
+  [
+    'a workbook past the file size limit',
+    () => zipSync({ 'xl/media/image1.png': new Uint8Array(MAX_FILE_BYTE_COUNT) }, { level: 0 }),
+    'fileTooLarge',
+  ],
   [
     'a workbook past the unpacked limit',
     () => zipSync({ [SHEET_PATH]: new Uint8Array(MAX_UNPACKED_MEGABYTES * 1024 * 1024 + 1) }),
