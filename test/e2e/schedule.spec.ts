@@ -88,6 +88,23 @@ test('suggests a sheet of a workbook, and imports the one that the user picks', 
   expect(text).not.toContain('PP-G');
 });
 
+test('lists a struck-through row of a workbook, and imports the others', async ({ app }) => {
+  const rows = [
+    ['Panel', 'Port', 'Outlet'],
+    ['PP-A', 1, 'Kiosk'].map((struck) => ({ struck })),
+    ['PP-A', 2, 'Lobby'],
+  ];
+  await app.openEmptyApp();
+  await previewFile(app, createWorkbook({ name: 'Ports', rows }), { name: 'site.xlsx' });
+  await app.tapButton('Continue');
+  await app.page.getByRole('checkbox', { name: 'Skip 1 row' }).click();
+  await expect(app.getText('Line 2: Port "1": Struck through in the workbook')).toBeVisible();
+  await finishImport(app);
+  const text = await exportCsv(app);
+  expect(text).toContain('Lobby');
+  expect(text).not.toContain('Kiosk');
+});
+
 test('remembers a changed header row and mapping after a restart', async ({ app }) => {
   const createSchedule = (outlet: string) =>
     `Rack,Survey 12\nPaneel,Poort,Aansluiting\nX,4,${outlet}\n`;

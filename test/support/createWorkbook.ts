@@ -16,8 +16,9 @@ export type WorkbookCell =
   | { runs: readonly TextRun[]; isInline?: boolean }
   | { format: (typeof NUMBER_FORMATS)[number]; value: number };
 
-export interface WorkbookSheet {
+interface WorkbookSheet {
   name: string;
+  state?: 'visible' | 'hidden';
   rows: readonly (readonly WorkbookCell[])[];
   /** As in `A2:A5`. */
   mergedRanges?: readonly string[];
@@ -105,7 +106,8 @@ export function createWorkbookEntries(sheets: readonly WorkbookSheet[]) {
     ],
   ] as const;
   const sheetTags = sheets.map(
-    ({ name }, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index}"/>`,
+    ({ name, state = 'visible' }, index) =>
+      `<sheet name="${name}" state="${state}" sheetId="${index + 1}" r:id="rId${index}"/>`,
   );
   const relationshipTags = parts.map(
     ([type, target], index) =>

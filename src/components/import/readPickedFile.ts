@@ -1,7 +1,10 @@
 import { validateFileSize } from '../../store/csv/decodeFile';
 import { createRejectedSource } from '../../store/csv/importSource';
-import { runTaskInSlices, type TaskOptions } from '../../store/model/task';
-import { createReadTask, type ImportContents } from '../../store/patchSchedule/readImportContents';
+import type { TaskOptions } from '../../store/model/task';
+import {
+  type ImportContents,
+  readImportContents,
+} from '../../store/patchSchedule/readImportContents';
 import type { PickedFile } from '../../store/services/Services';
 
 /** Reads `file`, unless it is too large. A file that cannot be used gives contents with an error. */
@@ -13,5 +16,5 @@ export async function readPickedFile(
   if (sizeError) return createRejectedSource(sizeError);
   const bytes = await file.readBytes().catch(console.warn);
   if (!bytes) return createRejectedSource({ code: 'unreadableFile' });
-  return runTaskInSlices(await createReadTask(bytes, options), options);
+  return readImportContents(bytes, options);
 }

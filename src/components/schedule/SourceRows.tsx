@@ -4,7 +4,7 @@ import {
   HEADER_SEARCH_ROW_COUNT,
   listFilledCells,
   NO_HEADER_INDEX,
-} from '../../store/patchSchedule/mapping/scheduleTable';
+} from '../../store/patchSchedule/mapping/headerRows';
 import type { Sheet } from '../../store/patchSchedule/workbook/readWorkbook';
 import { formatList, joinDetails } from '../i18n/formatters';
 import { abbreviateValue } from '../import/formatLineError';

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HIERARCHY_RECORD_TYPES } from '../../store/csv/columns';
 import { countRecords } from '../../store/model/inventory';
 import { listPathRecords } from '../../store/model/paths';
 import type { HierarchyTable } from '../../store/model/records';
@@ -7,10 +8,7 @@ import {
   listTargetLevels,
   type ScheduleDraft,
 } from '../../store/patchSchedule/mapping/createScheduleDraft';
-import {
-  LOCATION_LEVELS,
-  type ScheduleTarget,
-} from '../../store/patchSchedule/mapping/scheduleFields';
+import type { ScheduleTarget } from '../../store/patchSchedule/mapping/scheduleFields';
 import { useInventoryState } from '../../store/state/hooks';
 import { LocationPicker } from '../picker/LocationPicker';
 import { Caption, SectionHeading } from '../ui/AppText';
@@ -44,7 +42,7 @@ export function TargetFields({ draft, onChange }: TargetFieldsProps): ReactEleme
     const recordId = await selectRecord(title, table);
     if (!recordId) return;
     const entries = listPathRecords(inventory, recordId).map(({ name }, depth) => [
-      LOCATION_LEVELS[depth],
+      HIERARCHY_RECORD_TYPES[depth],
       name,
     ]);
     onChange(Object.fromEntries(entries));

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import {
   CABLE_FIELDS,
   END_FIELDS,
-  type EndField,
   FIELDS_BY_SIDE,
   OUTLET_FIELDS,
   type ScheduleField,
@@ -55,17 +54,13 @@ const LABEL_KEYS = {
   ignored: 'schedule.fields.ignored',
 } as const satisfies Record<NearField, string>;
 
-function isFarField(field: ScheduleField): field is `far.${EndField}` {
-  return field.startsWith('far.');
-}
-
 function formatFieldName(t: TFunction, field: ScheduleField): string {
   return t(LABEL_KEYS[field.replace('far.', '') as NearField]);
 }
 
 export function formatField(t: TFunction, field: ScheduleField): string {
   const name = formatFieldName(t, field);
-  return isFarField(field) ? t('schedule.farField', { name }) : name;
+  return field.startsWith('far.') ? t('schedule.farField', { name }) : name;
 }
 
 /** Shows every field in groups, with `value` selected. Resolves with undefined on Cancel. */

@@ -2,13 +2,13 @@ import type { ImportRow } from '../csv/importSource';
 import type { Inventory } from '../model/inventory';
 import { forEachInBatches, type Task } from '../model/task';
 import { isFibreText } from './cells/portKinds';
+import type { Circuit } from './conversion/circuit';
 import { createHierarchyRows } from './conversion/createHierarchyRows';
 import { linkCircuits, type LinkedCircuit } from './conversion/linkCircuits';
 import { LinkRowWriter } from './conversion/LinkRowWriter';
 import { LocationTree } from './conversion/LocationTree';
 import { numberPorts } from './conversion/numberPorts';
 import { PanelRegistry, type SchedulePanel } from './conversion/PanelRegistry';
-import type { Circuit } from './conversion/parseCircuits';
 import type { ScheduleRequest } from './conversion/scheduleRequest';
 import { collectRejection, type RejectionsByLine } from './scheduleErrors';
 

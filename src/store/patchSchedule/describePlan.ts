@@ -16,7 +16,7 @@ import type { SchedulePlan } from './planSchedule';
 /** Circuits are looked for in this many of the first ports, which may all be empty. */
 const MAX_TRACED_PORT_COUNT = 200;
 
-export interface CircuitPreview {
+interface CircuitPreview {
   readonly line: number;
   readonly rackPath: RackPath;
   readonly hopNames: readonly string[];

@@ -4,9 +4,8 @@ import type { Inventory } from '../model/inventory';
 import { runTask } from '../model/task';
 import type { DefaultNames } from './conversion/scheduleRequest';
 import { createScheduleDraft } from './mapping/createScheduleDraft';
-import { parseScheduleText } from './mapping/parseScheduleText';
 import { planSchedule, type SchedulePlan } from './planSchedule';
-import { createReadTask } from './readImportContents';
+import { readImportContents } from './readImportContents';
 import { suggestSheetIndex } from './workbook/suggestSheetIndex';
 
 export const ENGLISH_DEFAULT_NAMES: DefaultNames = {
@@ -26,7 +25,7 @@ export async function planScheduleImport(
   context: CommandContext,
   bytes: Uint8Array,
 ): Promise<SchedulePlan> {
-  const contents = runTask(await createReadTask(bytes));
+  const contents = await readImportContents(bytes, { timeSliceMs: Infinity });
   if ('error' in contents) return { skippedRows: [], errors: [contents.error] };
   if ('rows' in contents) {
     const importPlan = runTask(planImport(inventory, context, contents, { mode: 'merge' }));

@@ -29,16 +29,16 @@ function* readWorkbookContents(workbook: WorkbookResult): Task<ImportContents> {
   return exportSheet ? yield* readImportTable(exportSheet) : workbook;
 }
 
-/**
- * Unpacks a CSV, TSV or .xlsx file if it is a workbook, and returns the task that reads its
- * contents. A file that cannot be used gives contents with an error.
- */
-export async function createReadTask(
+/** Reads a CSV, TSV or .xlsx file. A file that cannot be used gives contents with an error. */
+export async function readImportContents(
   bytes: Uint8Array,
   options?: TaskOptions,
-): Promise<Task<ImportContents>> {
-  // Some Android document providers report a size of 0. `readTextBytes` reports the size error.
-  return isWorkbook(bytes) && !validateFileSize(bytes.length)
+): Promise<ImportContents> {
+  // Some Android document providers report a size of 0, which passes the check before reading.
+  const sizeError = validateFileSize(bytes.length);
+  if (sizeError) return createRejectedSource(sizeError);
+  const task = isWorkbook(bytes)
     ? readWorkbookContents(await readWorkbook(bytes, options))
     : readTextBytes(bytes);
+  return runTaskInSlices(task, options);
 }

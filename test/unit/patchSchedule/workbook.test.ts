@@ -1,10 +1,8 @@
 import { zipSync } from 'fflate';
 import { MAX_FILE_BYTE_COUNT } from '../../../src/store/csv/decodeFile';
 import { TaskCancelledError } from '../../../src/store/model/task';
-import {
-  MAX_UNPACKED_MEGABYTES,
-  readWorkbook,
-} from '../../../src/store/patchSchedule/workbook/readWorkbook';
+import { MAX_UNPACKED_MEGABYTES } from '../../../src/store/patchSchedule/workbook/repackWorkbook';
+import { readWorkbook } from '../../../src/store/patchSchedule/workbook/readWorkbook';
 import { createWorkbook, createWorkbookEntries, zipEntries } from '../../support/createWorkbook';
 import { importScheduleBytes } from '../../support/scheduleImport';
 
@@ -82,6 +80,21 @@ test('imports hidden rows', async () => {
     skipped: [],
   });
 });
+
+test.each([
+  [SHEET, 'A-1 > Desk'],
+  [{ name: 'Cover', rows: [['Site survey']] }, 'A-1 > Hall'],
+])(
+  'suggests a hidden sheet only if no visible one has a header (%#)',
+  async (sheet, expectedTrace) => {
+    const rows = [
+      ['Panel', 'Port', 'Outlet', 'Notes'],
+      ['A', 1, 'Hall'],
+    ];
+    const workbook = createWorkbook({ name: 'Old', state: 'hidden', rows }, sheet);
+    expect((await importScheduleBytes(workbook)).traces).toEqual([expectedTrace]);
+  },
+);
 
 test('can be cancelled while it unpacks', async () => {
   const controller = new AbortController();

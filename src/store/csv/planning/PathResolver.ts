@@ -62,9 +62,9 @@ export class PathResolver {
     this.addedIdsByNameKey.set(getNameKey(parentId, name), id);
   }
 
-  /** Marks the record of `row` at `level` as invalid; its name at `faultyLevel` may be wrong. */
-  registerInvalidRow(row: ImportRow, level: number, faultyLevel?: number): void {
-    this.invalidPathKeys.add(getPathKey(row, PATH_COLUMNS, level, faultyLevel));
+  /** Marks the record of `row` at `level` as invalid; its name at `invalidLevel` may be wrong. */
+  registerInvalidRow(row: ImportRow, level: number, invalidLevel?: number): void {
+    this.invalidPathKeys.add(getPathKey(row, PATH_COLUMNS, level, invalidLevel));
   }
 
   findChildId(parentId: string, name: string): string | undefined {

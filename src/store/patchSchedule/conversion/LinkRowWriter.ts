@@ -27,7 +27,7 @@ import {
   takeValue,
 } from './scheduleRequest';
 import {
-  adoptStoredLinkKind,
+  applyStoredLinkKind,
   describesStoredFarEnd,
   findStoredCable,
   findStoredTermination,
@@ -89,7 +89,7 @@ export class LinkRowWriter {
   }
 
   writeCircuit(linkedCircuit: LinkedCircuit): void {
-    const linked = adoptStoredLinkKind(this.inventory, linkedCircuit);
+    const linked = applyStoredLinkKind(this.inventory, linkedCircuit);
     const { row } = linked.circuit;
     const values = { ...linked.circuit.values };
     const status = this.parseStatus(linked);

@@ -1,11 +1,11 @@
 import { appendToList } from '../../csv/appendToList';
+import { HIERARCHY_RECORD_TYPES } from '../../csv/columns';
 import type { Inventory } from '../../model/inventory';
 import { DEFAULT_RACK_HEIGHT_RU, HEIGHT_RU_RANGE } from '../../model/limits';
 import { listUnsortedChildren } from '../../model/lookups';
 import { normalizeName } from '../../model/names';
 import { HIERARCHY_TABLES, ROOT_ID } from '../../model/records';
 import type { Task } from '../../model/task';
-import { LOCATION_LEVELS } from '../mapping/scheduleFields';
 import { RejectedRowError } from '../scheduleErrors';
 import { requireValidText } from './cellRules';
 import type { DefaultNames } from './scheduleRequest';
@@ -108,7 +108,7 @@ export class LocationTree {
     let node = matches[0] ?? this.root;
     if (matches.length > 1) throw new RejectedRowError({ code: 'ambiguousName', value: node.name });
 
-    for (const level of LOCATION_LEVELS.slice(node.path.length)) {
+    for (const level of HIERARCHY_RECORD_TYPES.slice(node.path.length)) {
       const depth = node.path.length;
       const isInAnchor = depth === 0 || anchor?.path[depth - 1] === node;
       const anchorNode = isInAnchor ? anchor?.path[depth] : undefined;

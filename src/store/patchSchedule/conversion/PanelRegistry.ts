@@ -5,6 +5,7 @@ import { forEachInBatches, type Task } from '../../model/task';
 import { createPortNameParser, getShortPanelKey, type PortName } from '../cells/portNames';
 import { RejectedRowError } from '../scheduleErrors';
 import { requireValidText } from './cellRules';
+import type { NamedPort } from './circuit';
 import {
   type LocationNode,
   type LocationTree,
@@ -12,7 +13,6 @@ import {
   PANEL_DEPTH,
   type PathPattern,
 } from './LocationTree';
-import type { NamedPort } from './parseCircuits';
 
 /** A panel or piece of equipment that the schedule names. */
 export interface SchedulePanel {
@@ -24,7 +24,7 @@ export interface SchedulePanel {
   readonly parsePortName: (text: string) => PortName;
   /** Keyed by `PortName.key`. */
   readonly ports: Map<string, SchedulePort>;
-  /** As the file gives it, until `placePanels` has run. */
+  /** As the file gives it, until `assignPlacements` has run. */
   placement?: RuPlacement;
   isPlacementGuessed?: boolean;
   isFibre?: boolean;

@@ -5,8 +5,8 @@ import { getPortPath } from '../../model/paths';
 import { getFarPortId } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import { createPortNameParser } from '../cells/portNames';
+import type { NamedPort } from './circuit';
 import { type LocationNode, type LocationTree, RACK_DEPTH } from './LocationTree';
-import type { NamedPort } from './parseCircuits';
 
 /** A switch port, and the panel that a row patches it to. */
 export interface SwitchUse {

@@ -3,10 +3,10 @@ import { forEachInBatches, type Task } from '../../model/task';
 import { isSwitchInterfaceName, isSwitchName } from '../cells/portNames';
 import type { ScheduleMapping } from '../mapping/scheduleFields';
 import { collectRejection, type RejectionsByLine } from '../scheduleErrors';
+import type { Circuit, CircuitEnd, NamedPort } from './circuit';
 import { findPerRackSwitches, type SwitchUse } from './findPerRackSwitches';
 import { type LocationNode, RACK_DEPTH, ROOM_DEPTH } from './LocationTree';
 import type { PanelRegistry, SchedulePort } from './PanelRegistry';
-import type { Circuit, CircuitEnd, NamedPort } from './parseCircuits';
 
 export interface PatchLink {
   readonly port: SchedulePort;
@@ -42,7 +42,7 @@ function restrictToRoom(port: NamedPort, anchor: LocationNode): NamedPort {
 }
 
 /** Returns the room of the first stored rack or panel that the file names; new racks join it. */
-function* findHomeRoom(
+function* findAnchorRoom(
   { tree }: PanelRegistry,
   circuits: readonly Circuit[],
 ): Task<LocationNode | undefined> {
@@ -52,8 +52,8 @@ function* findHomeRoom(
     if (rack === previousPort?.rack && panel === previousPort?.panel) continue;
     previousPort = first.port;
     const matches = tree.listMatches([building, room, rack, panel]);
-    const homeRoom = matches.length === 1 && matches[0]?.path[ROOM_DEPTH];
-    if (homeRoom) return homeRoom;
+    const anchorRoom = matches.length === 1 && matches[0]?.path[ROOM_DEPTH];
+    if (anchorRoom) return anchorRoom;
     yield;
   }
   return undefined;
@@ -153,10 +153,10 @@ export function* linkCircuits(
   rejections: RejectionsByLine,
 ): Task<LinkedCircuit[]> {
   const linkedCircuits: LinkedCircuit[] = [];
-  const homeRoom = yield* findHomeRoom(registry, circuits);
+  const anchorRoom = yield* findAnchorRoom(registry, circuits);
   yield* forEachInBatches(circuits, (circuit) =>
     collectRejection(rejections, circuit.row.line, () => {
-      const firstPort = registry.getPort(circuit.first.port, circuit.row.line, homeRoom);
+      const firstPort = registry.getPort(circuit.first.port, circuit.row.line, anchorRoom);
       linkedCircuits.push({ circuit, firstPort, outletPort: firstPort, patches: [] });
     }),
   );

@@ -88,8 +88,8 @@ class PortNumberer {
     }
     this.numberPlainPorts(portsBySeries.get('') ?? []);
     portsBySeries.delete('');
-    const unplacedPorts = this.numberSeries(portsBySeries).concat(otherPorts);
-    for (const port of sortNaturally(unplacedPorts, ({ text }) => text)) {
+    const unassignedPorts = this.numberSeries(portsBySeries).concat(otherPorts);
+    for (const port of sortNaturally(unassignedPorts, ({ text }) => text)) {
       const { panel: blockPanel, offset } = this.allocateBlock(1);
       if (this.isUnused(blockPanel, offset + 1)) this.assignPort(port, blockPanel, offset + 1);
     }

@@ -1,9 +1,9 @@
 import { forEachWithProgress } from '../../csv/progress';
 import type { Inventory } from '../../model/inventory';
-import { HEIGHT_RU_RANGE, isIntegerInRange, RU_SIZE_RANGES } from '../../model/limits';
 import { normalizeName } from '../../model/names';
 import type { PanelRole, RuPlacement } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
+import { parsePlacement } from '../cells/parsePlacement';
 import { findPortKind, type PortKind } from '../cells/portKinds';
 import {
   createPortNameParser,
@@ -18,6 +18,7 @@ import {
 import { type EndSide, FIELDS_BY_SIDE, type ScheduleField } from '../mapping/scheduleFields';
 import { collectRejection, RejectedRowError, type RejectionsByLine } from '../scheduleErrors';
 import { rejectCell } from './cellRules';
+import type { Circuit, CircuitEnd, NamedPort } from './circuit';
 import { createRowExpander, prefixModules } from './expandRows';
 import { qualifySwitchNames } from './qualifySwitchNames';
 import type { ScheduleRow } from './readScheduleRows';
@@ -26,53 +27,12 @@ import { type RowValues, type ScheduleRequest, takeValue } from './scheduleReque
 
 export const MAX_CIRCUIT_COUNT = 200_000;
 
-/** A port as a row names it. An absent level is matched against the inventory or defaulted. */
-export interface NamedPort {
-  readonly building?: string;
-  readonly room?: string;
-  readonly rack?: string;
-  /** `qualifySwitchNames` may change it. */
-  panel: string;
-  /** Empty if the row names a device without a port. */
-  readonly portName: string;
-  /** The whole cell, if `panel` was split from it. */
-  readonly cellText?: string;
-  readonly role: PanelRole;
-  readonly kind?: PortKind;
-  readonly placement?: RuPlacement;
-}
-
-export interface CircuitEnd {
-  readonly port: NamedPort;
-  /** The switch that `port` is patched to; text if the row lacks the switch's name or port. */
-  readonly switchPort?: NamedPort | string;
-}
-
-/** One port of a row's range, with everything that the row connects to it. */
-export interface Circuit {
-  readonly row: ScheduleRow;
-  /** The values that remain once the ends are read. */
-  readonly values: RowValues;
-  /** Always on a patch panel. */
-  readonly first: CircuitEnd;
-  readonly second?: CircuitEnd;
-}
-
-/** Reads `40`, `U40`, `HE 40` or `U39–40`. Other text stays in `values`, for the comment. */
+/** Text that is no position stays in `values`, for the comment. */
 function takePlacement(values: RowValues, field: ScheduleField): RuPlacement | undefined {
   const text = values[field];
-  if (!text) return undefined;
-  const [, first, last = first] =
-    /^[a-z]{0,4}[ -]?(\d+)(?:\.0+)?(?: ?[-–~/] ?[a-z]{0,2}(\d+))? ?[a-z]{0,2}$/.exec(
-      normalizeName(text),
-    ) ?? [];
-  const bounds = [Number(first), Number(last)];
-  const ruPosition = Math.min(...bounds);
-  const ruSize = Math.max(...bounds) - ruPosition + 1;
-  if (!bounds.every((bound) => isIntegerInRange(bound, HEIGHT_RU_RANGE))) return undefined;
-  if (!isIntegerInRange(ruSize, RU_SIZE_RANGES.patchPanel)) return undefined;
-  takeValue(values, field);
-  return { ruPosition, ruSize };
+  const placement = text ? parsePlacement(text) : undefined;
+  if (placement) takeValue(values, field);
+  return placement;
 }
 
 /** Whether `portName` starts with another panel's name, as `B07` does in a row of panel A. */

@@ -1,6 +1,6 @@
 import { normalizeName } from '../../model/names';
 import { forEachInBatches, type Task } from '../../model/task';
-import type { Circuit, NamedPort } from './parseCircuits';
+import type { Circuit, NamedPort } from './circuit';
 
 const SHORT_CODE_PATTERN = /^[a-z]?[\d.-]*$/i;
 

@@ -8,7 +8,7 @@ import { createWordLookup, getWordKey } from '../vocabulary/wordIndex';
 import { formatNote, type RowValues, type ScheduleRequest } from './scheduleRequest';
 
 /** In these fields a word such as "spare" is information, and no empty marker. */
-const PROSE_FIELDS = new Set<ScheduleField>(['comment', 'unmapped', 'service', 'status']);
+const FREE_TEXT_FIELDS = new Set<ScheduleField>(['comment', 'unmapped', 'service', 'status']);
 /** These do not decide whether a cable exists or where it ends. Struck through, they are empty. */
 const DETAIL_FIELDS = new Set<ScheduleField>([
   ...TEXT_FIELDS,
@@ -37,7 +37,7 @@ function isEmptyCell(text: string, field: ScheduleField): boolean {
   const isCode =
     text.length <= 2 && /^[A-Z]+$/.test(text) && /building|room|rack|panel/i.test(field);
   const marker = isCode ? undefined : findEmptyMarker(text);
-  return marker === 'noValue' || (marker === 'noConnection' && !PROSE_FIELDS.has(field));
+  return marker === 'noValue' || (marker === 'noConnection' && !FREE_TEXT_FIELDS.has(field));
 }
 
 function isRemovalRemark(text: string): boolean {

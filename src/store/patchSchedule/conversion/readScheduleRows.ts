@@ -1,3 +1,4 @@
+import { HIERARCHY_RECORD_TYPES } from '../../csv/columns';
 import type { LineError } from '../../csv/lineErrors';
 import type { CsvRow } from '../../csv/parseCsv';
 import { forEachWithProgress } from '../../csv/progress';
@@ -7,13 +8,13 @@ import { findEmptyMarker } from '../cells/emptyMarkers';
 import { parseHeading } from '../cells/parseHeading';
 import { classifyHeader } from '../mapping/classifyHeader';
 import { listSampleCells } from '../mapping/columnProfiles';
-import { LOCATION_LEVELS, type ScheduleTarget, TARGET_LEVELS } from '../mapping/scheduleFields';
 import {
-  createRepeatedHeaderTest,
+  createRepeatedHeaderPredicate,
   isPortHeaderRow,
   listFilledCells,
-  type ScheduleColumn,
-} from '../mapping/scheduleTable';
+} from '../mapping/headerRows';
+import { type ScheduleTarget, TARGET_LEVELS } from '../mapping/scheduleFields';
+import type { ScheduleColumn } from '../mapping/scheduleTable';
 import type { RejectionsByLine } from '../scheduleErrors';
 import { TOTAL_ROW_PATTERN } from '../vocabulary/cellWords';
 import { FillDownState } from './FillDownState';
@@ -36,7 +37,7 @@ interface ScheduleRows {
   readonly struckRows: LineError[];
 }
 
-function getTextShape(text: string): string {
+function getTextPattern(text: string): string {
   return text.replace(/\d+/g, '0').replace(/[a-z]/gi, 'a');
 }
 
@@ -60,7 +61,7 @@ class ScheduleRowReader {
   private target: ScheduleTarget;
   private readonly fillDown: FillDownState;
   private readonly isRepeatedHeader: (row: CsvRow) => boolean;
-  private readonly portShapes: ReadonlySet<string>;
+  private readonly portPatterns: ReadonlySet<string>;
   private readonly hasPanelColumn: boolean;
   private readonly thirdPortColumn?: ScheduleColumn;
   /** A row with one cell that is a section's name if the port numbers start again below it. */
@@ -80,9 +81,9 @@ class ScheduleRowReader {
     const { fields } = request.mapping;
     this.target = request.target;
     this.fillDown = new FillDownState(request);
-    this.isRepeatedHeader = createRepeatedHeaderTest(request.table);
+    this.isRepeatedHeader = createRepeatedHeaderPredicate(request.table.headerRows);
     const portCells = listSampleCells(request.table)[fields.indexOf('port')];
-    this.portShapes = new Set(portCells?.filter((cell) => /\d/.test(cell)).map(getTextShape));
+    this.portPatterns = new Set(portCells?.filter((cell) => /\d/.test(cell)).map(getTextPattern));
     this.hasPanelColumn = fields.includes('panel') || fields.includes('panelOrDevice');
     this.thirdPortColumn = findThirdPortColumn(request);
   }
@@ -152,7 +153,7 @@ class ScheduleRowReader {
     return (
       !!text &&
       (/^[^a-z]*\d$/i.test(text.replace(/[^ -~–]/g, 'a')) ||
-        this.portShapes.has(getTextShape(text)))
+        this.portPatterns.has(getTextPattern(text)))
     );
   }
 
@@ -180,7 +181,7 @@ class ScheduleRowReader {
     const portNumber = parseInt(values.port ?? '', 10);
     const title = this.pendingTitle;
     if ((title || this.sectionStart) && portNumber <= this.previousPortNumber) {
-      const level = LOCATION_LEVELS.find((other) => title?.values[other] && !values[other]);
+      const level = HIERARCHY_RECORD_TYPES.find((other) => title?.values[other] && !values[other]);
       if (title && level) {
         this.fillDown.setValue(level, title.text);
         this.setHeading(title.row);

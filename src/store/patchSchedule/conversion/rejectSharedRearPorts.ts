@@ -4,7 +4,7 @@ import { isFibreText } from '../cells/portKinds';
 import { createPortNameParser, type PortName } from '../cells/portNames';
 import type { RejectionsByLine } from '../scheduleErrors';
 import { MULTI_POSITION_PATTERN } from '../vocabulary/cellWords';
-import type { Circuit, NamedPort } from './parseCircuits';
+import type { Circuit, NamedPort } from './circuit';
 
 /** An MPO-8 connector serves four duplex front ports. */
 const USUAL_MIN_POSITION_COUNT = 4;

@@ -50,7 +50,7 @@ export function hasStoredTrunk(
 }
 
 /** Returns `linked` with the cable between its two panels as the kind that is stored for them. */
-export function adoptStoredLinkKind(inventory: Inventory, linked: LinkedCircuit): LinkedCircuit {
+export function applyStoredLinkKind(inventory: Inventory, linked: LinkedCircuit): LinkedCircuit {
   const { firstPort, secondPort, patches, trunk } = linked;
   if (!secondPort?.panel.stored || linked.circuit.first.port.kind) return linked;
   const cable = findStoredCable(inventory, firstPort, false);

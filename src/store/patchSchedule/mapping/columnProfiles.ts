@@ -1,8 +1,9 @@
 import { findEmptyMarker } from '../cells/emptyMarkers';
 import { normalizePortCell } from '../cells/portNames';
 import { classifyHeader, type HeaderClass, type HeaderSubject } from './classifyHeader';
+import { createRepeatedHeaderPredicate, listFilledCells } from './headerRows';
 import type { EndSide, ScheduleField } from './scheduleFields';
-import { createRepeatedHeaderTest, listFilledCells, type ScheduleTable } from './scheduleTable';
+import type { ScheduleTable } from './scheduleTable';
 
 const SAMPLE_ROW_COUNT = 300;
 const MAX_SAMPLE_LENGTH = 80;
@@ -23,7 +24,7 @@ export interface ColumnProfile extends HeaderClass {
 
 /** Returns, for each column, its cells in the first rows that are no heading or repeated header. */
 export function listSampleCells(table: ScheduleTable): string[][] {
-  const isRepeatedHeader = createRepeatedHeaderTest(table);
+  const isRepeatedHeader = createRepeatedHeaderPredicate(table.headerRows);
   const rows = table.rows.slice(0, SAMPLE_ROW_COUNT).filter((row) => !isRepeatedHeader(row));
   const dataRows = rows.filter((row) => listFilledCells(row).length > 1);
   return table.columns.map(({ cellIndex }) =>

@@ -3,6 +3,7 @@ import type { Task } from '../../model/task';
 import { parseHeading } from '../cells/parseHeading';
 import { splitPortReference } from '../cells/portNames';
 import { listSampleCells } from './columnProfiles';
+import { listFilledCells, suggestHeaderIndex } from './headerRows';
 import { findRememberedHeaderIndex, findRememberedMapping } from './rememberedMappings';
 import {
   type RememberedMapping,
@@ -11,12 +12,7 @@ import {
   TARGET_LEVELS,
   type TargetLevel,
 } from './scheduleFields';
-import {
-  buildScheduleTable,
-  listFilledCells,
-  type ScheduleTable,
-  suggestHeaderIndex,
-} from './scheduleTable';
+import { buildScheduleTable, type ScheduleTable } from './scheduleTable';
 import { suggestMapping } from './suggestMapping';
 
 /** A sheet and the choices for it that the user can change. */

@@ -2,7 +2,12 @@ import { CSV_DELIMITERS, type CsvRow, type CsvTable, parseCsv } from '../../csv/
 import { scaleProgress } from '../../csv/progress';
 import { removeUnclosedTitleQuotes } from '../../csv/removeUnclosedTitleQuotes';
 import type { Task } from '../../model/task';
-import { HEADER_SEARCH_ROW_COUNT, listFilledCells, scoreHeaderRow } from './scheduleTable';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  listFilledCells,
+  MIN_HEADER_SCORE,
+  scoreHeaderRow,
+} from './headerRows';
 
 const SAMPLE_LENGTH = 16 * 1024;
 
@@ -14,7 +19,10 @@ function scoreRows(rows: readonly CsvRow[]): number {
 
 /** Parses a file's text or pasted cells with the delimiter that gives the best header row. */
 export function* parseScheduleText(rawText: string): Task<CsvTable> {
-  const text = yield* removeUnclosedTitleQuotes(rawText, (row) => scoreHeaderRow(row) >= 2);
+  const text = yield* removeUnclosedTitleQuotes(
+    rawText,
+    (row) => scoreHeaderRow(row) >= MIN_HEADER_SCORE,
+  );
   let best = { delimiter: '', score: -1 };
   for (const delimiter of CSV_DELIMITERS) {
     const { rows } = yield* scaleProgress(parseCsv(text.slice(0, SAMPLE_LENGTH), delimiter), 0, 0);

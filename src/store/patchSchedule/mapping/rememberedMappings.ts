@@ -1,7 +1,8 @@
 import type { CsvRow } from '../../csv/parseCsv';
 import { normalizeName } from '../../model/names';
+import { HEADER_SEARCH_ROW_COUNT, listFilledCells } from './headerRows';
 import type { RememberedMapping, ScheduleMapping } from './scheduleFields';
-import { HEADER_SEARCH_ROW_COUNT, listFilledCells, type ScheduleTable } from './scheduleTable';
+import type { ScheduleTable } from './scheduleTable';
 
 const MAX_REMEMBERED_MAPPING_COUNT = 20;
 

@@ -1,4 +1,4 @@
-export const LOCATION_LEVELS = ['building', 'room', 'rack', 'panel'] as const;
+import { HIERARCHY_RECORD_TYPES } from '../../csv/columns';
 
 /** The fields that describe one end of a row. The far end has the same fields, prefixed `far.`. */
 export const END_FIELDS = [
@@ -80,7 +80,7 @@ export interface RememberedMapping {
   readonly mapping: ScheduleMapping;
 }
 
-export const TARGET_LEVELS = [...LOCATION_LEVELS, 'switch'] as const;
+export const TARGET_LEVELS = [...HIERARCHY_RECORD_TYPES, 'switch'] as const;
 export type TargetLevel = (typeof TARGET_LEVELS)[number];
 
 /** The names to use where a row has none. */

@@ -55,7 +55,10 @@ export function* countSpannedCells(sheetXml: string): Task<number> {
 }
 
 /** Makes a number that is displayed as `1.10` or `007` a text cell. */
-export function exposeFormattedNumbers(sheetXml: string, styles: readonly CellStyle[]): string {
+export function convertFormattedNumbersToText(
+  sheetXml: string,
+  styles: readonly CellStyle[],
+): string {
   return sheetXml.replace(
     /(<(?:\w+:)?c\s[^<>]*[^<>/])(>\s*(?:<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?\s*)?<(?:\w+:)?v>)(\d[^<]*)/g,
     (cellXml, openingTag: string, innerXml: string, value: string) => {
@@ -68,7 +71,7 @@ export function exposeFormattedNumbers(sheetXml: string, styles: readonly CellSt
 }
 
 /** Makes `#REF!` a text cell. As an empty cell it would be filled from the row above. */
-export function exposeErrorValues(sheetXml: string): string {
+export function convertErrorsToText(sheetXml: string): string {
   return sheetXml.replace(/(<(?:\w+:)?c\s[^<>]*?\bt=)["']e["']/g, '$1"str"');
 }
 
@@ -94,12 +97,19 @@ export function listMergedRanges(sheetXml: string): CellRange[] {
   }));
 }
 
-/** Returns the archive paths of the sheets, in the workbook's order. */
-export function listSheetPaths(workbookXml: string, relationshipsXml: string): string[] {
+/** Returns the archive path and visibility of each sheet, in the workbook's order. */
+export function listSheetEntries(
+  workbookXml: string,
+  relationshipsXml: string,
+): { path: string; isHidden: boolean }[] {
   const relationships = relationshipsXml.match(/<(?:\w+:)?Relationship\s[^<>]*>/g) ?? [];
-  const sheets = workbookXml.matchAll(/<(?:\w+:)?sheet\s[^<]*?:id=(["'][^"']*["'])/g);
-  return Array.from(sheets, ([, quotedId]) => {
+  const sheetTags = workbookXml.match(/<(?:\w+:)?sheet\s[^<]*/g) ?? [];
+  return sheetTags.map((sheetTag) => {
+    const quotedId = /:id=(["'][^"']*["'])/.exec(sheetTag)?.[1];
     const relationship = relationships.find((tag) => tag.includes(`Id=${quotedId}`)) ?? '';
-    return `xl/${/Target=["'](?:\/xl\/)?([^"']*)/.exec(relationship)?.[1]}`;
+    return {
+      path: `xl/${/Target=["'](?:\/xl\/)?([^"']*)/.exec(relationship)?.[1]}`,
+      isHidden: /\sstate=["'](?:hidden|veryHidden)/.test(sheetTag),
+    };
   });
 }

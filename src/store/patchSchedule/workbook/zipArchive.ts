@@ -7,7 +7,7 @@ const DIRECTORY_HEADER_SIZE = 46;
 const CHECKSUM_OFFSET = 16;
 
 /** The content of each entry as consecutive chunks, by path. */
-export type ArchiveEntries = Map<string, Uint8Array[]>;
+type ArchiveEntries = Map<string, Uint8Array[]>;
 
 export function concatChunks(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
