@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { ScrollContent } from '../ui/ScreenContent';
+import { ReadOnlyContent } from '../ui/ScreenContent';
 import { Screen } from './Screen';
 
 export function NotFoundScreen(): ReactElement {
@@ -16,14 +16,14 @@ export function NotFoundScreen(): ReactElement {
         <Button label={t('common.notFound.action')} onPress={() => router.dismissTo('/')} />
       }
     >
-      <ScrollContent>
+      <ReadOnlyContent>
         <EmptyState
           icon={SearchX}
           tone="neutral"
           title={t('common.notFound.heading')}
           message={t('common.notFound.message')}
         />
-      </ScrollContent>
+      </ReadOnlyContent>
     </Screen>
   );
 }

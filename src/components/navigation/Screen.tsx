@@ -29,6 +29,11 @@ export function SearchButton(): ReactElement {
   );
 }
 
+/** Reads the focus below the screen's own component, so that a navigation renders only the frame. */
+export function RouteFrame(props: Omit<ScreenFrameProps, 'isCovered'>): ReactElement {
+  return <ScreenFrame {...props} isCovered={!useIsFocused()} />;
+}
+
 export interface ScreenProps extends Omit<ScreenFrameProps, 'header' | 'isCovered'> {
   readonly title: string;
   /** The path to the record. */
@@ -63,5 +68,5 @@ export function Screen({
       {headerActions}
     </>
   );
-  return <ScreenFrame {...frameProps} header={header} isCovered={!useIsFocused()} />;
+  return <RouteFrame {...frameProps} header={header} />;
 }

@@ -15,7 +15,7 @@ import { useRecordMenuItems } from '../sites/useRecordMenuItems';
 import { Button, ButtonRow } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { MenuButton } from '../ui/Menu';
-import { ScrollContent } from '../ui/ScreenContent';
+import { ReadOnlyContent } from '../ui/ScreenContent';
 import { PanelPorts } from './PanelPorts';
 import { PanelSummary } from './PanelSummary';
 
@@ -52,7 +52,7 @@ function PanelDetail({ path }: { readonly path: PanelPath }): ReactElement {
       {hasPorts ? (
         <PanelPorts path={path} header={<PanelSummary panel={panel} />} />
       ) : (
-        <ScrollContent>
+        <ReadOnlyContent>
           <PanelSummary panel={panel} />
           <EmptyState
             icon={Server}
@@ -60,7 +60,7 @@ function PanelDetail({ path }: { readonly path: PanelPath }): ReactElement {
             title={t('panel.noPortsTitle')}
             message={t('panel.noPortsMessage')}
           />
-        </ScrollContent>
+        </ReadOnlyContent>
       )}
     </DetailScreen>
   );

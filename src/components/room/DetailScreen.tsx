@@ -41,6 +41,7 @@ export function DetailScreen({
   useRoomParameter(roomId);
   return (
     <Screen
+      isKeyboardIgnored
       parentHref={getCanvasHref(roomId)}
       {...screenProps}
       onClose={hasSidePane && isFirstDetail ? () => closeDetailRoutes(1, roomId) : undefined}

@@ -1,30 +1,14 @@
-import { type Href, router, Stack, useIsFocused, useNavigation } from 'expo-router';
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { Stack, useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getRecord } from '../../store/model/inventory';
 import { setCanvasSelection, subscribeToPanelPlacements } from '../../store/state/canvasSelection';
 import { useInventoryQuery, useInventoryStore } from '../../store/state/hooks';
-import { CanvasScreen } from '../canvas/CanvasScreen';
-import type { SavedView } from '../canvas/CanvasSurface';
-import { NotFoundScreen } from '../navigation/NotFoundScreen';
-import { getRacksHref } from '../navigation/routes';
 import { useStackOptions } from '../navigation/useStackOptions';
 import { createThemedStyles } from '../ui/theme';
-import {
-  closeDetailRoutes,
-  countDetailRoutes,
-  replaceDetailRoutes,
-  type RoomRoutes,
-} from './roomStack';
+import { RoomCanvas } from './RoomCanvas';
+import { countDetailRoutes, type RoomNavigation, type RoomRoutes } from './roomStack';
 import { SIDE_PANE_WIDTH, useHasSidePane } from './sidePane';
 
 interface PaneProps extends ViewProps {
@@ -48,10 +32,10 @@ function Pane({ innerEdge, ...viewProps }: PaneProps): ReactElement {
 interface RoomPanesProps {
   readonly routes: RoomRoutes;
   readonly detailStack: ReactNode;
-  readonly onLeaveRoom: (roomId: string) => void;
+  readonly roomNavigation: RoomNavigation;
 }
 
-function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactElement {
+function RoomPanes({ routes, detailStack, roomNavigation }: RoomPanesProps): ReactElement {
   const styles = useStyles();
   // A hop into another room stays in this stack, so the canvas follows the top route.
   const { roomId, rackId } = routes[routes.length - 1]?.params as {
@@ -59,18 +43,12 @@ function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactE
     rackId?: string;
   };
   const room = useInventoryQuery(getRecord<'rooms'>, 'rooms', roomId);
-  const [savedViewsByRoomId] = useState(() => new Map<string, SavedView>());
   const hasSidePane = useHasSidePane() && room !== undefined;
   const detailCount = countDetailRoutes(routes);
   const hasDetail = detailCount > 0;
   const isSplit = hasDetail && hasSidePane;
   const isCanvasHidden = hasDetail && !hasSidePane;
   const isCanvasCovered = !useIsFocused() || isCanvasHidden;
-  const openDetail = useCallback(
-    (href?: Href) =>
-      href ? replaceDetailRoutes(detailCount, href) : closeDetailRoutes(detailCount, roomId),
-    [detailCount, roomId],
-  );
 
   return (
     <View style={styles.layout}>
@@ -78,19 +56,12 @@ function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactE
         innerEdge={isSplit ? 'right' : undefined}
         style={isCanvasHidden ? styles.hidden : styles.canvas}
       >
-        {room ? (
-          <CanvasScreen
-            key={roomId}
-            room={room}
-            rackId={rackId}
-            visibility={isCanvasCovered ? 'covered' : isSplit ? 'beside' : 'alone'}
-            savedViewsByRoomId={savedViewsByRoomId}
-            onOpenDetail={openDetail}
-            onBack={() => (!hasDetail && routes.length > 1 ? router.back() : onLeaveRoom(roomId))}
-          />
-        ) : (
-          <NotFoundScreen />
-        )}
+        <RoomCanvas
+          room={room}
+          rackId={rackId}
+          visibility={isCanvasCovered ? 'covered' : isSplit ? 'beside' : 'alone'}
+          roomNavigation={roomNavigation}
+        />
       </Pane>
       {/* An idle stack stays behind the canvas: `display: none` would destroy its iOS views. */}
       <Pane
@@ -109,23 +80,17 @@ function RoomPanes({ routes, detailStack, onLeaveRoom }: RoomPanesProps): ReactE
  * both: a detail screen is a side pane on a tablet and covers the canvas on a phone.
  */
 export function RoomLayout(): ReactElement {
-  const rootNavigation = useNavigation();
   const store = useInventoryStore();
   useEffect(() => subscribeToPanelPlacements(store), [store]);
   // A layout effect runs before the focus effect in which a detail screen sets the selection.
   useLayoutEffect(() => setCanvasSelection(undefined), []);
 
-  function leaveRoom(roomId: string): void {
-    if (rootNavigation.canGoBack()) rootNavigation.goBack();
-    else router.replace(getRacksHref(roomId));
-  }
-
   return (
     <Stack
       // The canvas is outside the stack, so a transition would slide over an empty route.
       screenOptions={{ ...useStackOptions(), animation: 'none' }}
-      layout={({ state, children }) => (
-        <RoomPanes routes={state.routes} detailStack={children} onLeaveRoom={leaveRoom} />
+      layout={({ state, navigation, children }) => (
+        <RoomPanes routes={state.routes} detailStack={children} roomNavigation={navigation} />
       )}
     />
   );

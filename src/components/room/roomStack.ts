@@ -6,6 +6,10 @@ import { getCanvasHref } from '../navigation/routes';
 
 export type RoomRoutes = NavigationState['routes'];
 
+export interface RoomNavigation {
+  readonly getState: () => { readonly routes: RoomRoutes };
+}
+
 /** This route renders nothing: while it is on top, the layout shows the canvas alone. */
 const CANVAS_ROUTE_NAME = 'index';
 

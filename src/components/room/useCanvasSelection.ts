@@ -1,8 +1,14 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import { type CanvasSelection, setCanvasSelection } from '../../store/state/canvasSelection';
 
 /** Outlines a panel or port on the canvas each time the calling screen gets the focus. */
 export function useCanvasSelection({ panelId, portId }: CanvasSelection): void {
-  useFocusEffect(useCallback(() => setCanvasSelection({ panelId, portId }), [panelId, portId]));
+  const navigation = useNavigation();
+  // `useFocusEffect` sets state after mounting, which would render the whole screen twice.
+  useEffect(() => {
+    const applySelection = (): void => setCanvasSelection({ panelId, portId });
+    if (navigation.isFocused()) applySelection();
+    return navigation.addListener('focus', applySelection);
+  }, [navigation, panelId, portId]);
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings from 'lucide-react-native/icons/settings';
@@ -11,12 +10,12 @@ import { useInventoryQuery } from '../../store/state/hooks';
 import { AuditRow } from '../audit/AuditRow';
 import { ExportStatus } from '../export/ExportStatus';
 import { createLinkItem } from '../navigation/createLinkItem';
+import { RouteFrame } from '../navigation/Screen';
 import { SearchLauncher } from '../search/SearchLauncher';
 import { BrandHeader } from '../shell/BrandHeader';
 import { Button, ButtonRow } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { MenuButton } from '../ui/Menu';
-import { ScreenFrame } from '../ui/ScreenFrame';
 import { WorkListRow } from '../work/WorkListRow';
 import { AddLocationButton, LocationList } from './LocationList';
 
@@ -40,8 +39,7 @@ export function SitesScreen(): ReactElement {
     createLinkItem({ label: t('common.settings'), icon: Settings, href: '/settings' }),
   ];
   return (
-    <ScreenFrame
-      isCovered={!useIsFocused()}
+    <RouteFrame
       header={
         <>
           <BrandHeader title={t('sites.title')} />
@@ -78,6 +76,6 @@ export function SitesScreen(): ReactElement {
         }
         footer={isEmpty ? undefined : <ExportStatus />}
       />
-    </ScreenFrame>
+    </RouteFrame>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
-import { ScrollContent } from '../ui/ScreenContent';
+import { ReadOnlyContent } from '../ui/ScreenContent';
 import type { TraceDescription } from './describeTrace';
 import { HopCard } from './HopCard';
 import { DashedLine, LinkSegment } from './LinkSegment';
@@ -22,7 +22,7 @@ export function TraceChain({ trace }: { readonly trace: TraceDescription }): Rea
   }
 
   return (
-    <ScrollContent ref={scrollRef}>
+    <ReadOnlyContent ref={scrollRef}>
       <View>
         {firstEnd && <PathEndCard {...firstEnd} />}
         {firstEnd && <DashedLine />}
@@ -41,6 +41,6 @@ export function TraceChain({ trace }: { readonly trace: TraceDescription }): Rea
         {lastEnd && <DashedLine />}
         {lastEnd && <PathEndCard {...lastEnd} />}
       </View>
-    </ScrollContent>
+    </ReadOnlyContent>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type FontStyle, useFontFamilies } from './fonts';
+import { type FontStyle, useFontStyle } from './fonts';
 import type { ColorName } from './palette';
-import { useThemeColors } from './theme';
+import { createThemedStyles } from './theme';
 
 const sizeStyles = StyleSheet.create({
   title: { fontSize: 24, lineHeight: 32 },
@@ -11,6 +11,10 @@ const sizeStyles = StyleSheet.create({
   small: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 13, lineHeight: 18 },
 });
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 // Lets a long word break inside a row on the web, as it does on a phone.
 const styles = StyleSheet.create({ text: { minWidth: 0 } });
@@ -32,8 +36,11 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const themedStyle = { fontFamily: useFontFamilies()[font], color: useThemeColors()[color] };
-  return <Text {...textProps} style={[styles.text, sizeStyles[size], themedStyle, style]} />;
+  const fontStyle = useFontStyle(font);
+  const colorStyle = useColorStyles()[color];
+  return (
+    <Text {...textProps} style={[styles.text, sizeStyles[size], fontStyle, colorStyle, style]} />
+  );
 }
 
 export function Caption(props: AppTextProps): ReactElement {

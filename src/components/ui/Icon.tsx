@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName, Tone } from './palette';
 import { CONTROL_RADIUS, useThemeColors } from './theme';
@@ -13,14 +13,13 @@ interface IconProps {
 }
 
 /** Icons are decorative; the control that contains one has the accessible label. */
-export function Icon({ icon: Glyph, size = 20, color = 'secondaryText' }: IconProps): ReactElement {
-  const colors = useThemeColors();
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={colors[color]} />
-    </View>
-  );
-}
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'secondaryText',
+}: IconProps): ReactElement {
+  return <Glyph aria-hidden size={size} color={useThemeColors()[color]} style={styles.icon} />;
+});
 
 interface IconTileProps {
   readonly icon: IconComponent;
@@ -38,5 +37,6 @@ export function IconTile({ icon, tone = 'accent', size = 40 }: IconTileProps): R
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: CONTROL_RADIUS },
 });

@@ -44,30 +44,33 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const Container = touchableProps.onPress ? Touchable : View;
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const content = (
+    <Container {...touchableProps} style={[styles.content, !!action && styles.beforeAction]}>
+      {leading}
+      <Row isFlexible isWrapping gap={12} style={styles.body}>
+        <Column style={[styles.text, { flexBasis }]}>
+          <AppText font={titleFont} color={titleColor}>
+            {title}
+          </AppText>
+          {!!subtitle && <Caption>{subtitle}</Caption>}
+          {children}
+        </Column>
+        {trailing}
+      </Row>
+      {hasChevron && <Icon icon={ChevronRight} />}
+    </Container>
+  );
+  if (!action) return content;
   return (
     <Row gap={0}>
-      <Container {...touchableProps} style={[styles.content, !!action && styles.beforeAction]}>
-        {leading}
-        <Row isFlexible isWrapping gap={12} style={styles.body}>
-          <Column style={[styles.text, { flexBasis }]}>
-            <AppText font={titleFont} color={titleColor}>
-              {title}
-            </AppText>
-            {!!subtitle && <Caption>{subtitle}</Caption>}
-            {children}
-          </Column>
-          {trailing}
-        </Row>
-        {hasChevron && <Icon icon={ChevronRight} />}
-      </Container>
-      {!!action && <View style={styles.action}>{action}</View>}
+      {content}
+      <View style={styles.action}>{action}</View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
@@ -77,6 +80,6 @@ const styles = StyleSheet.create({
   },
   body: { rowGap: 4 },
   text: { flexGrow: 1, flexShrink: 1 },
-  beforeAction: { paddingRight: 0 },
+  beforeAction: { flex: 1, paddingRight: 0 },
   action: { paddingRight: 2 },
 });

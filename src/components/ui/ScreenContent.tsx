@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
-import { FlatList, type FlatListProps, type ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, type FlatListProps, ScrollView, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -29,21 +29,34 @@ export const SCROLL_CONTENT_PROPS = {
   contentContainerStyle: styles.content,
 } as const;
 
+const SECTION_SCROLL_PROPS = {
+  ...SCROLL_CONTENT_PROPS,
+  contentContainerStyle: [styles.content, styles.sections],
+};
+
 interface ScrollContentProps {
   readonly children: ReactNode;
   readonly ref?: Ref<ScrollView>;
+}
+
+/** `ScrollContent` for a screen without text inputs, which need not track the keyboard. */
+export function ReadOnlyContent({ children, ref }: ScrollContentProps): ReactElement {
+  return (
+    <ScrollView {...SECTION_SCROLL_PROPS} ref={ref}>
+      {children}
+    </ScrollView>
+  );
 }
 
 /** `ScreenFrame` only shrinks for the keyboard; this view scrolls the focused input above it. */
 export function ScrollContent({ children, ref }: ScrollContentProps): ReactElement {
   return (
     <KeyboardAwareScrollView
-      {...SCROLL_CONTENT_PROPS}
+      {...SECTION_SCROLL_PROPS}
       ref={ref as Ref<KeyboardAwareScrollViewRef>}
       mode="layout"
       bottomOffset={useContext(BottomBarHeightContext) + CARET_CLEARANCE}
       disableScrollOnKeyboardHide
-      contentContainerStyle={[styles.content, styles.sections]}
     >
       {children}
     </KeyboardAwareScrollView>

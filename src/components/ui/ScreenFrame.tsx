@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Caption } from './AppText';
@@ -36,11 +36,17 @@ export function HeaderTitle({ title, subtitle, size = 'heading' }: HeaderTitlePr
   );
 }
 
+function KeyboardAvoidingScreen(viewProps: ViewProps): ReactElement {
+  // The keyboard covers the bottom inset, so that much of its height needs no padding.
+  const offset = -useSafeAreaInsets().bottom;
+  return <KeyboardAvoidingView {...viewProps} behavior="padding" keyboardVerticalOffset={offset} />;
+}
+
 export interface ScreenFrameProps {
   readonly header: ReactNode;
   /** The primary action. It stays above the keyboard and the safe area. */
   readonly bottomBar?: ReactNode;
-  /** Keeps the layout unchanged while a form above this screen shows the keyboard. */
+  /** For a screen without text inputs. Changing it remounts the screen's content. */
   readonly isKeyboardIgnored?: boolean;
   /** Another screen is on top, so toasts need not clear `bottomBar`. */
   readonly isCovered?: boolean;
@@ -60,14 +66,9 @@ export function ScreenFrame({
   const bottomBarHeight = bottomBar ? measuredBarHeight : 0;
   useToastClearance(isCovered ? 0 : bottomBarHeight);
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const Container = isKeyboardIgnored ? View : KeyboardAvoidingScreen;
   return (
-    // The keyboard covers the bottom inset, so that much of its height needs no padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={!isKeyboardIgnored}
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.screen}
-    >
+    <Container style={styles.screen}>
       <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
         <View style={styles.headerRow}>{header}</View>
       </View>
@@ -84,7 +85,7 @@ export function ScreenFrame({
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </Container>
   );
 }
 

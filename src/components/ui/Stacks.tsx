@@ -7,18 +7,28 @@ interface StackProps extends ViewProps {
   readonly isFlexible?: boolean;
 }
 
-export function Column({ gap = 0, isFlexible, style, ...viewProps }: StackProps): ReactElement {
-  return <View {...viewProps} style={[{ gap }, isFlexible && styles.flexible, style]} />;
+export function Column({ gap, isFlexible, style, ...viewProps }: StackProps): ReactElement {
+  return <View {...viewProps} style={[!!gap && { gap }, isFlexible && styles.flexible, style]} />;
 }
 
 export function Row({
   gap = 8,
+  isFlexible,
   isWrapping,
   style,
-  ...stackProps
+  ...viewProps
 }: StackProps & { readonly isWrapping?: boolean }): ReactElement {
   return (
-    <Column {...stackProps} gap={gap} style={[styles.row, isWrapping && styles.wrapping, style]} />
+    <View
+      {...viewProps}
+      style={[
+        styles.row,
+        !!gap && { gap },
+        isFlexible && styles.flexible,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
+    />
   );
 }
 

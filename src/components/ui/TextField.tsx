@@ -1,8 +1,8 @@
-import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { memo, type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { Caption } from './AppText';
 import { Field, type FieldProps } from './Field';
-import { useFontFamilies } from './fonts';
+import { useFontStyle } from './fonts';
 import { CONTROL_RADIUS, createThemedStyles, useThemeColors } from './theme';
 
 const INPUT_KINDS = {
@@ -34,7 +34,7 @@ export function TextBox({
 }: TextBoxProps): ReactElement {
   const styles = useStyles();
   const colors = useThemeColors();
-  const fontFamily = useFontFamilies().regular;
+  const fontStyle = useFontStyle('regular');
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current!, []);
@@ -60,7 +60,7 @@ export function TextBox({
           setIsFocused(false);
           inputProps.onBlur?.(event);
         }}
-        style={[styles.input, kind === 'multiline' && styles.multiline, { fontFamily }]}
+        style={[styles.input, kind === 'multiline' && styles.multiline, fontStyle]}
       />
       {!!unit && <Caption style={styles.unit}>{unit}</Caption>}
     </View>
@@ -69,13 +69,17 @@ export function TextBox({
 
 export type TextFieldProps = TextBoxProps & FieldProps;
 
-export function TextField({ error, hint, ...boxProps }: TextFieldProps): ReactElement {
+export const TextField = memo(function TextField({
+  error,
+  hint,
+  ...boxProps
+}: TextFieldProps): ReactElement {
   return (
     <Field label={boxProps.label} error={error} hint={hint}>
       <TextBox {...boxProps} isInvalid={!!error} />
     </Field>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   box: {

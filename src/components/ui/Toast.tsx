@@ -90,8 +90,11 @@ export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const oppositeThemeName = useThemeName() === 'dark' ? 'light' : 'dark';
-  const { toast, toastCount, clearances } = useToastState();
-  const clearance = Math.max(MIN_CLEARANCE, ...clearances.map(({ height }) => height));
+  const toast = useToastState((state) => state.toast);
+  const toastCount = useToastState((state) => state.toastCount);
+  const clearance = useToastState(({ clearances }) =>
+    Math.max(MIN_CLEARANCE, ...clearances.map(({ height }) => height)),
+  );
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}

@@ -8,6 +8,7 @@ import { NotoSansSC_400Regular } from '@expo-google-fonts/noto-sans-sc/400Regula
 import { NotoSansSC_600SemiBold } from '@expo-google-fonts/noto-sans-sc/600SemiBold';
 import { loadAsync } from 'expo-font';
 import { createContext, useContext } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 import type { Language } from '../i18n/languages';
 
 const FONT_ASSETS = {
@@ -56,4 +57,12 @@ export const FontFamiliesContext = createContext(LATIN_FAMILIES);
 
 export function useFontFamilies(): FontFamilies {
   return useContext(FontFamiliesContext);
+}
+
+const familyStyles = StyleSheet.create(
+  Object.fromEntries(Object.keys(FONT_ASSETS).map((fontFamily) => [fontFamily, { fontFamily }])),
+);
+
+export function useFontStyle(font: FontStyle): TextStyle | undefined {
+  return familyStyles[useFontFamilies()[font]];
 }
