@@ -52,13 +52,13 @@ export function PanelPorts({ path: { room, panel }, header }: PanelPortsProps): 
           <View style={styles.gridRow}>
             {row.map((summary) => (
               <View key={summary.port.id} style={[styles.slot, { width: `${100 / columnCount}%` }]}>
-                <PortCell {...summary} room={room} />
+                <PortCell {...summary} room={room} t={t} />
               </View>
             ))}
           </View>
         ) : (
           <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-            {row[0] && <PortListRow {...row[0]} room={room} />}
+            {row[0] && <PortListRow {...row[0]} room={room} t={t} />}
           </CardSegment>
         )
       }

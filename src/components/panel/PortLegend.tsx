@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { PortSummary } from '../../store/queries/portSummaries';
-import { PORT_ICONS } from '../port/portIcons';
+import { PORT_ICON_SIZE, PORT_ICONS } from '../port/portIcons';
 import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import type { ColorName } from '../ui/palette';
 import { Row } from '../ui/Stacks';
-import { PORT_ICON_SIZE } from './PortCell';
 
 interface LegendEntryProps {
   readonly name: keyof typeof PORT_ICONS;

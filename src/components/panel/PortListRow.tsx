@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatCircuitEnds, getCircuitEnds } from '../../store/queries/trace/getCircuitEnds';
 import { useInventoryQuery } from '../../store/state/hooks';
@@ -11,11 +10,10 @@ import { CARD_PADDING } from '../ui/Card';
 import { ColourDot } from '../ui/ColourDot';
 import { Column, Row } from '../ui/Stacks';
 import { Touchable } from '../ui/Touchable';
-import { formatPortAccessibilityLabel, PendingWorkIcons, type PortItemProps } from './PortCell';
+import { formatPortAccessibilityLabel, PendingWorkIcons, type PortItemProps } from './portItem';
 
 export const PortListRow = memo(function PortListRow(props: PortItemProps): ReactElement {
-  const { t } = useTranslation();
-  const { port, presentCable, isReserved } = props;
+  const { t, port, presentCable, isReserved } = props;
   const circuit = formatCircuitEnds(useInventoryQuery(getCircuitEnds, port.id));
   const status = joinDetails(
     t(presentCable ? 'panel.patched' : 'panel.free'),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getPlannedCable, getPresentCable } from '../../store/model/lookups';
 import { getPortPath, type PortPath } from '../../store/model/paths';
 import { getFarPortId, type PatchCable } from '../../store/model/records';
 import { createPortHop } from '../../store/queries/trace/hops';
@@ -73,11 +74,9 @@ function CableDetails({ path, cable }: CableProps): ReactElement {
 }
 
 /** Shows the cable that is physically plugged into the port, if there is one. */
-export function PatchCableSection({
-  path,
-  cable,
-}: Pick<CableProps, 'path'> & Partial<CableProps>): ReactElement {
+export function PatchCableSection({ path }: Pick<CableProps, 'path'>): ReactElement {
   const { t } = useTranslation();
+  const cable = useInventoryQuery(getPresentCable, path.port.id);
   const action = cable ? 'edit' : 'add';
   return (
     <PortSection
@@ -96,8 +95,11 @@ export function PatchCableSection({
   );
 }
 
-export function PlannedCableSection({ path, cable }: CableProps): ReactElement {
+/** Renders nothing unless a planned cable reserves the port. */
+export function PlannedCableSection({ path }: Pick<CableProps, 'path'>): ReactElement | null {
   const { t } = useTranslation();
+  const cable = useInventoryQuery(getPlannedCable, path.port.id);
+  if (!cable) return null;
   return (
     <PortSection
       icon={PORT_ICONS.reserved}

@@ -2,7 +2,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPlannedCable, getPresentCable } from '../../store/model/lookups';
+import { getPresentCable } from '../../store/model/lookups';
 import { getPortPath, type PortPath } from '../../store/model/paths';
 import { useInventoryQuery } from '../../store/state/hooks';
 import { formatPortHeading, formatRackPath, joinDetails } from '../i18n/formatters';
@@ -13,7 +13,7 @@ import { DetailScreen } from '../room/DetailScreen';
 import { showPortOnCanvas } from '../room/showPortOnCanvas';
 import { useCanvasSelection } from '../room/useCanvasSelection';
 import { MenuButton } from '../ui/Menu';
-import { ScrollContent } from '../ui/ScreenContent';
+import { ReadOnlyContent } from '../ui/ScreenContent';
 import { usePlanningMenuItems } from '../work/usePlanningMenuItems';
 import { CircuitSummary } from './CircuitSummary';
 import { PatchCableSection, PlannedCableSection } from './PatchCableSection';
@@ -21,35 +21,39 @@ import { PortActionBar } from './PortActionBar';
 import { PortLabelSection } from './PortLabelSection';
 import { TerminationSection } from './TerminationSection';
 
+function PortMenuButton({ path }: { readonly path: PortPath }): ReactElement {
+  const { t } = useTranslation();
+  const presentCable = useInventoryQuery(getPresentCable, path.port.id);
+  const items = [
+    { label: t('port.showOnCanvas'), icon: MapPin, onSelect: () => showPortOnCanvas(path) },
+    createLinkItem({ label: t('port.openPanel'), icon: LayoutGrid, href: getPanelHref(path) }),
+    ...usePlanningMenuItems(path.port.id, presentCable),
+  ];
+  return <MenuButton title={formatPortHeading(t, path)} items={items} />;
+}
+
+/** Each section queries its own records, so that a commit renders only the section it changes. */
 function PortDetail({ path }: { readonly path: PortPath }): ReactElement {
   const { t } = useTranslation();
   const { room, panel, port } = path;
-  const presentCable = useInventoryQuery(getPresentCable, port.id);
-  const plannedCable = useInventoryQuery(getPlannedCable, port.id);
   useCanvasSelection({ panelId: panel.id, portId: port.id });
-  const title = formatPortHeading(t, path);
-  const menuItems = [
-    { label: t('port.showOnCanvas'), icon: MapPin, onSelect: () => showPortOnCanvas(path) },
-    createLinkItem({ label: t('port.openPanel'), icon: LayoutGrid, href: getPanelHref(path) }),
-    ...usePlanningMenuItems(port.id, presentCable),
-  ];
   return (
     <DetailScreen
       roomId={room.id}
-      title={title}
+      title={formatPortHeading(t, path)}
       subtitle={joinDetails(port.label, formatRackPath(path))}
       parentHref={getPanelHref(path)}
-      headerActions={<MenuButton title={title} items={menuItems} />}
+      headerActions={<PortMenuButton path={path} />}
       bottomBar={<PortActionBar path={path} />}
     >
-      <ScrollContent>
+      <ReadOnlyContent>
         <CircuitSummary portId={port.id} />
         <TerminationSection path={path} side="source" />
         <TerminationSection path={path} side="destination" />
-        <PatchCableSection path={path} cable={presentCable} />
-        {plannedCable && <PlannedCableSection path={path} cable={plannedCable} />}
+        <PatchCableSection path={path} />
+        <PlannedCableSection path={path} />
         <PortLabelSection port={port} />
-      </ScrollContent>
+      </ReadOnlyContent>
     </DetailScreen>
   );
 }

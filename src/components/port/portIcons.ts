@@ -4,6 +4,9 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Unplug from 'lucide-react-native/icons/unplug';
 
+/** The size of these icons in the cells, rows and legend of a panel. */
+export const PORT_ICON_SIZE = 16;
+
 export const PORT_ICONS = {
   source: LogIn,
   destination: LogOut,
