@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useCallback } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -12,6 +12,31 @@ import type { FormTextFieldProps } from './FormTextField';
 /** At the minimum, the input and four chips fit one line of a 320 pt screen. */
 const MIN_INPUT_WIDTH = 84;
 const MAX_INPUT_WIDTH = 104;
+
+interface PresetChipsProps {
+  readonly presets: readonly number[];
+  readonly value: string;
+  readonly onChange: (text: string) => void;
+}
+
+const PresetChips = memo(function PresetChips({
+  presets,
+  value,
+  onChange,
+}: PresetChipsProps): ReactElement[] {
+  const { t } = useTranslation();
+  return presets.map((preset) => {
+    const text = t('common.number', { value: preset });
+    return (
+      <Chip
+        key={preset}
+        label={text}
+        isSelected={parseDecimal(value) === preset}
+        onPress={() => onChange(text)}
+      />
+    );
+  });
+});
 
 interface PresetNumberFieldProps {
   readonly presets: readonly number[];
@@ -29,17 +54,18 @@ export function PresetNumberField<Values extends FieldValues, Parsed>({
   error,
   ...boxProps
 }: FormTextFieldProps<Values, Parsed> & PresetNumberFieldProps): ReactElement {
-  const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
-
-  function changeText(text: string): void {
-    onChange(text);
-    onValueChange?.(text);
-  }
+  const changeText = useCallback(
+    (text: string) => {
+      onChange(text);
+      onValueChange?.(text);
+    },
+    [onChange, onValueChange],
+  );
 
   return (
     <Field label={boxProps.label} hint={hint} error={error ?? fieldState.error?.message}>
@@ -60,17 +86,7 @@ export function PresetNumberField<Values extends FieldValues, Parsed>({
             {...boxProps}
           />
         </View>
-        {presets.map((preset) => {
-          const text = t('common.number', { value: preset });
-          return (
-            <Chip
-              key={preset}
-              label={text}
-              isSelected={parseDecimal(value) === preset}
-              onPress={() => changeText(text)}
-            />
-          );
-        })}
+        <PresetChips presets={presets} value={value} onChange={changeText} />
       </Row>
     </Field>
   );

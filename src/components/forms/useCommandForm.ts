@@ -52,6 +52,12 @@ export interface CommandForm<Values extends FieldValues, Parsed> extends UseForm
   ) => Promise<boolean>;
 }
 
+/** What the fields of a form use. Unlike the form, each keeps its identity, as `memo` requires. */
+export type FieldMethods<Values extends FieldValues> = Pick<
+  CommandForm<Values, Values>,
+  'control' | 'setValue' | 'clearErrors'
+>;
+
 export function useCommandForm<Values extends FieldValues, Parsed extends FieldValues>({
   schema,
   defaultValues,

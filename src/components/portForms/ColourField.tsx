@@ -1,7 +1,8 @@
 import type { TFunction } from 'i18next';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, type Ref, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { findPresetColour, PRESET_COLOURS } from '../../store/model/cableColours';
 import { normalizeName } from '../../store/model/names';
 import type { FormFieldProps } from '../forms/FormTextField';
@@ -24,16 +25,22 @@ function parseColour(t: TFunction, text: string): string {
   );
 }
 
-/** The common presets as swatches; "More" adds the other presets and a free-text input. */
-export function ColourField<Values extends FieldValues, Parsed>(
-  fieldProps: FormFieldProps<Values, Parsed>,
-): ReactElement {
+interface ColourInputProps {
+  readonly value: string;
+  readonly error: string | undefined;
+  readonly onChange: (colour: string) => void;
+  readonly ref: Ref<TextInput>;
+}
+
+/** A submit renders every controller twice, even if its value and error are unchanged. */
+const ColourInput = memo(function ColourInput({
+  value,
+  error,
+  onChange,
+  ref,
+}: ColourInputProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController(fieldProps);
   const [isExpanded, setIsExpanded] = useState(!!value && !COMMON_COLOURS.includes(value));
   const [typedText, setTypedText] = useState('');
   const selectedPreset = findPresetColour(value);
@@ -42,7 +49,7 @@ export function ColourField<Values extends FieldValues, Parsed>(
   return (
     <Field
       label={joinDetails(label, selectedPreset && formatColour(t, selectedPreset))}
-      error={fieldState.error?.message}
+      error={error}
     >
       <Row role="radiogroup" aria-label={label} isWrapping gap={4}>
         {(isExpanded ? PRESET_COLOURS : COMMON_COLOURS).map((preset) => (
@@ -72,7 +79,7 @@ export function ColourField<Values extends FieldValues, Parsed>(
           ref={ref}
           label={t('portForms.otherColour')}
           placeholder={t('portForms.otherColour')}
-          isInvalid={fieldState.invalid}
+          isInvalid={!!error}
           value={parseColour(t, typedText) === value ? typedText : customText}
           onChangeText={(text) => {
             setTypedText(text);
@@ -81,6 +88,19 @@ export function ColourField<Values extends FieldValues, Parsed>(
         />
       )}
     </Field>
+  );
+});
+
+/** The common presets as swatches; "More" adds the other presets and a free-text input. */
+export function ColourField<Values extends FieldValues, Parsed>(
+  fieldProps: FormFieldProps<Values, Parsed>,
+): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController(fieldProps);
+  return (
+    <ColourInput ref={ref} value={value} error={fieldState.error?.message} onChange={onChange} />
   );
 }
 

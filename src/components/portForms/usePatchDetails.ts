@@ -20,9 +20,10 @@ interface PatchDetailsInput {
 export function usePatchDetails(details?: PatchDetails): PatchDetailsInput {
   const { t } = useTranslation();
   const store = useInventoryStore();
-  const settings = useInventoryState((state) => state.settings);
-  const [initialDetails] = useState(details ?? settings.lastPatchDetails ?? {});
-  const metresPerUnit = METRES_PER_UNIT[settings.lengthUnit];
+  const [initialDetails] = useState(
+    () => details ?? store.state.getState().settings.lastPatchDetails ?? {},
+  );
+  const metresPerUnit = useInventoryState(({ settings }) => METRES_PER_UNIT[settings.lengthUnit]);
   const defaultValues = {
     cableType: initialDetails.cableType ?? '',
     colour: initialDetails.colour ?? '',

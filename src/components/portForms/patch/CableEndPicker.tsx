@@ -1,18 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { listDisplacedCables } from '../../../store/queries/work/plannedMoves';
 import { getRecord } from '../../../store/model/inventory';
 import { getFarPortId } from '../../../store/model/records';
 import type { PortChoice } from '../../../store/queries/pickerChoices';
-import { useInventorySnapshot, useInventoryState } from '../../../store/state/hooks';
+import { useInventorySnapshot, useInventoryStore } from '../../../store/state/hooks';
 import { PortPicker } from '../../picker/PortPicker';
-import type { PatchCommandForm, PatchTarget } from './patchFormValues';
-
-export interface PatchFieldProps {
-  readonly form: PatchCommandForm;
-  readonly target: PatchTarget;
-}
+import type { PatchFieldProps, PatchTarget } from './patchFormValues';
 
 interface CableEndPickerProps extends PatchFieldProps {
   readonly name: 'fromPortId' | 'toPortId';
@@ -21,16 +16,22 @@ interface CableEndPickerProps extends PatchFieldProps {
 
 /** Returns the panel of the cable's far end, or else the panel used last, or else the rack. */
 function useInitialLocationId({ path, cable }: PatchTarget): string {
-  const lastPanelId = useInventoryState(({ settings }) => settings.lastPatchPanelId);
+  const store = useInventoryStore();
   return useInventorySnapshot((inventory) => {
     const farPort = getRecord(inventory, 'ports', cable && getFarPortId(cable, path.port.id));
-    const lastPanel = getRecord(inventory, 'panels', lastPanelId);
+    const { lastPatchPanelId } = store.state.getState().settings;
+    const lastPanel = getRecord(inventory, 'panels', lastPatchPanelId);
     return farPort?.panelId ?? lastPanel?.id ?? path.rack.id;
   });
 }
 
 /** Lists the free ports for one end of the cable. A planned move may also take a patched port. */
-export function CableEndPicker({ form, target, name, label }: CableEndPickerProps): ReactElement {
+export const CableEndPicker = memo(function CableEndPicker({
+  form,
+  target,
+  name,
+  label,
+}: CableEndPickerProps): ReactElement {
   const { control } = form;
   const { cable, intent } = target;
   const { value, onChange } = useController({ control, name }).field;
@@ -62,4 +63,4 @@ export function CableEndPicker({ form, target, name, label }: CableEndPickerProp
       />
     </View>
   );
-}
+});

@@ -12,7 +12,8 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column, Row } from '../../ui/Stacks';
 import { SuggestionField } from '../SuggestionField';
 import { usePortName } from '../usePortName';
-import { CableEndPicker, type PatchFieldProps } from './CableEndPicker';
+import { CableEndPicker } from './CableEndPicker';
+import type { PatchFieldProps } from './patchFormValues';
 
 type FarEndKind = 'toPortId' | 'externalLabel';
 

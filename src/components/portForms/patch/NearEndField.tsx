@@ -7,19 +7,18 @@ import { Banner } from '../../ui/Banner';
 import { RowGroup } from '../../ui/Card';
 import { Field } from '../../ui/Field';
 import { ListRow } from '../../ui/ListRow';
-import { CableEndPicker, type PatchFieldProps } from './CableEndPicker';
+import { CableEndPicker } from './CableEndPicker';
+import { getEditedCable, type PatchFieldProps } from './patchFormValues';
 
 /** The end from which the form was opened. A fixed end is shown only when it has an error. */
-export function NearEndField({
-  form,
-  target,
-  isMovable,
-}: PatchFieldProps & { readonly isMovable: boolean }): ReactElement | null {
+export function NearEndField({ form, target }: PatchFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const { error } = useController({ control: form.control, name: 'fromPortId' }).fieldState;
   const [isMoving, setIsMoving] = useState(false);
   const label = t('portForms.patch.nearEnd');
-  if (!isMovable) return error?.message ? <Banner tone="error" title={error.message} /> : null;
+  if (!getEditedCable(target)) {
+    return error?.message ? <Banner tone="error" title={error.message} /> : null;
+  }
   return (
     <Field label={label} error={error?.message}>
       {isMoving ? (

@@ -1,41 +1,23 @@
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type ReactElement, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
-import { getFarPortId } from '../../../store/model/records';
 import { findNextFreePortId } from '../../../store/queries/nextPortValues';
 import { useInventoryQuery, useInventoryStore } from '../../../store/state/hooks';
 import { FormScreen } from '../../forms/FormScreen';
 import { formatPortHeading } from '../../i18n/formatters';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
 import type { PatchFormParameters } from '../../navigation/routes';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { usePortName } from '../usePortName';
-import { FarEndField } from './FarEndField';
-import { NearEndField } from './NearEndField';
-import { PatchDetailFields } from './PatchDetailFields';
+import { PatchFields } from './PatchFields';
 import {
   findNextPatchTarget,
   findPatchTarget,
+  getEditedCable,
   type PatchTarget,
   type PatchValues,
 } from './patchFormValues';
 import { usePatchForm } from './usePatchForm';
-
-function PlannedMoveNotice({ path, cable }: PatchTarget): ReactElement {
-  const { t } = useTranslation();
-  const farEnd = usePortName(cable && getFarPortId(cable, path.port.id)) ?? cable?.externalLabel;
-  return (
-    <Banner
-      tone="accent"
-      icon={CalendarClock}
-      title={t('portForms.patch.currentFarEnd', { farEnd })}
-      message={t('portForms.patch.moveHint')}
-    />
-  );
-}
 
 interface PatchFormProps {
   readonly target: PatchTarget;
@@ -50,7 +32,7 @@ function PatchForm({ target, onContinue }: PatchFormProps): ReactElement {
   const { form, saveCable, deleteCable } = usePatchForm(target);
   const [status, toPortId] = useWatch({ control: form.control, name: ['status', 'toPortId'] });
   const nextPortId = useInventoryQuery(findNextFreePortId, path.port.id, status, toPortId);
-  const editedCable = intent === 'planMove' ? undefined : cable;
+  const editedCable = getEditedCable(target);
   const cableTitle = t(status === 'planned' ? 'portForms.patch.plannedTitle' : 'common.patchCable');
 
   async function submitCable(onSaved: (values: PatchValues) => void): Promise<void> {
@@ -87,10 +69,12 @@ function PatchForm({ target, onContinue }: PatchFormProps): ReactElement {
         )
       }
     >
-      {intent === 'planMove' && <PlannedMoveNotice {...target} />}
-      <NearEndField form={form} target={target} isMovable={!!editedCable} />
-      <FarEndField form={form} target={target} />
-      <PatchDetailFields form={form} target={target} />
+      <PatchFields
+        target={target}
+        control={form.control}
+        setValue={form.setValue}
+        clearErrors={form.clearErrors}
+      />
     </FormScreen>
   );
 }

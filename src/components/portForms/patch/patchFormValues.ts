@@ -9,7 +9,7 @@ import {
 } from '../../../store/model/records';
 import { getNextIdentifier } from '../../../store/model/sequence';
 import { findNextFreePortId } from '../../../store/queries/nextPortValues';
-import type { CommandForm } from '../../forms/useCommandForm';
+import type { FieldMethods } from '../../forms/useCommandForm';
 import type { PatchFormParameters } from '../../navigation/routes';
 import type { PatchDetailValues } from '../usePatchDetails';
 
@@ -28,7 +28,6 @@ export const patchSchema = z.object({
 });
 
 export type PatchValues = z.infer<typeof patchSchema>;
-export type PatchCommandForm = CommandForm<PatchValues, PatchValues>;
 
 export interface PatchTarget extends Pick<PatchFormParameters, 'intent'> {
   readonly path: PortPath;
@@ -36,6 +35,16 @@ export interface PatchTarget extends Pick<PatchFormParameters, 'intent'> {
   readonly cable?: PatchCable;
   /** The values that "Save and next" carried over from the previous port. */
   readonly continuedValues?: PatchValues;
+}
+
+export interface PatchFieldProps {
+  readonly form: FieldMethods<PatchValues>;
+  readonly target: PatchTarget;
+}
+
+/** Returns the cable that a save replaces. Planning a move leaves its cable as it is. */
+export function getEditedCable({ cable, intent }: PatchTarget): PatchCable | undefined {
+  return intent === 'planMove' ? undefined : cable;
 }
 
 export function findPatchTarget(
@@ -50,10 +59,11 @@ export function findPatchTarget(
 }
 
 export function getPatchDefaults(
-  { path, cable, intent }: PatchTarget,
+  target: PatchTarget,
   detailValues: PatchDetailValues,
 ): PatchValues {
-  const editedCable = intent === 'planMove' ? undefined : cable;
+  const { path, cable, intent } = target;
+  const editedCable = getEditedCable(target);
   return {
     ...detailValues,
     fromPortId: path.port.id,

@@ -6,20 +6,19 @@ import {
 } from '../../../store/commands/patchCables';
 import type { Command } from '../../../store/commands/planCommand';
 import { useInventoryStore } from '../../../store/state/hooks';
-import { useCommandForm } from '../../forms/useCommandForm';
+import { type CommandForm, useCommandForm } from '../../forms/useCommandForm';
 import { getPortHref } from '../../navigation/routes';
 import { confirmDestructiveAction } from '../../ui/prompts';
 import { usePatchDetails } from '../usePatchDetails';
 import {
   getPatchDefaults,
-  type PatchCommandForm,
   patchSchema,
   type PatchTarget,
   type PatchValues,
 } from './patchFormValues';
 
 interface PatchFormController {
-  readonly form: PatchCommandForm;
+  readonly form: CommandForm<PatchValues, PatchValues>;
   /** Resolves with whether the cable was saved. */
   readonly saveCable: (onSaved: (values: PatchValues) => void) => Promise<boolean>;
   readonly deleteCable: (patchCableId: string) => Promise<boolean>;

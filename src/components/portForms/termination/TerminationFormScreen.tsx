@@ -3,50 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { getTerminationId, type Termination } from '../../../store/model/records';
 import { useInventoryStore } from '../../../store/state/hooks';
 import { FormScreen } from '../../forms/FormScreen';
-import { NoteField } from '../../forms/NoteField';
 import { useCommandForm } from '../../forms/useCommandForm';
 import { formatPortHeading } from '../../i18n/formatters';
 import { NotFoundScreen } from '../../navigation/NotFoundScreen';
 import { getPortHref } from '../../navigation/routes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { SuggestionField } from '../SuggestionField';
-import { FarEndTextFields } from './FarEndTextFields';
-import { IdentifierRow } from './IdentifierRow';
+import { TerminationFields } from './TerminationFields';
 import {
   findNextTerminationTarget,
   findTerminationTarget,
   getTerminationDefaults,
-  type TerminationFieldProps,
   terminationSchema,
   type TerminationTarget,
   type TerminationValues,
 } from './terminationFormValues';
 import { chooseDeleteCommand, chooseSaveCommand } from './terminationPrompts';
-
-function TerminationFields({ form, target }: TerminationFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const { control } = form;
-  const suggestionProps = { control, panelId: target.path.panel.id };
-  return (
-    <>
-      <SuggestionField
-        {...suggestionProps}
-        name="device"
-        source="device"
-        kind="identifier"
-        placeholder={t('portForms.termination.devicePlaceholder')}
-        autoFocus={!target.termination && !target.continuedValues}
-      />
-      <IdentifierRow form={form} names={['devicePort']} />
-      <IdentifierRow form={form} names={['cableId', 'strandPair']} />
-      <SuggestionField {...suggestionProps} name="cableType" source="terminationCableType" />
-      <SuggestionField {...suggestionProps} name="service" source="service" />
-      <FarEndTextFields form={form} target={target} />
-      <NoteField control={control} name="comment" />
-    </>
-  );
-}
 
 interface TerminationFormProps {
   readonly target: TerminationTarget;
@@ -105,7 +77,12 @@ function TerminationForm({ target, onContinue }: TerminationFormProps): ReactEle
           message={t('portForms.termination.existingMessage')}
         />
       )}
-      <TerminationFields form={form} target={target} />
+      <TerminationFields
+        target={target}
+        control={form.control}
+        setValue={form.setValue}
+        clearErrors={form.clearErrors}
+      />
     </FormScreen>
   );
 }

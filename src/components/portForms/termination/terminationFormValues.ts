@@ -9,7 +9,7 @@ import {
   type TerminationSide,
 } from '../../../store/model/records';
 import { getNextTerminationIdentifiers } from '../../../store/queries/nextPortValues';
-import type { CommandForm } from '../../forms/useCommandForm';
+import type { FieldMethods } from '../../forms/useCommandForm';
 
 export const terminationSchema = z.object({
   device: z.string(),
@@ -38,7 +38,7 @@ export interface TerminationTarget {
 }
 
 export interface TerminationFieldProps {
-  readonly form: CommandForm<TerminationValues, TerminationValues>;
+  readonly form: FieldMethods<TerminationValues>;
   readonly target: TerminationTarget;
 }
 

@@ -1,13 +1,32 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getFarPortId } from '../../../store/model/records';
 import { FormSegmentedField } from '../../forms/FormSegmentedField';
 import { FormTextField } from '../../forms/FormTextField';
 import { NoteField } from '../../forms/NoteField';
+import { PORT_ICONS } from '../../port/portIcons';
+import { Banner } from '../../ui/Banner';
 import { ColourField } from '../ColourField';
 import { LengthField } from '../LengthField';
 import { SuggestionField } from '../SuggestionField';
-import type { PatchFieldProps } from './CableEndPicker';
+import { usePortName } from '../usePortName';
+import { FarEndField } from './FarEndField';
+import { NearEndField } from './NearEndField';
+import type { PatchFieldProps, PatchTarget } from './patchFormValues';
+
+function PlannedMoveNotice({ path, cable }: PatchTarget): ReactElement {
+  const { t } = useTranslation();
+  const farEnd = usePortName(cable && getFarPortId(cable, path.port.id)) ?? cable?.externalLabel;
+  return (
+    <Banner
+      tone="accent"
+      icon={PORT_ICONS.reserved}
+      title={t('portForms.patch.currentFarEnd', { farEnd })}
+      message={t('portForms.patch.moveHint')}
+    />
+  );
+}
 
 function StatusField({ form: { control, clearErrors }, target }: PatchFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -26,12 +45,20 @@ function StatusField({ form: { control, clearErrors }, target }: PatchFieldProps
   );
 }
 
-export function PatchDetailFields({ form, target }: PatchFieldProps): ReactElement {
+/** Each field subscribes to its own value, so none needs to render with the form. */
+export const PatchFields = memo(function PatchFields({
+  target,
+  ...form
+}: PatchFieldProps['form'] & { readonly target: PatchTarget }): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const panelId = target.path.panel.id;
+  const isPlanningMove = target.intent === 'planMove';
   return (
     <>
+      {isPlanningMove && <PlannedMoveNotice {...target} />}
+      <NearEndField form={form} target={target} />
+      <FarEndField form={form} target={target} />
       <SuggestionField
         control={control}
         name="cableType"
@@ -47,8 +74,8 @@ export function PatchDetailFields({ form, target }: PatchFieldProps): ReactEleme
         kind="identifier"
         label={t('common.fields.cableId')}
       />
-      {target.intent !== 'planMove' && <StatusField form={form} target={target} />}
+      {!isPlanningMove && <StatusField form={form} target={target} />}
       <NoteField control={control} name="comment" />
     </>
   );
-}
+});
