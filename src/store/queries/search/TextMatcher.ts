@@ -20,9 +20,7 @@ class TextMatcher {
   /** When an entry lacks a pattern, one `indexOf` skips to the next entry that has it. */
   listMatchingEntries<Entry extends SearchTarget>(block: SearchBlock<Entry>): Entry[] {
     const { entries, offsets, ownText, pathText } = block;
-    const patterns = pathText
-      ? this.patterns.filter((pattern) => !pathText.includes(pattern))
-      : this.patterns;
+    const patterns = pathText ? this.listMissingPatterns(pathText) : this.patterns;
     const matches: Entry[] = [];
     for (let entryIndex = 0; entryIndex < entries.length; entryIndex++) {
       for (let patternIndex = 0; patternIndex < patterns.length; patternIndex++) {
@@ -43,8 +41,24 @@ class TextMatcher {
     return matches;
   }
 
+  // These two run for every candidate, and without a JIT a callback costs as much as its test.
+
   hasAnyPattern(text: string): boolean {
-    return this.patterns.some((pattern) => text.includes(pattern));
+    const { patterns } = this;
+    for (let index = 0; index < patterns.length; index++) {
+      if (text.includes(patterns[index] as string)) return true;
+    }
+    return false;
+  }
+
+  private listMissingPatterns(text: string): string[] {
+    const { patterns } = this;
+    const missingPatterns: string[] = [];
+    for (let index = 0; index < patterns.length; index++) {
+      const pattern = patterns[index] as string;
+      if (!text.includes(pattern)) missingPatterns.push(pattern);
+    }
+    return missingPatterns;
   }
 }
 

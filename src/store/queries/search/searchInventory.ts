@@ -1,7 +1,7 @@
 import type { Inventory } from '../../model/inventory';
 import { runTask } from '../../model/task';
 import { collectPortNumberHits } from './matchPortNumbers';
-import { RankedHits } from './RankedHits';
+import { RankedHits, RANKS } from './RankedHits';
 import type { SearchBlock, SearchTarget } from './searchBlock';
 import {
   buildSearchIndex,
@@ -33,8 +33,10 @@ export function querySearchIndex(
   const matchers = createRankMatchers(words);
 
   /** As `rankedHits` fills, the matcher tightens to the ranks that can still enter it. */
-  function listCandidates<Entry extends SearchTarget>(block: SearchBlock<Entry>): Entry[] {
-    return matchers[rankedHits.maxRank]?.listMatchingEntries(block) ?? [];
+  function listCandidates<Entry extends SearchTarget>(
+    block: SearchBlock<Entry> | undefined,
+  ): Entry[] {
+    return (block && matchers[rankedHits.maxRank]?.listMatchingEntries(block)) ?? [];
   }
 
   function collectTextHits(block: SearchBlock<SearchEntry>): void {
@@ -46,7 +48,11 @@ export function querySearchIndex(
 
   index.hierarchyBlocks.forEach(collectTextHits);
   collectPortNumberHits(index.panelBlocks, words, rankedHits);
-  index.portGroups.forEach((group) => listCandidates(group).forEach(collectTextHits));
+  index.portGroups.forEach((group, groupIndex) => {
+    if (rankedHits.maxRank === RANKS.exact) listCandidates(group).forEach(collectTextHits);
+    else
+      listCandidates(index.wordGroups[groupIndex]).forEach(({ ports }) => collectTextHits(ports));
+  });
   const hits = rankedHits.listHits();
   return { hits: hits.slice(0, limit), hasMore: hits.length > limit };
 }

@@ -33,6 +33,11 @@ export function joinFields(values: readonly string[]): string {
   return `${FIELD_SEPARATOR} ${values.join(` ${FIELD_SEPARATOR} `)} ${FIELD_SEPARATOR}`;
 }
 
+/** Returns the distinct words of joined fields, each between spaces. */
+export function removeRepeatedWords(text: string): string {
+  return `${Array.from(new Set(text.split(' '))).join(' ')} `;
+}
+
 /** Returns the folded words of `queryText`, in order. */
 export function splitQueryWords(queryText: string): string[] {
   return foldSearchText(queryText)
