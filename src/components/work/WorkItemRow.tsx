@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import EthernetPort from 'lucide-react-native/icons/ethernet-port';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { cancelWorkItem } from '../../store/commands/workItems';
@@ -19,8 +19,9 @@ import { Icon } from '../ui/Icon';
 import { MenuButton, type MenuItem } from '../ui/Menu';
 import type { Tone } from '../ui/palette';
 import { Column, Row } from '../ui/Stacks';
-import { Touchable } from '../ui/Touchable';
-import type { ItemCompletion } from './useItemCompletion';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
+import { isSameWorkRow } from './isSameWorkRow';
+import { useItemCompletion } from './ItemCompletionProvider';
 import { WorkSteps } from './WorkSteps';
 
 const COMPLETE_BUTTON_SIZE = 52;
@@ -32,11 +33,25 @@ const KIND_TONES: Record<WorkItemKind, Tone> = {
   removal: 'warning',
 };
 
-interface WorkItemRowProps extends ItemCompletion {
-  readonly row: WorkRow;
+function LockableTouchable(props: TouchableProps): ReactElement {
+  return <Touchable {...props} disabled={useItemCompletion().isLocked} />;
 }
 
-export function WorkItemRow({ row, isLocked, completeItem }: WorkItemRowProps): ReactElement {
+function CompleteButton({
+  itemId,
+  ...props
+}: TouchableProps & { readonly itemId: string }): ReactElement {
+  const { completeItem } = useItemCompletion();
+  return (
+    <LockableTouchable
+      {...props}
+      onPress={() => completeItem(itemId)}
+      style={styles.completeButton}
+    />
+  );
+}
+
+function WorkItemContent({ row }: { readonly row: WorkRow }): ReactElement {
   const { t } = useTranslation();
   const store = useInventoryStore();
   const portName = formatPortName(row.path);
@@ -54,14 +69,9 @@ export function WorkItemRow({ row, isLocked, completeItem }: WorkItemRowProps): 
   return (
     <Column>
       <Row gap={0}>
-        <Touchable
-          aria-label={t('work.completeItem', { port: portName })}
-          disabled={isLocked}
-          onPress={() => completeItem(row.id)}
-          style={styles.completeButton}
-        >
+        <CompleteButton itemId={row.id} aria-label={t('work.completeItem', { port: portName })}>
           <Icon icon={Circle} size={28} color="accent" />
-        </Touchable>
+        </CompleteButton>
         <Row isFlexible isWrapping style={styles.heading}>
           <AppText font="semibold" style={styles.title}>
             {portName}
@@ -70,12 +80,16 @@ export function WorkItemRow({ row, isLocked, completeItem }: WorkItemRowProps): 
         </Row>
         <MenuButton title={portName} items={[openItem, cancelItem]} color="secondaryText" />
       </Row>
-      <Touchable disabled={isLocked} onPress={openItem.onSelect} style={styles.steps}>
+      <LockableTouchable onPress={openItem.onSelect} style={styles.steps}>
         <WorkSteps row={row} />
-      </Touchable>
+      </LockableTouchable>
     </Column>
   );
 }
+
+export const WorkItemRow = memo(WorkItemContent, (previous, next) =>
+  isSameWorkRow(previous.row, next.row),
+);
 
 const styles = StyleSheet.create({
   completeButton: {

@@ -1,6 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Printer from 'lucide-react-native/icons/printer';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import type { CableTotal } from '../../store/queries/work/cableTotals';
@@ -18,7 +18,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { SCROLL_CONTENT_PROPS } from '../ui/ScreenContent';
 import { Row } from '../ui/Stacks';
-import { useItemCompletion } from './useItemCompletion';
+import { ItemCompletionProvider } from './ItemCompletionProvider';
 import { WorkItemRow } from './WorkItemRow';
 import { formatCableSpecification } from './workText';
 
@@ -32,7 +32,7 @@ interface WorkSection {
   readonly data: readonly (CableTotal | WorkRow)[];
 }
 
-function CableTotalRow({ total }: { readonly total: CableTotal }): ReactElement {
+const CableTotalRow = memo(function CableTotalRow(total: CableTotal): ReactElement {
   const { t } = useTranslation();
   const lengthUnit = useInventoryState((state) => state.settings.lengthUnit);
   return (
@@ -47,7 +47,7 @@ function CableTotalRow({ total }: { readonly total: CableTotal }): ReactElement 
       trailing={<ColourDot colour={total.colour} size={16} />}
     />
   );
-}
+});
 
 function useTotalsSection(totals: readonly CableTotal[]): WorkSection {
   const { t } = useTranslation();
@@ -71,7 +71,6 @@ function useTotalsSection(totals: readonly CableTotal[]): WorkSection {
 export function WorkListScreen(): ReactElement {
   const { t } = useTranslation();
   const { itemCount, racks, cableTotals } = useFocusedQuery(getWorkList);
-  const completion = useItemCompletion();
   const totalsSection = useTotalsSection(cableTotals);
   const sections: WorkSection[] = [
     totalsSection,
@@ -97,39 +96,37 @@ export function WorkListScreen(): ReactElement {
         )
       }
     >
-      <SectionList
-        {...SCROLL_CONTENT_PROPS}
-        sections={sections}
-        windowSize={5}
-        stickySectionHeadersEnabled={false}
-        renderSectionHeader={({ section }) => (
-          <Row
-            style={[
-              !section.action && styles.heading,
-              section !== sections[0] && styles.laterHeading,
-            ]}
-          >
-            <SectionHeading style={styles.title}>{section.title}</SectionHeading>
-            {section.action}
-          </Row>
-        )}
-        renderItem={({ item, index, section }) => (
-          <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-            {'kind' in item ? (
-              <WorkItemRow row={item} {...completion} />
-            ) : (
-              <CableTotalRow total={item} />
-            )}
-          </CardSegment>
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon={ListChecks}
-            title={t('work.emptyTitle')}
-            message={t('work.emptyMessage')}
-          />
-        }
-      />
+      <ItemCompletionProvider>
+        <SectionList
+          {...SCROLL_CONTENT_PROPS}
+          sections={sections}
+          windowSize={5}
+          stickySectionHeadersEnabled={false}
+          renderSectionHeader={({ section }) => (
+            <Row
+              style={[
+                !section.action && styles.heading,
+                section !== sections[0] && styles.laterHeading,
+              ]}
+            >
+              <SectionHeading style={styles.title}>{section.title}</SectionHeading>
+              {section.action}
+            </Row>
+          )}
+          renderItem={({ item, index, section }) => (
+            <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+              {'kind' in item ? <WorkItemRow row={item} /> : <CableTotalRow {...item} />}
+            </CardSegment>
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon={ListChecks}
+              title={t('work.emptyTitle')}
+              message={t('work.emptyMessage')}
+            />
+          }
+        />
+      </ItemCompletionProvider>
     </Screen>
   );
 }

@@ -1,4 +1,7 @@
 import { formatRackPath } from '../../../src/components/i18n/formatters';
+import { isSameWorkRow } from '../../../src/components/work/isSameWorkRow';
+import { saveRecord } from '../../../src/store/commands/hierarchy';
+import { savePatchCable } from '../../../src/store/commands/patchCables';
 import { formatPortTitle } from '../../../src/store/model/paths';
 import { canSwapWith, previewSwap } from '../../../src/store/queries/work/previewSwap';
 import { listPortChoices } from '../../../src/store/queries/pickerChoices';
@@ -81,6 +84,25 @@ test('totals count new cables by type, length and colour, and omit moved ones', 
 test('one installed cable is reused by only one of two plans at its ends', () => {
   const site = new WorkSite('A-1=B-1').planMove('A-1', 'B-2').planMove('B-1', 'A-2');
   expect(getWorkList(site.inventory).cableTotals).toMatchObject([{ cableCount: 1 }]);
+});
+
+test('a row stays the same until a commit changes its steps, cables or ports', () => {
+  const site = new WorkSite('A-1=B-1, A-2=C-2').planMove('A-1', 'C-2');
+  const isSameAfter = (applyEdit: () => unknown) => {
+    const getRow = () => site.listRows().find(({ kind }) => kind === 'move')!;
+    const row = getRow();
+    applyEdit();
+    return isSameWorkRow(row, getRow());
+  };
+  const renamePanel = (builder) =>
+    saveRecord(builder, 'panels', { ...site.getPanel('B').panel, name: 'D' });
+  const editCable = (builder) =>
+    savePatchCable(builder, { ...site.getCable('A-1'), colour: 'red' });
+  expect(isSameAfter(() => site.addPatchCable('A-9', 'B-9', PLANNED))).toBe(true);
+  expect(isSameAfter(() => site.labelPort('A-1', 'AP'))).toBe(false);
+  expect(isSameAfter(() => site.applyCommand(renamePanel))).toBe(false);
+  expect(isSameAfter(() => site.applyCommand(editCable))).toBe(false);
+  expect(isSameAfter(() => site.planRemoval('A-2'))).toBe(false);
 });
 
 test('the swap form offers only unreserved ports of other installed cables', () => {

@@ -8,7 +8,7 @@ export interface CableTotal extends Pick<PatchCable, 'cableType' | 'lengthM' | '
 }
 
 function compareText(left = '', right = ''): number {
-  return compareCodeUnits(getNaturalSortKey(left), getNaturalSortKey(right));
+  return left === right ? 0 : compareCodeUnits(getNaturalSortKey(left), getNaturalSortKey(right));
 }
 
 function compareTotals(left: CableTotal, right: CableTotal): number {
