@@ -44,6 +44,17 @@ test('results follow an edit and its undo', async ({ app }) => {
   await expect(app.getRow('PP-A-4')).toBeVisible();
 });
 
+test('a panel can be deleted while a covered Search screen lists its ports', async ({ app }) => {
+  await searchFor(app, 'warehouse pp-a c-');
+  await app.tapRows('PP-A-1');
+  await searchFor(app, 'warehouse pp-a');
+  await app.tapRows('PP-A');
+  await app.selectMenuItem('PP-A', 'Delete panel');
+  await app.tapDialogButton('Delete');
+  await expect(app.getText('Deleted PP-A')).toBeVisible();
+  await expect(app.getHeading('Nothing found')).toBeVisible();
+});
+
 test('a broad query can show more results', async ({ app, page }) => {
   await searchFor(app, 'c');
   await app.getHeading('Top 50 results').hover();

@@ -3,7 +3,7 @@ import Route from 'lucide-react-native/icons/route';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { getRecord } from '../../store/model/inventory';
+import { getRecord, type Inventory } from '../../store/model/inventory';
 import {
   formatPortName,
   formatRecordPath,
@@ -38,10 +38,15 @@ function openResult(href: Href): void {
   openScreen(href);
 }
 
+/** A hit outlives its deleted port until the index is built again. Its circuit is then empty. */
+function formatPortCircuit(inventory: Inventory, portId: string): string {
+  return inventory.ports.get(portId) ? formatCircuitEnds(getCircuitEnds(inventory, portId)) : '';
+}
+
 function PortRow({ id, children }: RowProps): ReactElement | null {
   const { t } = useTranslation();
   const path = useInventoryQuery(getPortPath, id);
-  const circuitEnds = useInventoryQuery(getCircuitEnds, id);
+  const circuitText = useInventoryQuery(formatPortCircuit, id);
   if (!path) return null;
   const portName = formatPortName(path);
   return (
@@ -63,9 +68,9 @@ function PortRow({ id, children }: RowProps): ReactElement | null {
       }
     >
       {children}
-      {circuitEnds ? (
+      {circuitText ? (
         <AppText size="small" font="mono" style={styles.circuit}>
-          {formatCircuitEnds(circuitEnds)}
+          {circuitText}
         </AppText>
       ) : (
         <Caption style={styles.circuit}>{t('search.notConnected')}</Caption>
