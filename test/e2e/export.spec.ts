@@ -2,13 +2,13 @@ import { createCsv, createPanelRow, CsvSite } from '../support/CsvSite';
 import type { AppDriver } from './support/AppDriver';
 import { exportCsv, importFile, readSharedFile } from './support/csvSteps';
 import { expect, test } from './support/fixtures';
+import { importSite } from './support/topologySteps';
 
 /** Imports HQ and Lab, which one patch cable joins, and opens the Export screen. */
 async function openExportScreen(app: AppDriver) {
   const site = new CsvSite();
   site.addPanel('Far', { building: 'Lab' });
-  await app.openEmptyApp();
-  await importFile(app, site.addPatchCable('A-1', 'Far-1').exportText());
+  await importSite(app, site.addPatchCable('A-1', 'Far-1'));
   await app.tapButton('Export CSV');
   return site;
 }

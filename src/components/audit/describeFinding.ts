@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { Inventory } from '../../store/model/inventory';
-import { formatPortName, getPortPath, type PortPath } from '../../store/model/paths';
+import { getPortPath, type PortPath } from '../../store/model/paths';
 import type { Finding } from '../../store/queries/audit/findings';
 import { formatFarEndTitle } from '../../store/queries/trace/hops';
-import { formatList, formatRelativeRackPath } from '../i18n/formatters';
+import { formatList, formatRelativePortName } from '../i18n/formatters';
 
 const MAX_LISTED_PORT_COUNT = 4;
 
@@ -22,10 +22,7 @@ function formatPortList(
   const names = portIds
     .slice(0, MAX_LISTED_PORT_COUNT)
     .flatMap((portId) => getPortPath(inventory, portId) ?? [])
-    .map((path) => {
-      const location = formatRelativeRackPath(path, nearPath);
-      return location ? `${formatPortName(path)} (${location})` : formatPortName(path);
-    });
+    .map((path) => formatRelativePortName(path, nearPath));
   const ports = formatList(t, names);
   const remainingCount = portIds.length - MAX_LISTED_PORT_COUNT;
   return remainingCount > 0 ? t('audit.andMore', { ports, remainingCount }) : ports;

@@ -8,8 +8,9 @@ import { FormTextField } from '../forms/FormTextField';
 import { formatList } from '../i18n/formatters';
 import { Field } from '../ui/Field';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import type { FillFieldProps } from './fillFieldProps';
 import { getSocketCount } from './fillValues';
-import { type FillFieldProps, RangeFields } from './RangeFields';
+import { RangeFields } from './RangeFields';
 
 const EXAMPLE_SEQUENCES: Record<CountedMode, readonly string[]> = {
   outlets: ['2.14-A', '2.14-B', '2.15-A'],

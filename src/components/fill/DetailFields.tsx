@@ -4,7 +4,7 @@ import { FormTextField } from '../forms/FormTextField';
 import { ColourField } from '../portForms/ColourField';
 import { LengthField } from '../portForms/LengthField';
 import { SuggestionField } from '../portForms/SuggestionField';
-import type { FillFieldProps } from './RangeFields';
+import type { FillFieldProps } from './fillFieldProps';
 
 /** The optional description of the cables that a mode records. */
 export function DetailFields({

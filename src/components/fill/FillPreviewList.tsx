@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { FillInput } from '../../store/commands/fill/fillInput';
 import type { FillPreview, FillPreviewRow } from '../../store/commands/fill/previewFill';
 import type { LengthUnit } from '../../store/model/settings';
-import type { Panel } from '../../store/model/records';
+import type { PanelType } from '../../store/model/records';
 import { useInventoryState } from '../../store/state/hooks';
-import { formatColour, formatLength, joinDetails } from '../i18n/formatters';
+import { joinDetails } from '../i18n/formatters';
 import { Caption } from '../ui/AppText';
 import { TextButton } from '../ui/Button';
 import { Card, RowGroup } from '../ui/Card';
 import { Field } from '../ui/Field';
+import { formatCableSpecification } from '../work/workText';
 import { PreviewRow } from './PreviewRow';
 
 /** Enough to show how a double outlet or a crossed pair continues. */
@@ -19,18 +20,14 @@ const LEADING_ROW_COUNT = 3;
 /** Patch cables start with the details used last, whose fields may be scrolled out of view. */
 function formatPatchDetails(t: TFunction, input: FillInput, unit: LengthUnit): string | undefined {
   if (input.mode !== 'patchCables') return undefined;
-  const { cableType, lengthM, colour } = input;
-  return joinDetails(
-    cableType,
-    !!lengthM && formatLength(t, lengthM, unit),
-    colour && formatColour(t, colour),
-  );
+  // Text that is not a length parses as NaN.
+  return formatCableSpecification(t, { ...input, lengthM: input.lengthM || undefined }, unit);
 }
 
 interface FillPreviewListProps {
   readonly input: FillInput;
   readonly preview: FillPreview;
-  readonly panelType: Panel['type'];
+  readonly panelType: PanelType;
 }
 
 export const FillPreviewList = memo(function FillPreviewList({

@@ -8,8 +8,9 @@ import { RowGroup } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRows';
 import { Field, FieldRow } from '../ui/Field';
 import { CountedFields } from './CountedFields';
+import type { FillFieldProps } from './fillFieldProps';
 import { CLEAR_TARGET_KEYS, FILL_STATUSES, STRAND_COUNTS } from './fillValues';
-import { type FillFieldProps, PairedRangeFields, RangeFields } from './RangeFields';
+import { PairedRangeFields, RangeFields } from './RangeFields';
 
 function PatchCableFields(props: FillFieldProps): ReactElement {
   const { t } = useTranslation();

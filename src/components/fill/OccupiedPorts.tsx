@@ -8,7 +8,7 @@ import { Banner } from '../ui/Banner';
 import { RowGroup } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRows';
 import { Column } from '../ui/Stacks';
-import type { FillFieldProps } from './RangeFields';
+import type { FillFieldProps } from './fillFieldProps';
 
 /** Lists the ports that are occupied at either end, and offers to overwrite them. */
 export function OccupiedPorts({

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { FillMode } from '../../store/commands/fill/fillInput';
 import type { Occupant } from '../../store/commands/fill/fillStep';
 import type { FillPreviewRow } from '../../store/commands/fill/previewFill';
-import type { Panel } from '../../store/model/records';
+import type { PanelType } from '../../store/model/records';
 import { joinDetails } from '../i18n/formatters';
 import { usePortName } from '../portForms/usePortName';
 import { AppText, Caption } from '../ui/AppText';
@@ -45,7 +45,7 @@ export function PreviewRow({
   row,
   mode,
   panelType,
-}: PreviewRowProps & { readonly panelType: Panel['type'] }): ReactElement {
+}: PreviewRowProps & { readonly panelType: PanelType }): ReactElement {
   const { t } = useTranslation();
   const { result, occupants } = row;
   const unchangedText = t(occupants.length > 0 ? 'fill.preview.skipped' : 'fill.preview.unchanged');

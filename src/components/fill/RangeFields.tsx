@@ -7,15 +7,8 @@ import { FormSegmentedField } from '../forms/FormSegmentedField';
 import { FormTextField } from '../forms/FormTextField';
 import { LocationPicker } from '../picker/LocationPicker';
 import { Field, FieldRow } from '../ui/Field';
-import { type FillValues, PAIRINGS } from './fillValues';
-import type { FillForm } from './useFillForm';
-import type { FillErrors } from './useFillPreview';
-
-export interface FillFieldProps {
-  readonly form: FillForm;
-  readonly values: FillValues;
-  readonly errors: FillErrors;
-}
+import type { FillFieldProps } from './fillFieldProps';
+import { PAIRINGS } from './fillValues';
 
 const RANGE_FIELD_NAMES = ['firstPort', 'lastPort'] as const;
 

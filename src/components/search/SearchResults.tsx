@@ -39,8 +39,8 @@ function ResultList({
     <CardList
       ref={listRef}
       items={hits}
-      // Keyed by position, a keystroke changes the text of the rows instead of replacing their views.
-      keyExtractor={(_hit, position) => String(position)}
+      // Keyed by index, a keystroke changes the text of the rows instead of replacing their views.
+      keyExtractor={(_hit, rowIndex) => String(rowIndex)}
       renderRow={(hit) => <SearchResultRow hit={hit} queryText={queryText} />}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       header={hits.length > 0 && <SectionHeading>{summary}</SectionHeading>}

@@ -46,8 +46,8 @@ export function LicenseTextScreen({
     <Screen title={name} subtitle={license} parentHref="/settings/licenses">
       <ScrollContent>
         <Card tabIndex={0}>
-          {paragraphIndexes.map((paragraphIndex, position) => (
-            <AppText key={position} selectable size="small" {...ENGLISH_TEXT_PROPS}>
+          {paragraphIndexes.map((paragraphIndex, index) => (
+            <AppText key={index} selectable size="small" {...ENGLISH_TEXT_PROPS}>
               {paragraphs[paragraphIndex]}
             </AppText>
           ))}

@@ -10,7 +10,7 @@ import {
   joinDetails,
 } from '../i18n/formatters';
 
-export interface StepText {
+interface StepText {
   /** The ports to touch. */
   readonly ports: string;
   readonly instruction: string;

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 /** Changes one script, such as `COMMIT`, on its way to expo-sqlite's worker. */
-export interface ScriptFault {
+interface ScriptFault {
   readonly script: string;
   readonly replacement?: string;
   /** Delays the script until `releaseHeldScript`. */

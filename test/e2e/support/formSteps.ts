@@ -3,7 +3,7 @@ import type { AppDriver } from './AppDriver';
 /** Text by field label, as `AppDriver.fillFields` takes it. */
 type FieldValues = Record<string, string>;
 
-export interface PortAddress {
+interface PortAddress {
   readonly building?: string;
   readonly room?: string;
   readonly rack?: string;

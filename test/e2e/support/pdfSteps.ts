@@ -5,7 +5,7 @@ import { readSharedFile } from './csvSteps';
 
 const MM_PER_POINT = 25.4 / 72;
 
-export interface PdfPage {
+interface PdfPage {
   readonly widthMm: number;
   readonly heightMm: number;
   /** Runs of text in drawing order. */

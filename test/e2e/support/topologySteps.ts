@@ -1,5 +1,4 @@
-import { exportInventory } from '../../../src/store/csv/exportInventory';
-import { runTask } from '../../../src/store/model/task';
+import { formatExport } from '../../../dev/cliOutput';
 import type { TestSite } from '../../support/TestSite';
 import type { AppDriver } from './AppDriver';
 import { openPanel } from './canvasSteps';
@@ -9,7 +8,7 @@ import { openPort } from './portSteps';
 /** Opens an empty app and imports the records of `site`. */
 export async function importSite(app: AppDriver, site: TestSite) {
   await app.openEmptyApp();
-  await importFile(app, runTask(exportInventory(site.inventory)).chunks.join(''));
+  await importFile(app, formatExport(site.inventory));
 }
 
 /** Imports `site` and opens Panel Detail. */

@@ -25,6 +25,11 @@ export function getCentre(rect: Rect): Point {
   return { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
 }
 
+export function getDistance(first: Point, second: Point): number {
+  'worklet';
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 /** Moves each edge of `rect` outwards; a negative distance moves it inwards. */
 export function inflateRect(rect: Rect, distanceX: number, distanceY: number = distanceX): Rect {
   return {

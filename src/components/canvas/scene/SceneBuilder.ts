@@ -1,5 +1,11 @@
 import type { Point, Rect } from '../geometry/rect';
-import { canPositionGlyphs, measureCharacter, measureText, type SceneFont } from './textMetrics';
+import {
+  BASELINE_OFFSET_EM,
+  canPositionGlyphs,
+  measureCharacter,
+  measureText,
+  type SceneFont,
+} from './textMetrics';
 
 /** From back to front. All text is in front of all paths. */
 const LAYERS = ['frame', 'opening', 'divider', 'faceplate', 'port', 'marker', 'selection'] as const;
@@ -47,8 +53,6 @@ interface GlyphRun {
   readonly yValues: number[];
 }
 
-/** Half the height of a capital letter, in ems. */
-const BASELINE_OFFSET_EM = 0.35;
 const MIN_VISIBLE_RADIUS = 1;
 
 function roundCoordinate(value: number): number {

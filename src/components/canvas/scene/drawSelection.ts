@@ -3,7 +3,7 @@ import { getPresentCable } from '../../../store/model/lookups';
 import { listCablePortIds, type PatchCable } from '../../../store/model/records';
 import { traceCircuit } from '../../../store/queries/trace/traceCircuit';
 import { CABLE_COLORS, RACK_COLORS } from '../../ui/palette';
-import { getCentre, inflateRect, type Point, type Rect } from '../geometry/rect';
+import { getCentre, getDistance, inflateRect, type Point, type Rect } from '../geometry/rect';
 import { findPanelRect, findPortRect } from '../geometry/roomGeometry';
 import { clampNumber } from '../viewport/viewport';
 import { PORT_RADIUS_RATIO } from './drawPorts';
@@ -31,9 +31,8 @@ function drawPortOutline({ builder, scale }: SceneContext, style: PathStyle, por
 function getCableEnd(rect: Rect, farRect: Rect): [Point, Point] {
   const { x, y } = getCentre(rect);
   const direction = farRect.y < rect.y - rect.height ? -1 : 1;
-  const distance = Math.hypot(farRect.x - rect.x, farRect.y - rect.y);
   const edgeY = y + (direction * rect.height) / 2;
-  const bend = clampNumber(distance / 4, MIN_CABLE_BEND, MAX_CABLE_BEND);
+  const bend = clampNumber(getDistance(rect, farRect) / 4, MIN_CABLE_BEND, MAX_CABLE_BEND);
   return [
     { x, y: edgeY },
     { x, y: edgeY + direction * bend },

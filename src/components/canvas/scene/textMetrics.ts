@@ -2,6 +2,9 @@
 
 export type SceneFont = 'regular' | 'semibold' | 'mono';
 
+/** From the centre of a line of text to its baseline: half the height of a capital letter. */
+export const BASELINE_OFFSET_EM = 0.35;
+
 const ELLIPSIS = '…';
 const UNKNOWN_LETTER_WIDTH_EM = 0.7;
 const FIRST_WIDE_CODE_POINT = 0x2000;

@@ -1,10 +1,9 @@
 import type { Panel, Rack } from '../../../store/model/records';
 import { getBottom, getRight } from '../geometry/rect';
-import { listRacksAcross, type PlacedRack } from '../geometry/roomGeometry';
+import { findPanelAt, listRacksAcross, type PlacedRack } from '../geometry/roomGeometry';
 import { getDetailLevel, getVisibleRect } from '../viewport/viewport';
 import { getPanelNameY } from './drawPanel';
 import { CAPTION_OFFSET } from './drawRack';
-import { findPanelAt } from './hitTestScene';
 import type { RoomView } from './sceneContext';
 
 interface RackInView extends PlacedRack {

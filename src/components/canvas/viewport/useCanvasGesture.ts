@@ -10,7 +10,7 @@ import {
 } from 'react-native-gesture-handler';
 import { ReduceMotion, type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Point } from '../geometry/rect';
+import { getDistance, type Point } from '../geometry/rect';
 import type { ViewportController } from './useViewport';
 import { clampNumber, clampViewport, panViewport, type Viewport, zoomViewport } from './viewport';
 
@@ -46,13 +46,8 @@ function getTouchPair({ allTouches }: GestureTouchEvent): TouchPair | undefined 
   const first = allTouches[0];
   const second = allTouches[1];
   if (!first || !second) return undefined;
-  const span = Math.max(Math.hypot(first.x - second.x, first.y - second.y), 1);
+  const span = Math.max(getDistance(first, second), 1);
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, span };
-}
-
-function getDistance(first: Point, second: Point): number {
-  'worklet';
-  return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
 function failOnSecondTouch(event: GestureTouchEvent, stateManager: GestureStateManager): void {

@@ -10,7 +10,7 @@ const MAX_FONT_SIZE = 3.2;
 const MIN_SINGLE_LINE_FONT_SIZE = 2.2;
 const FONT_SIZE_STEP = 0.1;
 
-export interface FittedText {
+interface FittedText {
   readonly lines: readonly string[];
   readonly fontSize: number;
 }

@@ -4,6 +4,7 @@ import type { PanelPath } from '../../../store/model/paths';
 import type { LabelOptions } from '../../../store/model/printOptions';
 import type { Port } from '../../../store/model/records';
 import { splitIntoChunks } from '../../../store/model/splitIntoChunks';
+import { BASELINE_OFFSET_EM } from '../../canvas/scene/textMetrics';
 import { fitLabelText, LINE_HEIGHT_RATIO } from './fitLabelText';
 import { getLabelText } from './getLabelText';
 
@@ -13,8 +14,6 @@ import { getLabelText } from './getLabelText';
 export const CUT_MARK_MARGIN = 3;
 const TEXT_PADDING = 0.5;
 const NUMBER_FONT_SIZE = 1.8;
-/** The distance from the centre of a line of text to its baseline, in ems. */
-const BASELINE_OFFSET = 0.35;
 /** The usual row length of a panel, at which a strip ends if the groups allow. */
 const ROW_PORT_COUNT = 24;
 
@@ -60,7 +59,7 @@ function layOutCell(port: Port, text: string, cellX: number, options: LabelOptio
   const height = options.heightMm - TEXT_PADDING - top;
   const { lines, fontSize } = fitLabelText(text, options.pitchMm - 2 * TEXT_PADDING, height);
   const textLines = lines.map((line, index) => {
-    const offsetEm = (index - (lines.length - 1) / 2) * LINE_HEIGHT_RATIO + BASELINE_OFFSET;
+    const offsetEm = (index - (lines.length - 1) / 2) * LINE_HEIGHT_RATIO + BASELINE_OFFSET_EM;
     return {
       text: line,
       centreX,
@@ -72,7 +71,7 @@ function layOutCell(port: Port, text: string, cellX: number, options: LabelOptio
   const numberLine = {
     text: hasNumber ? String(port.number) : '',
     centreX,
-    baselineY: TEXT_PADDING + NUMBER_FONT_SIZE * (0.5 + BASELINE_OFFSET),
+    baselineY: TEXT_PADDING + NUMBER_FONT_SIZE * (0.5 + BASELINE_OFFSET_EM),
     fontSize: NUMBER_FONT_SIZE,
     isBold: false,
   };

@@ -13,7 +13,7 @@ import { useInventoryState, useInventoryStore } from '../../../store/state/hooks
 import { reportWriteFailure } from '../../changes/changeFeedback';
 import type { TextFieldProps } from '../../ui/TextField';
 
-export interface LabelForm {
+interface LabelForm {
   /** The last valid value of each option. */
   readonly options: LabelOptions;
   readonly isValid: boolean;

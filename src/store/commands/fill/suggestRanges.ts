@@ -50,7 +50,7 @@ export function findFreeRun(
 /** Returns the next step in surveying `panel`: its permanent cabling, and then its patch cables. */
 export function suggestFillMode(inventory: Inventory, panel: Panel): FillMode {
   if (panel.role === 'equipment') {
-    return inventory.labelKeysByPanelId.get(panel.id) ? 'patchCables' : 'portLabels';
+    return listPorts(inventory, panel.id).some(({ label }) => label) ? 'patchCables' : 'portLabels';
   }
   if (!findFreeRun(inventory, panel.id, 'trunk')) return 'patchCables';
   return panel.type === 'fibre' ? 'trunk' : 'outlets';

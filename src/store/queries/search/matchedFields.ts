@@ -8,7 +8,7 @@ const MAX_FIELD_COUNT = 2;
 const EXCERPT_LENGTH = 64;
 const EXCERPT_LEAD_LENGTH = 16;
 
-export interface MatchedField {
+interface MatchedField {
   readonly name: PortFieldName | 'notes';
   readonly value: string;
 }

@@ -14,7 +14,7 @@ import { createRankMatchers } from './TextMatcher';
 
 export const DEFAULT_HIT_LIMIT = 50;
 
-export interface SearchResults {
+interface SearchResults {
   /** Best first. Within a rank: buildings, rooms, racks, panels and ports, each by path. */
   readonly hits: readonly SearchHit[];
   /** Whether more than `limit` records match. */

@@ -8,7 +8,7 @@ import type { ValidationError } from '../../model/validationErrors';
 import type { PortChoice } from '../pickerChoices';
 import { getWorkList, type WorkRow } from './workList';
 
-export interface SwapPreview {
+interface SwapPreview {
   readonly row?: WorkRow;
   readonly error?: ValidationError;
 }

@@ -35,7 +35,7 @@ export interface RackWork {
   readonly rows: WorkRow[];
 }
 
-export interface WorkList {
+interface WorkList {
   readonly itemCount: number;
   readonly racks: readonly RackWork[];
   readonly cableTotals: readonly CableTotal[];

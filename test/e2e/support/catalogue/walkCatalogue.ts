@@ -14,7 +14,7 @@ import {
 } from './formStates';
 
 /** Every screen, dialog, menu, toast and empty or error state, in the order of one walk. */
-export const CATALOGUE = [
+const CATALOGUE = [
   visitSettings,
   visitEmptyApp,
   visitFirstRecords,
