@@ -44,7 +44,7 @@ function SaveBar<Values extends FieldValues, Parsed>({
         {/* Unlike ButtonRow, this wraps a long label, which leaves more room above the keyboard. */}
         <FieldRow>
           {secondaryAction}
-          <Button label={saveLabel ?? t('common.save')} onPress={onSave} style={{ flexGrow: 1 }} />
+          <Button label={saveLabel ?? t('common.save')} onPress={onSave} style={styles.save} />
         </FieldRow>
       </View>
     </>
@@ -85,4 +85,7 @@ export function FormScreen<Values extends FieldValues, Parsed>({
   );
 }
 
-const styles = StyleSheet.create({ locked: { pointerEvents: 'box-only' } });
+const styles = StyleSheet.create({
+  locked: { pointerEvents: 'box-only' },
+  save: { flexGrow: 1 },
+});

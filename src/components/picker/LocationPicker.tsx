@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { listPathRecords } from '../../store/model/paths';
 import { HIERARCHY_TABLES, type HierarchyTable, ROOT_ID } from '../../store/model/records';
 import { skipSingleChoices } from '../../store/queries/pickerChoices';
@@ -48,7 +47,7 @@ export function LocationPicker({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card isUnpadded>
       <PathBar
         path={path}
         listedLevel={listedTable && level}
@@ -70,5 +69,3 @@ export function LocationPicker({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { padding: 0, gap: 0 } });

@@ -29,12 +29,12 @@ export function PathBar({ path, listedLevel, onToggleLevel }: PathBarProps): Rea
         const name = path[level]?.name;
         if (name === undefined) return null;
         return (
-          <Row key={field} gap={0} style={styles.shrinking}>
+          <Row key={field} gap={0} style={styles.shrinkable}>
             <Touchable
               aria-label={t('portForms.picker.level', { level: t(`common.fields.${field}`), name })}
               aria-expanded={level === listedLevel}
               onPress={() => onToggleLevel(level)}
-              style={styles.shrinking}
+              style={styles.shrinkable}
             >
               <Row gap={2} style={[styles.name, level === activeLevel && styles.activeName]}>
                 <AppText
@@ -43,7 +43,7 @@ export function PathBar({ path, listedLevel, onToggleLevel }: PathBarProps): Rea
                   color="accent"
                   numberOfLines={1}
                   ellipsizeMode="middle"
-                  style={styles.shrinking}
+                  style={styles.shrinkable}
                 >
                   {name}
                 </AppText>
@@ -60,7 +60,7 @@ export function PathBar({ path, listedLevel, onToggleLevel }: PathBarProps): Rea
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { paddingHorizontal: 10 },
-  shrinking: { flexShrink: 1, maxWidth: '100%' },
+  shrinkable: { flexShrink: 1, maxWidth: '100%' },
   name: { justifyContent: 'center', paddingHorizontal: 4, paddingVertical: 3, borderRadius: 6 },
   activeName: { marginHorizontal: 4, paddingLeft: 8, backgroundColor: colors.accentSurface },
 }));

@@ -1,87 +1,17 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PortChoice } from '../../store/queries/pickerChoices';
-import { formatList } from '../i18n/formatters';
-import { AppText, Caption } from '../ui/AppText';
 import { CARD_PADDING } from '../ui/Card';
-import { Row } from '../ui/Stacks';
-import { CONTROL_RADIUS, createThemedStyles, MIN_TOUCH_SIZE } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
+import { MIN_TOUCH_SIZE } from '../ui/theme';
 import { NestedScrollView } from './NestedScrollView';
+import { PortChoiceCell } from './PortChoiceCell';
+import { PortChoiceLegend } from './PortChoiceLegend';
 
 const CELL_GAP = 6;
 const LABELLED_CELL_WIDTH = 74;
 /** Ends within a row, which shows that the grid scrolls. */
 const MAX_GRID_HEIGHT = 232;
-
-type PortState = 'free' | 'reserved' | 'patched';
-
-function getPortState({ presentCable, plannedCable }: PortChoice): PortState {
-  if (plannedCable) return 'reserved';
-  return presentCable ? 'patched' : 'free';
-}
-
-interface PortCellProps {
-  readonly choice: PortChoice;
-  readonly isSelected: boolean;
-  readonly disabled?: boolean;
-  readonly onPress: () => void;
-}
-
-function PortCell({ choice, isSelected, ...touchableProps }: PortCellProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { number, label } = choice.port;
-  const nameParts = [
-    t('common.portNumber', { number }),
-    label,
-    choice.presentCable && t('portForms.picker.patched'),
-    choice.plannedCable && t('portForms.picker.reserved'),
-  ].filter((part) => part !== undefined);
-  return (
-    <Touchable
-      {...touchableProps}
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={formatList(t, nameParts)}
-      style={[styles.cell, styles[getPortState(choice)], isSelected && styles.selected]}
-    >
-      <AppText font="mono" color={isSelected ? 'onAccent' : 'text'}>
-        {number}
-      </AppText>
-      {!!label && (
-        <Caption
-          numberOfLines={1}
-          ellipsizeMode="head"
-          color={isSelected ? 'onAccent' : 'secondaryText'}
-        >
-          {label}
-        </Caption>
-      )}
-    </Touchable>
-  );
-}
-
-function PortLegend({ choices }: { readonly choices: readonly PortChoice[] }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const states = new Set(choices.map(getPortState));
-  const freeCount = choices.filter(({ presentCable }) => !presentCable).length;
-  const markedStates = (['patched', 'reserved'] as const).filter((state) => states.has(state));
-  return (
-    <Row isWrapping style={styles.legend}>
-      {choices.length === 0 && <Caption>{t('portForms.picker.noPort')}</Caption>}
-      {freeCount > 0 && <Caption>{t('portForms.picker.freePorts', { count: freeCount })}</Caption>}
-      {markedStates.map((state) => (
-        <Row key={state} gap={4}>
-          <View style={[styles.swatch, styles[state]]} />
-          <Caption>{t(`portForms.picker.${state}`)}</Caption>
-        </Row>
-      ))}
-    </Row>
-  );
-}
 
 export interface PortChoicesProps {
   readonly choices: readonly PortChoice[];
@@ -101,7 +31,6 @@ export function PortChoices({
   onChange,
 }: PortChoicesProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [gridWidth, setGridWidth] = useState(0);
@@ -131,7 +60,7 @@ export function PortChoices({
           {gridWidth > 0 &&
             choices.map((choice) => (
               <View key={choice.port.id} style={[styles.slot, slotStyle]}>
-                <PortCell
+                <PortChoiceCell
                   choice={isUsageHidden ? { port: choice.port } : choice}
                   isSelected={choice.port.id === value}
                   disabled={isDisabled?.(choice)}
@@ -141,31 +70,14 @@ export function PortChoices({
             ))}
         </View>
       </NestedScrollView>
-      {isUsageHidden ? <View style={styles.spacer} /> : <PortLegend choices={choices} />}
+      {isUsageHidden ? <View style={styles.spacer} /> : <PortChoiceLegend choices={choices} />}
     </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   viewport: { maxHeight: MAX_GRID_HEIGHT, marginHorizontal: CARD_PADDING - CELL_GAP / 2 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   slot: { padding: CELL_GAP / 2 },
-  cell: {
-    flexGrow: 1,
-    alignItems: 'center',
-    padding: 2,
-    borderRadius: CONTROL_RADIUS,
-    borderWidth: 1,
-  },
-  free: { borderColor: colors.border },
-  patched: { borderColor: colors.controlBorder, backgroundColor: colors.neutralSurface },
-  reserved: {
-    borderStyle: 'dashed',
-    borderColor: colors.warning,
-    backgroundColor: colors.warningSurface,
-  },
-  selected: { borderStyle: 'solid', borderColor: colors.accent, backgroundColor: colors.accent },
-  legend: { columnGap: 12, rowGap: 2, padding: CARD_PADDING, paddingTop: 6 },
   spacer: { height: CARD_PADDING - CELL_GAP / 2 },
-  swatch: { width: 14, height: 14, borderRadius: 4, borderWidth: 1 },
-}));
+});

@@ -10,7 +10,7 @@ export interface RunningOperation {
   readonly controller: AbortController;
 }
 
-export interface CancellableOperation {
+interface CancellableOperation {
   /** Pass it to `OperationProgress`. */
   readonly operation?: RunningOperation;
   /**

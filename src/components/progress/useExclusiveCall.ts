@@ -6,7 +6,7 @@ interface ExclusiveCall {
   readonly callExclusively: (performAction: () => Promise<void>) => Promise<void>;
 }
 
-/** Guards the file picker and the share sheet, which reject a second call while they are open. */
+/** Makes a double tap act once. The file picker and the share sheet reject a second call. */
 export function useExclusiveCall(): ExclusiveCall {
   const [isBusy, setIsBusy] = useState(false);
   // The second tap of a double tap can arrive before the state has rendered.

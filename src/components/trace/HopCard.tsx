@@ -38,7 +38,7 @@ export function HopCard({
   const styles = useStyles();
   const { path } = hop;
   return (
-    <Card style={[styles.card, isStart && styles.start]}>
+    <Card isUnpadded style={isStart && styles.start}>
       <ListRow
         title={hop.title}
         titleFont="mono"
@@ -65,7 +65,6 @@ export function HopCard({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { padding: 0, gap: 0 },
   start: { borderWidth: 2, borderBottomWidth: 2, borderColor: colors.accent, marginHorizontal: -1 },
   otherHops: {
     padding: CARD_PADDING,

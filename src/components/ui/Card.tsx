@@ -4,12 +4,17 @@ import { CARD_RADIUS, createThemedStyles } from './theme';
 
 export const CARD_PADDING = 14;
 
-export function Card({ style, ...viewProps }: ViewProps): ReactElement {
+interface CardProps extends ViewProps {
+  /** For children that have their own padding, such as rows. */
+  readonly isUnpadded?: boolean;
+}
+
+export function Card({ isUnpadded, style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
   return (
     <View
       {...viewProps}
-      style={[styles.segment, styles.first, styles.last, styles.padded, style]}
+      style={[styles.segment, styles.first, styles.last, !isUnpadded && styles.padded, style]}
     />
   );
 }

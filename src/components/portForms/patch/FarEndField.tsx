@@ -2,9 +2,6 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getPlannedCable, getPresentCable } from '../../../store/model/lookups';
-import { listCablePortIds } from '../../../store/model/records';
-import { useInventoryQuery } from '../../../store/state/hooks';
 import { Banner } from '../../ui/Banner';
 import { TextButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
@@ -13,28 +10,10 @@ import { Column, Row } from '../../ui/Stacks';
 import { SuggestionField } from '../SuggestionField';
 import { usePortName } from '../usePortName';
 import { CableEndPicker } from './CableEndPicker';
+import { OtherCableWarning } from './OtherCableWarning';
 import type { PatchFieldProps } from './patchFormValues';
 
 type FarEndKind = 'toPortId' | 'externalLabel';
-
-/** Warns that the chosen port belongs to another cable, present or planned. */
-function OtherCableWarning({
-  target,
-  portId,
-}: Pick<PatchFieldProps, 'target'> & { readonly portId: string }): ReactElement | null {
-  const { t } = useTranslation();
-  const portName = usePortName(portId);
-  const presentCable = useInventoryQuery(getPresentCable, portId);
-  const plannedCable = useInventoryQuery(getPlannedCable, portId);
-  if (target.intent === 'planMove' && presentCable) {
-    return <Banner tone="warning" title={t('portForms.patch.displacesCable', { portName })} />;
-  }
-  if (presentCable || !plannedCable || listCablePortIds(plannedCable).includes(target.path.port.id))
-    return null;
-  return (
-    <Banner tone="warning" title={t('validation.portAlreadyReserved', { portTitle: portName })} />
-  );
-}
 
 /** A port or an external label. The toggle keeps both values, and the store rejects the pair. */
 export function FarEndField({ form, target }: PatchFieldProps): ReactElement {
