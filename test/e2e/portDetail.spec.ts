@@ -1,7 +1,9 @@
 import { TestSite } from '../support/TestSite';
 import { buildTopology } from '../support/topology';
 import { expect, test } from './support/fixtures';
-import { getPortCell, getPortSection } from './support/portSteps';
+import { patchPort } from './support/formSteps';
+import { getHopTitles, getPortCell, getPortSection } from './support/portSteps';
+import { searchFor } from './support/searchSteps';
 import { openSitePort } from './support/topologySteps';
 
 test('shows the circuit and every field of a termination and a patch cable', async ({ app }) => {
@@ -93,6 +95,31 @@ test('a port label is added, and appears in the grid', async ({ app }) => {
   await expect(getPortCell(app, 2)).toContainText('Lobby');
 });
 
+test('covered screens show a later save when Back uncovers them', async ({ app }) => {
+  await openSitePort(app, buildTopology('A-1 d:B-1'), 'A', 1);
+  await app.tapButton('Trace');
+  await app.tapRows('B-1');
+  await patchPort(app, 'ISP');
+  await app.tapButton('Back');
+  await expect(getHopTitles(app)).toContainText(['ISP']);
+  await app.tapButton('Back');
+  await expect(app.getText('A-1 → ISP')).toBeVisible();
+});
+
+test('covered screens whose port was deleted survive a theme change', async ({ app, page }) => {
+  await openSitePort(app, buildTopology('A-1=B-1'), 'A', 1);
+  await app.tapButton('Trace');
+  await searchFor(app, 'R1 A');
+  await app.tapRows('A');
+  await app.selectMenuItem('A', 'Delete panel');
+  await app.tapDialogButton('Delete');
+  await expect(app.getField('Search')).toBeVisible();
+  await expect(app.getRow('A')).toBeHidden();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.tapButton('Back');
+  await expect(app.getButton('Go to Sites')).toBeVisible();
+});
+
 test('a planned cable is shown beside the present one, and joins the circuit once installed', async ({
   app,
 }) => {
@@ -107,7 +134,7 @@ test('a planned cable is shown beside the present one, and joins the circuit onc
   await expect(getPortSection(app, 'Reserved')).toBeHidden();
 });
 
-test('a link to a port that does not exist offers a way home', async ({ app, page }) => {
+test('a link to a port that does not exist offers "Go to Sites"', async ({ app, page }) => {
   await openSitePort(app, buildTopology('A-1=B-1'), 'A', 1);
   await page.goto(page.url().replace(/_1$/, '_99'));
   await app.tapButton('Go to Sites');

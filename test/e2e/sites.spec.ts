@@ -52,7 +52,7 @@ test('a cascading delete states its counts and offers Undo', async ({ app, page 
   await expect(app.getRow('Warehouse')).toBeVisible();
 });
 
-test('a link to a missing record offers a way home', async ({ app, page }) => {
+test('a link to a missing record offers "Go to Sites"', async ({ app, page }) => {
   await page.goto('/rooms/missing');
   await app.tapButton('Go to Sites');
   await expect(app.getText('No buildings yet')).toBeVisible();

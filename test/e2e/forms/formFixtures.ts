@@ -14,7 +14,7 @@ export async function createRack(app: AppDriver, ...panelNames: string[]) {
 }
 
 /** Opens the Port Detail of a title that is unique in the site, such as `A-3`. */
-export async function findPort(app: AppDriver, portTitle: string) {
+export async function openPortByTitle(app: AppDriver, portTitle: string) {
   await searchFor(app, portTitle);
   await app.tapElement(app.getRow(portTitle).first());
   await expect(app.getHeading(portTitle.replace(/-(\d+)$/, ' · Port $1'))).toBeVisible();

@@ -2,12 +2,12 @@ import { failNextCommit } from '../support/databaseFaults';
 import { expect, test } from '../support/fixtures';
 import { getPortChoice, patchPort, pickPort } from '../support/formSteps';
 import { getPortSection } from '../support/portSteps';
-import { createRack, expectFieldValues, findPort } from './formFixtures';
+import { createRack, expectFieldValues, openPortByTitle } from './formFixtures';
 
 // A-3 = B-7, and Port Detail shows A-4.
 test.beforeEach(async ({ app }) => {
   await createRack(app, 'A', 'B');
-  await findPort(app, 'A-3');
+  await openPortByTitle(app, 'A-3');
   await patchPort(
     app,
     { panel: 'B', port: 7 },
@@ -57,24 +57,24 @@ test('Save and next advances both ends past occupied ports, once for a double ta
   await expect(getPortChoice(app, 8)).toBeChecked();
   await expectFieldValues(app, { 'Cable ID': 'P-100', Length: '1,5', Comment: '' });
   await app.saveForm();
-  await findPort(app, 'B-8');
+  await openPortByTitle(app, 'B-8');
   await expect(getPortSection(app, 'Patch cable')).toContainText(/A-5.*1\.5 m/);
 });
 
 test('either end moves with its details, and Delete frees both', async ({ app, page }) => {
-  await findPort(app, 'B-7');
+  await openPortByTitle(app, 'B-7');
   await app.tapButton('Edit patch cable');
   await pickPort(app, { port: 1 });
   await app.tapRows('Move');
   await page.getByRole('group', { name: 'This end' }).locator(getPortChoice(app, 9)).click();
   await app.saveForm();
   await expect(app.getButton('Add patch cable')).toBeVisible();
-  await findPort(app, 'A-1');
+  await openPortByTitle(app, 'A-1');
   await expect(getPortSection(app, 'Patch cable')).toContainText(/B-9.*Cat6A.*2 m.*Blue/);
   await app.tapButton('Edit patch cable');
   await app.tapButton('Delete');
   await app.tapDialogButton('Delete');
-  await findPort(app, 'B-9');
+  await openPortByTitle(app, 'B-9');
   await expect(app.getButton('Add patch cable')).toBeVisible();
 });
 
@@ -82,7 +82,7 @@ test('lengths are entered in feet, and an unedited length is kept exactly', asyn
   app,
   page,
 }) => {
-  await findPort(app, 'B-7');
+  await openPortByTitle(app, 'B-7');
   const portUrl = page.url();
   await page.goto('/settings');
   await app.tapRadio(/^Feet/);
@@ -103,7 +103,7 @@ test('lengths are entered in feet, and an unedited length is kept exactly', asyn
 
 test('a planned move offers patched ports and marks reserved ones', async ({ app }) => {
   await patchPort(app, { port: 9 }, {}, 'Planned');
-  await findPort(app, 'A-5');
+  await openPortByTitle(app, 'A-5');
   await patchPort(app, { port: 8 });
   await app.selectMenuItem('A · Port 5', 'Plan move');
   await expect(app.getRadio('Port 9, Reserved')).toBeDisabled();

@@ -1,7 +1,7 @@
 import { importFile } from '../support/csvSteps';
 import { expect, test } from '../support/fixtures';
 import { getPortChoice, pickPort } from '../support/formSteps';
-import { findPort } from './formFixtures';
+import { openPortByTitle } from './formFixtures';
 
 const HEADER = 'record,building,room,rack,panel,type,portCount,ruPosition,ruSize';
 const LONG_NAME = 'Netzwerkverteiler'.repeat(4).slice(0, 60);
@@ -23,7 +23,7 @@ test.beforeEach(async ({ app }) => {
     `panel,Site 1999,${LONG_NAME},R40,${LONG_NAME},fibre,144,1,1`,
   ];
   await importFile(app, rows.join('\n'));
-  await findPort(app, 'Near-1');
+  await openPortByTitle(app, 'Near-1');
 });
 
 test('a port is picked among 2,000 buildings and 1,000 racks', async ({ app }) => {

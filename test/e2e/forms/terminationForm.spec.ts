@@ -2,15 +2,15 @@ import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 import { addTermination, pickPort } from '../support/formSteps';
 import { getPortSection } from '../support/portSteps';
-import { createRack, expectFieldValues, findPort } from './formFixtures';
+import { createRack, expectFieldValues, openPortByTitle } from './formFixtures';
 
 test.beforeEach(({ app }) => createRack(app, 'A', 'B'));
 
 /** Records A-1 d:B-1 and B-1 s:A-1, and stays on B-1. */
 async function recordTrunk(app: AppDriver) {
-  await findPort(app, 'A-1');
+  await openPortByTitle(app, 'A-1');
   await addTermination(app, 'destination', { 'Cable ID': 'T-1' }, { panel: 'B', port: 1 });
-  await findPort(app, 'B-1');
+  await openPortByTitle(app, 'B-1');
   await addTermination(app, 'source', { 'Cable ID': 'T-1' }, { panel: 'A', port: 1 });
 }
 
@@ -18,7 +18,7 @@ test('the far-end status follows the text, and a port label resolves', async ({ 
   await recordTrunk(app);
   await app.tapButton('Add port label');
   await app.saveForm({ 'Port label': 'Uplink' });
-  await findPort(app, 'A-2');
+  await openPortByTitle(app, 'A-2');
   await app.tapButton('Add destination termination');
   await app.fillFields({ Panel: 'b' });
   await expect(app.getText('A link needs a panel and a port')).toBeVisible();
@@ -34,9 +34,9 @@ test('the far-end status follows the text, and a port label resolves', async ({ 
 });
 
 test('Save and next counts identifiers and never overwrites the next record', async ({ app }) => {
-  await findPort(app, 'A-3');
+  await openPortByTitle(app, 'A-3');
   await addTermination(app, 'destination', { Device: 'Printer' });
-  await findPort(app, 'A-1');
+  await openPortByTitle(app, 'A-1');
   await app.tapButton('Add destination termination');
   await expect(app.getField('Device')).toBeFocused();
   await app.fillFields({ Device: '2.14-B', 'Cable ID': 'C-0099', Service: 'Data' });
@@ -46,7 +46,7 @@ test('Save and next counts identifiers and never overwrites the next record', as
   await expect(app.getText('Port 3 already has this termination')).toBeVisible();
   await expectFieldValues(app, { Device: 'Printer', 'Cable ID': '', Service: '' });
   await app.tapButton('Close');
-  await findPort(app, 'A-2');
+  await openPortByTitle(app, 'A-2');
   await expect(getPortSection(app, 'Destination termination')).toContainText('C-0100');
 });
 
@@ -61,7 +61,7 @@ test('an edit applies to both ends of a trunk in one undo step', async ({ app })
   }
   await app.tapButton('Undo');
   await expect(getPortSection(app, 'Source termination')).toContainText('T-2');
-  await findPort(app, 'A-1');
+  await openPortByTitle(app, 'A-1');
   await expect(getPortSection(app, 'Destination termination')).toContainText('T-2');
 });
 

@@ -2,7 +2,7 @@ import { openPanel } from '../support/canvasSteps';
 import { expect, test } from '../support/fixtures';
 import { addTermination, patchPort } from '../support/formSteps';
 import { getPortSection } from '../support/portSteps';
-import { createRack, expectFieldValues, findPort } from './formFixtures';
+import { createRack, expectFieldValues, openPortByTitle } from './formFixtures';
 
 const CHANGED_MESSAGE = /^This record changed after the form was opened/;
 
@@ -18,7 +18,7 @@ test('a double tap on "Add panel" opens the form and saves nothing', async ({ ap
 });
 
 test('a form does not overwrite a termination that Undo restored under it', async ({ app }) => {
-  await findPort(app, 'PP-A-1');
+  await openPortByTitle(app, 'PP-A-1');
   await addTermination(app, 'source', { Device: 'SW1' });
   await app.tapButton('Edit source termination');
   await app.tapButton('Delete');
@@ -32,7 +32,7 @@ test('a form does not overwrite a termination that Undo restored under it', asyn
 });
 
 test('the Patch Form does not repeat an edit that was undone under it', async ({ app }) => {
-  await findPort(app, 'PP-A-1');
+  await openPortByTitle(app, 'PP-A-1');
   await patchPort(app, 'ISP');
   await app.tapButton('Edit patch cable');
   await app.saveForm({ 'External label': 'Carrier' });
