@@ -49,6 +49,19 @@ const CableTotalRow = memo(function CableTotalRow(total: CableTotal): ReactEleme
   );
 });
 
+const SectionHeader = memo(function SectionHeader({
+  title,
+  action,
+  isFirst,
+}: Pick<WorkSection, 'title' | 'action'> & { readonly isFirst: boolean }): ReactElement {
+  return (
+    <Row style={[!action && styles.heading, !isFirst && styles.laterHeading]}>
+      <SectionHeading style={styles.title}>{title}</SectionHeading>
+      {action}
+    </Row>
+  );
+});
+
 function useTotalsSection(totals: readonly CableTotal[]): WorkSection {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -68,7 +81,7 @@ function useTotalsSection(totals: readonly CableTotal[]): WorkSection {
   };
 }
 
-export function WorkListScreen(): ReactElement {
+function WorkList(): ReactElement {
   const { t } = useTranslation();
   const { itemCount, racks, cableTotals } = useFocusedQuery(getWorkList);
   const totalsSection = useTotalsSection(cableTotals);
@@ -96,38 +109,41 @@ export function WorkListScreen(): ReactElement {
         )
       }
     >
-      <ItemCompletionProvider>
-        <SectionList
-          {...SCROLL_CONTENT_PROPS}
-          sections={sections}
-          windowSize={5}
-          stickySectionHeadersEnabled={false}
-          renderSectionHeader={({ section }) => (
-            <Row
-              style={[
-                !section.action && styles.heading,
-                section !== sections[0] && styles.laterHeading,
-              ]}
-            >
-              <SectionHeading style={styles.title}>{section.title}</SectionHeading>
-              {section.action}
-            </Row>
-          )}
-          renderItem={({ item, index, section }) => (
-            <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
-              {'kind' in item ? <WorkItemRow row={item} /> : <CableTotalRow {...item} />}
-            </CardSegment>
-          )}
-          ListEmptyComponent={
-            <EmptyState
-              icon={ListChecks}
-              title={t('work.emptyTitle')}
-              message={t('work.emptyMessage')}
-            />
-          }
-        />
-      </ItemCompletionProvider>
+      <SectionList
+        {...SCROLL_CONTENT_PROPS}
+        sections={sections}
+        windowSize={5}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={({ section }) => (
+          <SectionHeader
+            title={section.title}
+            action={section.action}
+            isFirst={section === sections[0]}
+          />
+        )}
+        renderItem={({ item, index, section }) => (
+          <CardSegment isFirst={index === 0} isLast={index === section.data.length - 1}>
+            {'kind' in item ? <WorkItemRow row={item} /> : <CableTotalRow {...item} />}
+          </CardSegment>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={ListChecks}
+            title={t('work.emptyTitle')}
+            message={t('work.emptyMessage')}
+          />
+        }
+      />
     </Screen>
+  );
+}
+
+/** The provider is outermost, so that a commit does not render every control through its context. */
+export function WorkListScreen(): ReactElement {
+  return (
+    <ItemCompletionProvider>
+      <WorkList />
+    </ItemCompletionProvider>
   );
 }
 
