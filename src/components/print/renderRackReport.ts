@@ -3,6 +3,7 @@ import { formatRecordPath, listPanelPaths, type RackPath } from '../../store/mod
 import type { Task } from '../../store/model/task';
 import { getPortUsage } from '../../store/queries/portUsage';
 import { listRackPaths } from '../../store/queries/printScope';
+import { CircuitEndsCache } from '../../store/queries/trace/CircuitEndsCache';
 import { formatList, formatPortUsage, joinDetails } from '../i18n/formatters';
 import { markup, type Markup } from './document/markup';
 import {
@@ -19,7 +20,6 @@ import {
   TABLE_STYLES,
   type TableColumn,
 } from './document/renderTable';
-import { CircuitEndsCache } from './report/CircuitEndsCache';
 import { createPanelTable } from './report/createPanelTable';
 import { ELEVATION_STYLES, renderElevation } from './report/renderElevation';
 

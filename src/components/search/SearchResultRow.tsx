@@ -38,9 +38,8 @@ function openResult(href: Href): void {
   openScreen(href);
 }
 
-/** A hit outlives its deleted port until the index is built again. Its circuit is then empty. */
 function formatPortCircuit(inventory: Inventory, portId: string): string {
-  return inventory.ports.get(portId) ? formatCircuitEnds(getCircuitEnds(inventory, portId)) : '';
+  return formatCircuitEnds(getCircuitEnds(inventory, portId));
 }
 
 function PortRow({ id, children }: RowProps): ReactElement | null {

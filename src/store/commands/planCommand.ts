@@ -28,7 +28,7 @@ export interface InvalidPlan {
 }
 
 export type Plan = ValidPlan | InvalidPlan;
-export type CommandPlan = (ValidPlan & { readonly description: ChangeDescription }) | InvalidPlan;
+type CommandPlan = (ValidPlan & { readonly description: ChangeDescription }) | InvalidPlan;
 
 function* applyEdits(builder: ChangeSetBuilder): Task<ValidPlan> {
   const base = builder.inventory;

@@ -1,6 +1,7 @@
 import type { Inventory } from '../model/inventory';
 import { listChildren } from '../model/lookups';
 import { listPortEntries } from '../model/portIndex';
+import { forEachWithProgress, scaleProgress } from '../model/progress';
 import { listLocations } from '../model/readingOrder';
 import {
   getFarPortId,
@@ -13,13 +14,12 @@ import { flatMapInBatches, forEachInBatches, type Task } from '../model/task';
 import { HIERARCHY_RECORD_TYPES, type HierarchyRecordType } from './columns';
 import { MAX_FILE_BYTE_COUNT } from './decodeFile';
 import { type ExportedFile, ExportWriter } from './ExportWriter';
-import { forEachWithProgress, scaleProgress } from './progress';
 import { RowSerializer } from './RowSerializer';
 
 const PANEL_BATCH_SIZE = 4;
 
 /** The complete file. */
-export interface InventoryExport extends ExportedFile {
+interface InventoryExport extends ExportedFile {
   /** The same rows as files that import accepts; empty unless the complete file is too large. */
   readonly parts: readonly ExportedFile[];
   /** The patch cables left out because one end is in another building. */

@@ -1,6 +1,6 @@
+import { appendToList } from '../model/appendToList';
 import { forEachInBatches, type Task } from '../model/task';
 import type { ValidationError } from '../model/validationErrors';
-import { appendToList } from './appendToList';
 
 /** A fault that only a file can have. Components translate it as `csvImport.errors.<code>`. */
 export type FileError =

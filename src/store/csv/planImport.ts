@@ -3,6 +3,7 @@ import { planChanges, type Plan, type ValidPlan } from '../commands/planCommand'
 import type { ChangeSet, RecordChange, RecordCounts } from '../model/changeSet';
 import { ChangeSetBuilder, type CommandContext } from '../model/ChangeSetBuilder';
 import { createInventory, type Inventory } from '../model/inventory';
+import { scaleProgress } from '../model/progress';
 import { type InventoryRecord, mapTables, type PatchCable, TABLE_NAMES } from '../model/records';
 import { forEachInBatches, type Task } from '../model/task';
 import type { ImportSource } from './importSource';
@@ -17,7 +18,6 @@ import { listErrors } from './planning/listErrors';
 import { PathResolver } from './planning/PathResolver';
 import { RecordWriter } from './planning/RecordWriter';
 import { RowReader } from './planning/RowReader';
-import { scaleProgress } from './progress';
 
 export const IMPORT_MODES = ['merge', 'replace'] as const;
 export type ImportMode = (typeof IMPORT_MODES)[number];

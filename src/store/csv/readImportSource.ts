@@ -1,5 +1,6 @@
-import { parseDecimal } from '../model/numbers';
 import { MAX_PANEL_PORT_COUNT, isIntegerInRange } from '../model/limits';
+import { parseDecimal } from '../model/numbers';
+import { forEachWithProgress, scaleProgress } from '../model/progress';
 import type { Task } from '../model/task';
 import { CSV_COLUMNS, type CsvColumn } from './columns';
 import { decodeFile } from './decodeFile';
@@ -12,7 +13,6 @@ import {
 import { createKeywordSet } from './keywords';
 import type { LineError } from './lineErrors';
 import { CSV_DELIMITERS, type CsvRow, type CsvTable, parseCsv } from './parseCsv';
-import { forEachWithProgress, scaleProgress } from './progress';
 import { removeUnclosedTitleQuotes } from './removeUnclosedTitleQuotes';
 import { unescapeText } from './textEscape';
 

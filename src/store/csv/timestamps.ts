@@ -34,7 +34,7 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 9998;
 
 type CalendarDate = readonly [year: number, month: number, day: number];
-export type TimestampErrorCode = 'invalidTimestamp' | 'ambiguousDate';
+type TimestampErrorCode = 'invalidTimestamp' | 'ambiguousDate';
 
 function parseDate(text: string): CalendarDate | TimestampErrorCode {
   const yearFirst = YEAR_FIRST_DATE.exec(text);

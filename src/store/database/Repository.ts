@@ -31,7 +31,7 @@ PRAGMA page_size = 16384;
 PRAGMA cache_size = -32768;
 PRAGMA temp_store = MEMORY`;
 
-export type StoredValues = Settings & { readonly history: History };
+type StoredValues = Settings & { readonly history: History };
 
 /** The history entry that a change set's inverse is stored under. */
 export interface HistoryUpdate {

@@ -1,6 +1,6 @@
 import { TaskCancelledError } from '../model/task';
 
-export type StorageErrorCode =
+type StorageErrorCode =
   'openFailed' | 'newerDatabase' | 'migrationFailed' | 'readFailed' | 'writeFailed';
 
 export class StorageError extends Error {

@@ -3,7 +3,7 @@ import { listChildren, listRackPanels } from './lookups';
 import type { Building, HierarchyTable, Panel, Rack, RecordTypes, Room } from './records';
 import { flatMapInBatches, type Task } from './task';
 
-export interface Locations {
+interface Locations {
   readonly buildings: Building[];
   readonly rooms: Room[];
   readonly racks: Rack[];

@@ -149,6 +149,14 @@ export function getOppositeSide(side: TerminationSide): TerminationSide {
   return side === 'source' ? 'destination' : 'source';
 }
 
+/** Equipment mixes media, so only a patch panel is categorised by its type. */
+export function getPanelCategory({
+  role,
+  type,
+}: Pick<Panel, 'role' | 'type'>): PanelType | 'equipment' {
+  return role === 'equipment' ? role : type;
+}
+
 export function getLastRU({ ruPosition, ruSize }: RuPlacement): number {
   return ruPosition + ruSize - 1;
 }

@@ -1,8 +1,8 @@
 import { sortByLine } from '../csv/lineErrors';
 import { type ImportPlan, planImport } from '../csv/planImport';
-import { scaleProgress } from '../csv/progress';
 import type { CommandContext } from '../model/ChangeSetBuilder';
 import type { Inventory } from '../model/inventory';
+import { scaleProgress } from '../model/progress';
 import type { Task } from '../model/task';
 import { MAX_CIRCUIT_COUNT, parseCircuits } from './conversion/parseCircuits';
 import { readScheduleRows } from './conversion/readScheduleRows';

@@ -1,7 +1,7 @@
 import { decodeFile, validateFileSize } from '../csv/decodeFile';
 import { createRejectedSource, type ImportSource } from '../csv/importSource';
-import { scaleProgress } from '../csv/progress';
 import { findHeaderRow, readImportTable, readImportText } from '../csv/readImportSource';
+import { scaleProgress } from '../model/progress';
 import { runTaskInSlices, type Task, type TaskOptions } from '../model/task';
 import { parseScheduleText } from './mapping/parseScheduleText';
 import { isWorkbook, readWorkbook, type WorkbookResult } from './workbook/readWorkbook';

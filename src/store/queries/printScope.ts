@@ -1,23 +1,15 @@
 import type { RecordCounts } from '../model/changeSet';
 import type { Inventory } from '../model/inventory';
-import { listChildren, listPanelsWithin } from '../model/lookups';
-import {
-  getRackPath,
-  listPanelPaths,
-  listPathRecords,
-  type PanelPath,
-  type RackPath,
-} from '../model/paths';
-import { HIERARCHY_TABLES } from '../model/records';
+import { listPanelsWithin } from '../model/lookups';
+import { getRackPath, listPanelPaths, type PanelPath, type RackPath } from '../model/paths';
+import { listLocations } from '../model/readingOrder';
+import { runTask } from '../model/task';
 import { getPortUsage } from './portUsage';
 
 /** Returns the racks within `recordId` (`ROOT_ID` for all) in reading order, empty ones included. */
 export function listRackPaths(inventory: Inventory, recordId: string): RackPath[] {
-  const path = getRackPath(inventory, recordId);
-  if (path) return [path];
-  const childTable = HIERARCHY_TABLES[listPathRecords(inventory, recordId).length];
-  const children = childTable ? listChildren(inventory, childTable, recordId) : [];
-  return children.flatMap(({ id }) => listRackPaths(inventory, id));
+  const { racks } = runTask(listLocations(inventory, recordId));
+  return racks.flatMap(({ id }) => getRackPath(inventory, id) ?? []);
 }
 
 export function countReportRecords(

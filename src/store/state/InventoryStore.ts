@@ -37,7 +37,7 @@ export interface InventoryState {
   readonly panelChanges?: ChangeSet['panels'];
 }
 
-export interface SavedResult {
+interface SavedResult {
   readonly status: 'saved';
   /** The new history entry; absent when the change set was empty. */
   readonly entry?: HistoryEntry;

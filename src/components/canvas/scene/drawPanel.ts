@@ -1,4 +1,4 @@
-import type { Panel } from '../../../store/model/records';
+import { getPanelCategory } from '../../../store/model/records';
 import { formatPlacement } from '../../i18n/formatters';
 import { RACK_COLORS } from '../../ui/palette';
 import { NAME_STRIP_HEIGHT, PANEL_PADDING } from '../geometry/portGeometry';
@@ -15,10 +15,6 @@ const TINT_BAR_WIDTH = 4;
 // These lengths are in points.
 const PLACEMENT_GAP = 8;
 const MIN_VISIBLE_FONT_SIZE = 1;
-
-export function getPanelTint({ role, type }: Panel): 'copper' | 'fibre' | 'equipment' {
-  return role === 'equipment' ? role : type;
-}
 
 /** Returns the middle of the name: above the ports where they are drawn, else of the faceplate. */
 export function getPanelNameY({ panel, rect }: PlacedPanel, detailLevel: DetailLevel): number {
@@ -57,7 +53,7 @@ function drawName(context: SceneContext, placedPanel: PlacedPanel, fontSize: num
 
 export function drawPanel(context: SceneContext, placedPanel: PlacedPanel): void {
   const { panel, rect } = placedPanel;
-  const tint = getPanelTint(panel);
+  const tint = getPanelCategory(panel);
   const { faceplate, outline } = RACK_COLORS[tint];
   const fontSize = getNameFontSize(context, placedPanel);
   // A panel too small for a name is all tint, since a faceplate would look like an empty RU.

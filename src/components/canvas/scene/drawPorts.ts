@@ -6,7 +6,12 @@ import {
   listInboundTerminations,
   listTerminations,
 } from '../../../store/model/lookups';
-import { getPortId, type Panel, type PatchCable } from '../../../store/model/records';
+import {
+  getPanelCategory,
+  getPortId,
+  type Panel,
+  type PatchCable,
+} from '../../../store/model/records';
 import { CABLE_COLORS, RACK_COLORS } from '../../ui/palette';
 import { getPortGrid, getPortRect, getPortRowIndex, type PortGrid } from '../geometry/portGeometry';
 import {
@@ -19,7 +24,6 @@ import {
 } from '../geometry/rect';
 import type { PlacedPanel } from '../geometry/roomGeometry';
 import { clampNumber } from '../viewport/viewport';
-import { getPanelTint } from './drawPanel';
 import type { PathStyle } from './SceneBuilder';
 import type { SceneContext } from './sceneContext';
 import { truncateText } from './textMetrics';
@@ -62,7 +66,7 @@ function getPortStyle(
   isReserved: boolean,
   strokeWidth: number,
 ): PathStyle {
-  const tint = getPanelTint(panel);
+  const tint = getPanelCategory(panel);
   const layer = 'port';
   if (!cable) {
     return isReserved

@@ -14,6 +14,7 @@ import {
   type Termination,
 } from '../../../store/model/records';
 import { getPortUsage } from '../../../store/queries/portUsage';
+import type { CircuitEndsCache } from '../../../store/queries/trace/CircuitEndsCache';
 import { type CircuitEnds, formatCircuitEnd } from '../../../store/queries/trace/getCircuitEnds';
 import {
   formatPlacement,
@@ -26,7 +27,6 @@ import {
 import { formatCableSpecification } from '../../work/workText';
 import type { PrintContext } from '../document/renderDocument';
 import type { Paragraph, Table, TableColumn } from '../document/renderTable';
-import type { CircuitEndsCache } from './CircuitEndsCache';
 
 interface PortRow {
   readonly port: Port;

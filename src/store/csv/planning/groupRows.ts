@@ -1,5 +1,6 @@
 import type { RecordCounts } from '../../model/changeSet';
 import { isIntegerInRange, PORT_COUNT_RANGES } from '../../model/limits';
+import { forEachWithProgress } from '../../model/progress';
 import { mapTables } from '../../model/records';
 import type { Task } from '../../model/task';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../columns';
 import type { ImportRow } from '../importSource';
 import { createKeywordSet } from '../keywords';
-import { forEachWithProgress } from '../progress';
 import type { ImportContext } from './ImportContext';
 import { PATH_LEVELS } from './PathResolver';
 

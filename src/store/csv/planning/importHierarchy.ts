@@ -1,11 +1,12 @@
+import { getRecord } from '../../model/inventory';
 import {
   isIntegerInRange,
   DEFAULT_RACK_HEIGHT_RU,
   MAX_INVENTORY_PORT_COUNT,
   PORT_COUNT_RANGES,
 } from '../../model/limits';
-import { getRecord } from '../../model/inventory';
 import { listPorts } from '../../model/lookups';
+import { forEachWithProgress } from '../../model/progress';
 import {
   getPortId,
   HIERARCHY_TABLES,
@@ -21,7 +22,6 @@ import type { ImportRow } from '../importSource';
 import { createKeywordSet } from '../keywords';
 import type { ImportError } from '../lineErrors';
 import { parseCsv } from '../parseCsv';
-import { forEachWithProgress } from '../progress';
 import type { RowGroups } from './groupRows';
 import type { ImportContext } from './ImportContext';
 import type { PathLevel } from './PathResolver';

@@ -1,10 +1,10 @@
 import { retainMovedCableDetails } from '../../commands/workItems';
 import type { Inventory } from '../../model/inventory';
 import { getPresentCable } from '../../model/lookups';
+import { forEachWithProgress, scaleProgress } from '../../model/progress';
 import { listCablePortIds, parsePortId, type PatchCable } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import type { ImportRow } from '../importSource';
-import { forEachWithProgress, scaleProgress } from '../progress';
 import { CableMatcher } from './CableMatcher';
 import type { ImportContext } from './ImportContext';
 import { hasSameEnds, type PatchRow, readCableFields, readPatchRows } from './readPatchRows';

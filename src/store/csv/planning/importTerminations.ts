@@ -3,6 +3,7 @@ import { applyChangeSet } from '../../model/applyChangeSet';
 import type { Inventory } from '../../model/inventory';
 import { normalizeName } from '../../model/names';
 import { getPortPath } from '../../model/paths';
+import { forEachWithProgress } from '../../model/progress';
 import {
   FAR_END_FIELDS,
   type FarEndText,
@@ -21,7 +22,6 @@ import { forEachInBatches, type Task } from '../../model/task';
 import { PATH_COLUMNS, TERMINATION_TEXT_COLUMNS } from '../columns';
 import { hasFarEndCells, type ImportRow } from '../importSource';
 import { createKeywordSet } from '../keywords';
-import { forEachWithProgress } from '../progress';
 import type { ImportContext } from './ImportContext';
 
 const SIDE_KEYWORDS = createKeywordSet(TERMINATION_SIDES);

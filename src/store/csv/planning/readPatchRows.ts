@@ -3,6 +3,7 @@ import type { Inventory } from '../../model/inventory';
 import { getPlannedCable, getPresentCable } from '../../model/lookups';
 import { normalizeRecord } from '../../model/normalizeRecord';
 import { parseDecimal } from '../../model/numbers';
+import { forEachWithProgress } from '../../model/progress';
 import {
   getFarPortId,
   PATCH_STATUSES,
@@ -13,7 +14,6 @@ import type { Task } from '../../model/task';
 import { FAR_END_COLUMNS, PATCH_TEXT_COLUMNS, PATH_COLUMNS } from '../columns';
 import { hasFarEndCells, type ImportRow } from '../importSource';
 import { createKeywordSet } from '../keywords';
-import { forEachWithProgress } from '../progress';
 import type { ImportContext } from './ImportContext';
 import { listEditedFields } from './RecordWriter';
 import type { RowReader } from './RowReader';

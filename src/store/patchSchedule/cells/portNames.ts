@@ -54,7 +54,7 @@ function trimPrefix(prefix: string): string {
     .replace(TRAILING_SEPARATORS, '');
 }
 
-export interface PortReference {
+interface PortReference {
   /** The panel or equipment, if the cell names one. */
   readonly ownerName?: string;
   readonly portName: string;

@@ -1,5 +1,5 @@
-import { appendToList } from '../../csv/appendToList';
 import { HIERARCHY_RECORD_TYPES } from '../../csv/columns';
+import { appendToList } from '../../model/appendToList';
 import type { Inventory } from '../../model/inventory';
 import { DEFAULT_RACK_HEIGHT_RU, HEIGHT_RU_RANGE } from '../../model/limits';
 import { listUnsortedChildren } from '../../model/lookups';

@@ -1,4 +1,4 @@
-import { appendToList } from '../../csv/appendToList';
+import { appendToList } from '../../model/appendToList';
 import { normalizeName } from '../../model/names';
 import type { Panel, PanelRole, RuPlacement } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';

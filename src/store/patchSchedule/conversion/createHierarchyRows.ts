@@ -1,7 +1,7 @@
-import { appendToList } from '../../csv/appendToList';
 import { HIERARCHY_RECORD_TYPES, PORT_LABEL_DELIMITER } from '../../csv/columns';
 import type { ImportCells, ImportRow } from '../../csv/importSource';
 import { serializeCsvRow } from '../../csv/serializeCsv';
+import { appendToList } from '../../model/appendToList';
 import type { Inventory } from '../../model/inventory';
 import { DEFAULT_RACK_HEIGHT_RU, HEIGHT_RU_RANGE } from '../../model/limits';
 import { listUnsortedChildren } from '../../model/lookups';

@@ -1,4 +1,4 @@
-import { appendToList } from '../../csv/appendToList';
+import { appendToList } from '../../model/appendToList';
 import {
   DEFAULT_NOTATION,
   detectNotation,

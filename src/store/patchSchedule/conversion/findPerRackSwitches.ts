@@ -1,4 +1,4 @@
-import { appendToList } from '../../csv/appendToList';
+import { appendToList } from '../../model/appendToList';
 import { getPresentCable, listPorts } from '../../model/lookups';
 import { normalizeName } from '../../model/names';
 import { getPortPath } from '../../model/paths';

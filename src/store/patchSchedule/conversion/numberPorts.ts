@@ -1,4 +1,4 @@
-import { appendToList } from '../../csv/appendToList';
+import { appendToList } from '../../model/appendToList';
 import type { Inventory } from '../../model/inventory';
 import { MAX_PANEL_PORT_COUNT } from '../../model/limits';
 import { listPortCables, listPorts, listTerminations } from '../../model/lookups';

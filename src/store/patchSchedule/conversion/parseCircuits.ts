@@ -1,6 +1,6 @@
-import { forEachWithProgress } from '../../csv/progress';
 import type { Inventory } from '../../model/inventory';
 import { normalizeName } from '../../model/names';
+import { forEachWithProgress } from '../../model/progress';
 import type { PanelRole, RuPlacement } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import { parsePlacement } from '../cells/parsePlacement';

@@ -1,8 +1,8 @@
 import { HIERARCHY_RECORD_TYPES } from '../../csv/columns';
 import type { LineError } from '../../csv/lineErrors';
 import type { CsvRow } from '../../csv/parseCsv';
-import { forEachWithProgress } from '../../csv/progress';
 import { foldAccents } from '../../model/names';
+import { forEachWithProgress } from '../../model/progress';
 import type { Task } from '../../model/task';
 import { findEmptyMarker } from '../cells/emptyMarkers';
 import { parseHeading } from '../cells/parseHeading';

@@ -1,6 +1,6 @@
 import { CSV_DELIMITERS, type CsvRow, type CsvTable, parseCsv } from '../../csv/parseCsv';
-import { scaleProgress } from '../../csv/progress';
 import { removeUnclosedTitleQuotes } from '../../csv/removeUnclosedTitleQuotes';
+import { scaleProgress } from '../../model/progress';
 import type { Task } from '../../model/task';
 import {
   HEADER_SEARCH_ROW_COUNT,

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { decodeUtf8 } from '../../csv/decodeFile';
-import { scaleProgress } from '../../csv/progress';
+import { scaleProgress } from '../../model/progress';
 import type { Task } from '../../model/task';
 import type { ScheduleError } from '../scheduleErrors';
 import { listCellStyles } from './cellStyles';

@@ -1,6 +1,6 @@
 import type { Inventory } from '../../model/inventory';
 import { formatHopName, type TraceHop } from './hops';
-import { traceCircuit } from './traceCircuit';
+import { type Trace, traceCircuit } from './traceCircuit';
 import type { StopReason } from './walkCircuit';
 
 export interface CircuitEnd {
@@ -14,9 +14,8 @@ export interface CircuitEnds {
   readonly destination: CircuitEnd;
 }
 
-/** Returns both ends of the circuit through `portId`, or undefined if it has no second hop. */
-export function getCircuitEnds(inventory: Inventory, portId: string): CircuitEnds | undefined {
-  const { hops, stopReasons } = traceCircuit(inventory, portId);
+/** Returns both ends of a trace, or undefined if it has no second hop. */
+export function getTraceEnds({ hops, stopReasons }: Trace): CircuitEnds | undefined {
   const firstHop = hops[0];
   const lastHop = hops.at(-1);
   if (!firstHop || !lastHop || firstHop === lastHop) return undefined;
@@ -24,6 +23,11 @@ export function getCircuitEnds(inventory: Inventory, portId: string): CircuitEnd
     source: { hop: firstHop, stopReason: stopReasons[0] },
     destination: { hop: lastHop, stopReason: stopReasons[1] },
   };
+}
+
+/** A mounted row can outlive its port by one render, so a deleted port has no ends either. */
+export function getCircuitEnds(inventory: Inventory, portId: string): CircuitEnds | undefined {
+  return inventory.ports.get(portId) && getTraceEnds(traceCircuit(inventory, portId));
 }
 
 /** Formats one end, as in `SW-1 Gi1/0/3`. An end beyond the hop limit is an ellipsis. */

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { CircuitEndsCache } from '../../../src/components/print/report/CircuitEndsCache';
 import { listPorts } from '../../../src/store/model/lookups';
+import { CircuitEndsCache } from '../../../src/store/queries/trace/CircuitEndsCache';
 import { getCircuitEnds } from '../../../src/store/queries/trace/getCircuitEnds';
 import { MAX_HOP_COUNT } from '../../../src/store/queries/trace/traceCircuit';
 import { TestSite } from '../../support/TestSite';

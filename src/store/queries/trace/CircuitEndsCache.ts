@@ -1,7 +1,7 @@
-import type { Inventory } from '../../../store/model/inventory';
-import type { CircuitEnds } from '../../../store/queries/trace/getCircuitEnds';
-import { isSameLink, listPortLinks } from '../../../store/queries/trace/listPortLinks';
-import { type Trace, traceCircuit } from '../../../store/queries/trace/traceCircuit';
+import type { Inventory } from '../../model/inventory';
+import { type CircuitEnds, getTraceEnds } from './getCircuitEnds';
+import { isSameLink, listPortLinks } from './listPortLinks';
+import { type Trace, traceCircuit } from './traceCircuit';
 
 /** A shorter circuit, such as a switch, a panel and an outlet, is cheaper to trace than to cache. */
 const MIN_CACHED_HOP_COUNT = 4;
@@ -41,14 +41,8 @@ export class CircuitEndsCache {
     const cachedEnds = this.endsByPortId.get(portId);
     if (cachedEnds) return cachedEnds;
     const trace = traceCircuit(this.inventory, portId);
-    const { hops, stopReasons } = trace;
-    const [firstHop, lastHop] = [hops[0], hops.at(-1)];
-    if (!firstHop || !lastHop || firstHop === lastHop) return undefined;
-    const ends = {
-      source: { hop: firstHop, stopReason: stopReasons[0] },
-      destination: { hop: lastHop, stopReason: stopReasons[1] },
-    };
-    if (hops.length < MIN_CACHED_HOP_COUNT) return ends;
+    const ends = getTraceEnds(trace);
+    if (!ends || trace.hops.length < MIN_CACHED_HOP_COUNT) return ends;
     for (const id of listEquivalentPortIds(this.inventory, trace)) this.endsByPortId.set(id, ends);
     return ends;
   }

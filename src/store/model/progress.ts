@@ -1,4 +1,4 @@
-import { forEachInBatches, type Task } from '../model/task';
+import { forEachInBatches, type Task } from './task';
 
 /** Runs `task` as the part of a longer task that spans the progress from `start` to `end`. */
 export function* scaleProgress<Result>(
