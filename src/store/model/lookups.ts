@@ -75,11 +75,6 @@ export function listTerminations(inventory: Inventory, portId: string): Terminat
   return listEntryTerminations(getPortEntry(inventory, portId));
 }
 
-/** Returns the terminations of other ports whose far-end text resolves to `portId`. */
-export function listInboundTerminations(inventory: Inventory, portId: string): Termination[] {
-  return Array.from(getPortEntry(inventory, portId)?.inboundTerminations ?? []);
-}
-
 /** Returns the cable that is physically plugged into `portId`. */
 export function getPresentCable(inventory: Inventory, portId: string): PatchCable | undefined {
   return getPortEntry(inventory, portId)?.presentCable;

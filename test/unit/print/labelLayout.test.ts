@@ -120,3 +120,23 @@ test('the default paper follows the region', () => {
     'a4',
   ]);
 });
+
+test('the label of a port with two inbound links is independent of their creation order', () => {
+  const links = [
+    ['A-1', 'destination', 'T-1'],
+    ['C-1', 'source', 'T-2'],
+  ] as const;
+  const labels = [links, [...links].reverse()].map((orderedLinks) => {
+    const site = new TestSite();
+    for (const name of ['A', 'B', 'C']) site.addPanel(name);
+    for (const [title, side, cableId] of orderedLinks) {
+      site.addTermination(title, side, { panel: 'B', port: '1', cableId });
+    }
+    return getLabelText(
+      site.inventory,
+      getPortPath(site.inventory, site.getPortId('B-1'))!,
+      'cableId',
+    );
+  });
+  expect(labels).toEqual(['T-1', 'T-1']);
+});

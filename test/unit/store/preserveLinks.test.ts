@@ -1,6 +1,7 @@
 import { deleteRecord, saveRecord } from '../../../src/store/commands/hierarchy';
-import { getTermination, listInboundTerminations } from '../../../src/store/model/lookups';
+import { getTermination } from '../../../src/store/model/lookups';
 import { resolveTermination } from '../../../src/store/model/resolveTermination';
+import { listInboundTerminations } from '../../../src/store/queries/trace/inboundTerminations';
 import { TestSite } from '../../support/TestSite';
 
 let site: TestSite;

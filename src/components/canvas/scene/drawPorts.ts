@@ -1,17 +1,13 @@
 import { findPresetColour } from '../../../store/model/cableColours';
 import type { Inventory } from '../../../store/model/inventory';
-import {
-  getPlannedCable,
-  getPresentCable,
-  listInboundTerminations,
-  listTerminations,
-} from '../../../store/model/lookups';
+import { getPlannedCable, getPresentCable, listTerminations } from '../../../store/model/lookups';
 import {
   getPanelCategory,
   getPortId,
   type Panel,
   type PatchCable,
 } from '../../../store/model/records';
+import { listInboundTerminations } from '../../../store/queries/trace/inboundTerminations';
 import { CABLE_COLORS, RACK_COLORS } from '../../ui/palette';
 import { getPortGrid, getPortRect, getPortRowIndex, type PortGrid } from '../geometry/portGeometry';
 import {

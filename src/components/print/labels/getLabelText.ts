@@ -1,12 +1,9 @@
 import type { Inventory } from '../../../store/model/inventory';
-import {
-  getPresentCable,
-  listInboundTerminations,
-  listTerminations,
-} from '../../../store/model/lookups';
+import { getPresentCable, listTerminations } from '../../../store/model/lookups';
 import { formatPortTitle, type PortPath } from '../../../store/model/paths';
 import type { LabelText } from '../../../store/model/printOptions';
 import { createFarHop, formatHopName } from '../../../store/queries/trace/hops';
+import { listInboundTerminations } from '../../../store/queries/trace/inboundTerminations';
 import { listPortLinks } from '../../../store/queries/trace/listPortLinks';
 import { formatRelativePortName } from '../../i18n/formatters';
 

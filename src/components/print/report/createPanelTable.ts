@@ -1,10 +1,5 @@
 import type { Inventory } from '../../../store/model/inventory';
-import {
-  getPresentCable,
-  listInboundTerminations,
-  listPorts,
-  listTerminations,
-} from '../../../store/model/lookups';
+import { getPresentCable, listPorts, listTerminations } from '../../../store/model/lookups';
 import { getPortPath, type PanelPath } from '../../../store/model/paths';
 import {
   getFarPortId,
@@ -16,6 +11,7 @@ import {
 import { getPortUsage } from '../../../store/queries/portUsage';
 import type { CircuitEndsCache } from '../../../store/queries/trace/CircuitEndsCache';
 import { type CircuitEnds, formatCircuitEnd } from '../../../store/queries/trace/getCircuitEnds';
+import { listInboundTerminations } from '../../../store/queries/trace/inboundTerminations';
 import {
   formatPlacement,
   formatPortUsage,
