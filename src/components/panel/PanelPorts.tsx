@@ -16,6 +16,8 @@ import { PortLegend } from './PortLegend';
 import { PortListRow } from './PortListRow';
 
 const PORT_VIEWS = ['grid', 'list'] as const;
+type PortView = (typeof PORT_VIEWS)[number];
+
 const CELL_GAP = 8;
 const MIN_CELL_WIDTH = 76;
 /** Divisors of 12, so that the usual port counts fill their last row. */
@@ -29,15 +31,15 @@ function useGridColumnCount(): number {
   return COLUMN_COUNTS.find((columnCount) => columnCount * columnWidth <= gridWidth) ?? 1;
 }
 
-interface PanelPortsProps {
+interface PortListProps {
   readonly path: PanelPath;
-  readonly header: ReactNode;
+  readonly view: PortView;
+  readonly header: ReactElement;
 }
 
 /** One virtualised list serves both views, so its header keeps the focus when the view changes. */
-export function PanelPorts({ path: { room, panel }, header }: PanelPortsProps): ReactElement {
+function PortList({ path: { room, panel }, view, header }: PortListProps): ReactElement {
   const { t } = useTranslation();
-  const [view, setView] = useState<(typeof PORT_VIEWS)[number]>('grid');
   const ports = useInventoryQuery(listPortSummaries, panel.id);
   const columnCount = useGridColumnCount();
   const rows = splitIntoChunks(ports, view === 'grid' ? columnCount : 1);
@@ -62,20 +64,41 @@ export function PanelPorts({ path: { room, panel }, header }: PanelPortsProps): 
           </CardSegment>
         )
       }
-      ListHeaderComponent={
-        <Column gap={12} style={view === 'grid' ? styles.gridHeader : styles.listHeader}>
-          {header}
-          <SegmentedControl
-            label={t('panel.view')}
-            options={PORT_VIEWS.map((value) => ({ value, label: t(`panel.views.${value}`) }))}
-            value={view}
-            onChange={setView}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        view === 'grid' ? (
+          <PortLegend
+            hasReservedPort={ports.some(({ isReserved }) => isReserved)}
+            hasPlannedRemoval={ports.some(
+              ({ presentCable }) => presentCable?.status === 'plannedRemoval',
+            )}
           />
-        </Column>
+        ) : null
       }
-      ListFooterComponent={view === 'grid' ? <PortLegend ports={ports} /> : null}
     />
   );
+}
+
+interface PanelPortsProps {
+  readonly path: PanelPath;
+  readonly header: ReactNode;
+}
+
+export function PanelPorts({ path, header }: PanelPortsProps): ReactElement {
+  const { t } = useTranslation();
+  const [view, setView] = useState<PortView>('grid');
+  const listHeader = (
+    <Column gap={12} style={view === 'grid' ? styles.gridHeader : styles.listHeader}>
+      {header}
+      <SegmentedControl
+        label={t('panel.view')}
+        options={PORT_VIEWS.map((value) => ({ value, label: t(`panel.views.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+    </Column>
+  );
+  return <PortList path={path} view={view} header={listHeader} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { PortSummary } from '../../store/queries/portSummaries';
 import { PORT_ICON_SIZE, PORT_ICONS } from '../port/portIcons';
 import { Caption } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -23,17 +22,25 @@ function LegendEntry({ name, label, color }: LegendEntryProps): ReactElement {
   );
 }
 
-export function PortLegend({ ports }: { readonly ports: readonly PortSummary[] }): ReactElement {
+interface PortLegendProps {
+  readonly hasReservedPort: boolean;
+  readonly hasPlannedRemoval: boolean;
+}
+
+export const PortLegend = memo(function PortLegend({
+  hasReservedPort,
+  hasPlannedRemoval,
+}: PortLegendProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row isWrapping aria-hidden style={styles.legend}>
       <LegendEntry name="source" label={t('common.sides.source')} />
       <LegendEntry name="destination" label={t('common.sides.destination')} />
       <LegendEntry name="patch" label={t('common.patchCable')} />
-      {ports.some(({ isReserved }) => isReserved) && (
+      {hasReservedPort && (
         <LegendEntry name="reserved" label={t('panel.reserved')} color="warning" />
       )}
-      {ports.some(({ presentCable }) => presentCable?.status === 'plannedRemoval') && (
+      {hasPlannedRemoval && (
         <LegendEntry
           name="plannedRemoval"
           label={t('common.patchStatuses.plannedRemoval')}
@@ -42,6 +49,6 @@ export function PortLegend({ ports }: { readonly ports: readonly PortSummary[] }
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ legend: { columnGap: 12, rowGap: 4, marginTop: 8 } });

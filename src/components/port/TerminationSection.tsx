@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getTermination } from '../../store/model/lookups';
 import type { PortPath } from '../../store/model/paths';
 import { FAR_END_FIELDS, type TerminationSide } from '../../store/model/records';
 import { getPortSide } from '../../store/queries/portSide';
@@ -41,21 +42,14 @@ interface TerminationSectionProps {
   readonly side: TerminationSide;
 }
 
-export function TerminationSection({ path, side }: TerminationSectionProps): ReactElement {
+function TerminationDetails({ path, side }: TerminationSectionProps): ReactElement {
   const { t } = useTranslation();
   const { room, port } = path;
   const portSide = useInventoryQuery(getPortSide, port.id, side);
   const { termination, resolutionStatus, farPath, inboundLinks } = portSide;
-  const action = termination ? 'edit' : 'add';
   const isEmpty = inboundLinks.length === 0 && !ALL_FIELDS.some((field) => termination?.[field]);
   return (
-    <PortSection
-      icon={PORT_ICONS[side]}
-      title={t(`common.terminations.${side}`)}
-      action={action}
-      actionLabel={t(`port.${action}.${side}`)}
-      formHref={getTerminationFormHref(port.id, side)}
-    >
+    <>
       {isEmpty && <Caption>{t(termination ? 'port.noDetails' : 'port.nothingRecorded')}</Caption>}
       {portSide.hasConflict && (
         <Banner
@@ -77,6 +71,23 @@ export function TerminationSection({ path, side }: TerminationSectionProps): Rea
         items={inboundLinks}
         renderItem={(link) => <InboundLink link={link} nearRoomId={room.id} />}
       />
+    </>
+  );
+}
+
+export function TerminationSection({ path, side }: TerminationSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { port } = path;
+  const action = useInventoryQuery(getTermination, port.id, side) ? 'edit' : 'add';
+  return (
+    <PortSection
+      icon={PORT_ICONS[side]}
+      title={t(`common.terminations.${side}`)}
+      action={action}
+      actionLabel={t(`port.${action}.${side}`)}
+      formHref={getTerminationFormHref(port.id, side)}
+    >
+      <TerminationDetails path={path} side={side} />
     </PortSection>
   );
 }

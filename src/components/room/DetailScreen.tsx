@@ -3,7 +3,7 @@ import { type NavigationProp, useNavigationState } from 'expo-router/react-navig
 import { type ReactElement, useEffect } from 'react';
 import { getCanvasHref } from '../navigation/routes';
 import { Screen, type ScreenProps, SearchButton } from '../navigation/Screen';
-import { closeDetailRoutes, countDetailRoutes } from './roomStack';
+import { closeDetailRoutes, isFirstDetailRoute } from './roomStack';
 import { useHasSidePane } from './sidePane';
 
 interface DetailScreenProps extends Omit<ScreenProps, 'onClose'> {
@@ -29,14 +29,8 @@ export function DetailScreen({
 }: DetailScreenProps): ReactElement {
   const hasSidePane = useHasSidePane();
   const routeKey = useRoute().key;
-  const isFirstDetail = useNavigationState(
-    ({ routes }) =>
-      countDetailRoutes(
-        routes.slice(
-          0,
-          routes.findIndex(({ key }) => key === routeKey),
-        ),
-      ) === 0,
+  const hasCloseButton = useNavigationState(
+    ({ routes }) => hasSidePane && isFirstDetailRoute(routes, routeKey),
   );
   useRoomParameter(roomId);
   return (
@@ -44,7 +38,7 @@ export function DetailScreen({
       isKeyboardIgnored
       parentHref={getCanvasHref(roomId)}
       {...screenProps}
-      onClose={hasSidePane && isFirstDetail ? () => closeDetailRoutes(1, roomId) : undefined}
+      onClose={hasCloseButton ? () => closeDetailRoutes(1, roomId) : undefined}
       headerActions={
         <>
           {!hasSidePane && !isSearchHidden && <SearchButton />}

@@ -21,6 +21,12 @@ export function countDetailRoutes(routes: RoomRoutes): number {
   return routes.length - 1 - routes.map(({ name }) => name).lastIndexOf(CANVAS_ROUTE_NAME);
 }
 
+/** Returns whether the detail screen `routeKey` has no other one directly below it. */
+export function isFirstDetailRoute(routes: RoomRoutes, routeKey: string): boolean {
+  const index = routes.findIndex(({ key }) => key === routeKey);
+  return countDetailRoutes(routes.slice(0, index)) === 0;
+}
+
 /** Shows `href` as the only open detail screen, so that canvas taps do not grow the stack. */
 export function replaceDetailRoutes(detailCount: number, href: Href): void {
   if (detailCount === 0) return openScreen(href);
