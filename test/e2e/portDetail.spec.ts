@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { patchPort } from './support/formSteps';
 import { getHopTitles, getPortCell, getPortSection } from './support/portSteps';
 import { searchFor } from './support/searchSteps';
-import { openSitePort } from './support/topologySteps';
+import { importSite, openSitePort } from './support/topologySteps';
 
 test('shows the circuit and every field of a termination and a patch cable', async ({ app }) => {
   const terminationFields = {
@@ -104,6 +104,22 @@ test('covered screens show a later save when Back uncovers them', async ({ app }
   await expect(getHopTitles(app)).toContainText(['ISP']);
   await app.tapButton('Back');
   await expect(app.getText('A-1 → ISP')).toBeVisible();
+});
+
+test('Search shows a later save in the same task that uncovers it', async ({ app, page }) => {
+  await importSite(app, buildTopology('A-1 d:Desk'));
+  await searchFor(app, 'Desk');
+  await app.tapRows('A-1');
+  await patchPort(app, 'ISP');
+  const observation = await page.evaluateHandle(() => ({
+    firstText: new Promise((resolve) => {
+      new MutationObserver(() => {
+        if (document.body.innerText.includes('1 result')) resolve(document.body.innerText);
+      }).observe(document.body, { subtree: true, childList: true, attributes: true });
+    }),
+  }));
+  await app.tapButton('Back');
+  expect(await observation.evaluate(({ firstText }) => firstText)).toContain('ISP → Desk');
 });
 
 test('covered screens whose port was deleted survive a theme change', async ({ app, page }) => {

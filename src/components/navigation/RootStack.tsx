@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { LoadGate } from './LoadGate';
+import { QueryPauseProvider } from './QueryPauseProvider';
+import { ROOM_ROUTE_NAME } from './routes';
 import { useStackOptions } from './useStackOptions';
 
 /** These routes need only buildings, rooms and racks, which load first. */
@@ -10,13 +12,14 @@ export function RootStack(): ReactElement {
   return (
     <Stack
       screenOptions={useStackOptions()}
-      screenLayout={({ route, children }) =>
-        HIERARCHY_ROUTE_NAMES.has(route.name) ? children : <LoadGate>{children}</LoadGate>
-      }
+      screenLayout={({ route, children }) => (
+        <QueryPauseProvider routeKey={route.key}>
+          {HIERARCHY_ROUTE_NAMES.has(route.name) ? children : <LoadGate>{children}</LoadGate>}
+        </QueryPauseProvider>
+      )}
     >
       <Stack.Screen name="index" />
-      {/* Swipe-back would compete with panning the canvas. */}
-      <Stack.Screen name="canvas/[roomId]" options={{ gestureEnabled: false }} />
+      <Stack.Screen name={ROOM_ROUTE_NAME} options={{ gestureEnabled: false }} />
     </Stack>
   );
 }

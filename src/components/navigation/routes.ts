@@ -2,6 +2,9 @@ import type { Href } from 'expo-router';
 import type { PanelPath, PortPath } from '../../store/model/paths';
 import type { HierarchyTable, TerminationSide } from '../../store/model/records';
 
+/** The root stack's route for a room. It has no swipe-back, which would compete with panning. */
+export const ROOM_ROUTE_NAME = 'canvas/[roomId]';
+
 export function getRoomsHref(buildingId: string): Href {
   return `/buildings/${buildingId}`;
 }

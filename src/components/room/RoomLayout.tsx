@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { getRecord } from '../../store/model/inventory';
 import { setCanvasSelection, subscribeToPanelPlacements } from '../../store/state/canvasSelection';
 import { useInventoryQuery, useInventoryStore } from '../../store/state/hooks';
+import { QueryPauseProvider } from '../navigation/QueryPauseProvider';
 import { useStackOptions } from '../navigation/useStackOptions';
 import { createThemedStyles } from '../ui/theme';
 import { RoomCanvas } from './RoomCanvas';
@@ -89,6 +90,9 @@ export function RoomLayout(): ReactElement {
     <Stack
       // The canvas is outside the stack, so a transition would slide over an empty route.
       screenOptions={{ ...useStackOptions(), animation: 'none' }}
+      screenLayout={({ route, children }) => (
+        <QueryPauseProvider routeKey={route.key}>{children}</QueryPauseProvider>
+      )}
       layout={({ state, navigation, children }) => (
         <RoomPanes routes={state.routes} detailStack={children} roomNavigation={navigation} />
       )}

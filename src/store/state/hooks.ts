@@ -1,7 +1,8 @@
-import { createContext, useContext, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
+import { createContext, useContext, useMemo, useState, useSyncExternalStore } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Inventory } from '../model/inventory';
+import { getHierarchyRevision, type Revision } from '../model/revisions';
 import type { InventoryState, InventoryStore } from './InventoryStore';
 
 export const InventoryStoreContext = createContext<InventoryStore | undefined>(undefined);
@@ -17,20 +18,42 @@ export function useInventoryState<Value>(selectValue: (state: InventoryState) =>
   return useStore(useInventoryStore().state, selectValue);
 }
 
-/** Runs `query` once for each `Inventory`, and keeps a result that is shallowly unchanged. */
-function createQuerySelector<Result>(
+/** Holds true in a screen that cannot be seen, whose queries then keep their results. */
+export const QueryPauseContext = createContext(createStore(() => false));
+
+interface QueryObserver<Result> {
+  readonly subscribe: (listener: () => void) => () => void;
+  readonly getResult: () => Result;
+}
+
+/**
+ * Runs `query` once for each `Inventory`, and keeps a result that is shallowly unchanged. A paused
+ * query still runs after a change to the hierarchy, so that no result names a deleted port.
+ */
+function createQueryObserver<Result>(
+  store: InventoryStore,
+  pauseState: StoreApi<boolean>,
   query: (inventory: Inventory) => Result,
-): (state: InventoryState) => Result {
-  let latest: { inventory: Inventory; result: Result } | undefined;
-  return ({ inventory }) => {
-    if (inventory !== latest?.inventory) {
+): QueryObserver<Result> {
+  let latest: { inventory: Inventory; revision: Revision; result: Result } | undefined;
+  return {
+    subscribe(listener) {
+      const unsubscribers = [store.state.subscribe(listener), pauseState.subscribe(listener)];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+    getResult() {
+      const { inventory } = store;
+      if (inventory === latest?.inventory) return latest.result;
+      const revision = getHierarchyRevision(inventory);
+      if (revision === latest?.revision && pauseState.getState()) return latest.result;
       const result = query(inventory);
       latest = {
         inventory,
+        revision,
         result: latest && shallow(latest.result, result) ? latest.result : result,
       };
-    }
-    return latest.result;
+      return latest.result;
+    },
   };
 }
 
@@ -42,12 +65,14 @@ export function useInventoryQuery<Parameters extends unknown[], Result>(
   query: (inventory: Inventory, ...parameters: Parameters) => Result,
   ...parameters: Parameters
 ): Result {
-  const selectResult = useMemo(
-    () => createQuerySelector((inventory) => query(inventory, ...parameters)),
+  const store = useInventoryStore();
+  const pauseState = useContext(QueryPauseContext);
+  const { subscribe, getResult } = useMemo(
+    () => createQueryObserver(store, pauseState, (inventory) => query(inventory, ...parameters)),
     // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- each call site passes a fixed number of parameters
-    [query, ...parameters],
+    [store, pauseState, query, ...parameters],
   );
-  return useInventoryState(selectResult);
+  return useSyncExternalStore(subscribe, getResult);
 }
 
 /** Runs `query` once, at mount. A form uses it to keep its input if its record is then deleted. */
