@@ -1,9 +1,9 @@
 import { applyChangeSet } from '../model/applyChangeSet';
-import { EMPTY_CHANGE_SET } from '../model/changeSet';
+import { EMPTY_CHANGE_SET, type RecordChange } from '../model/changeSet';
 import { createInventory, type Inventory } from '../model/inventory';
 import { addToCount } from '../model/LayeredMap';
 import { addUnlabelledPorts, listPortEntries } from '../model/portIndex';
-import type { TableName } from '../model/records';
+import type { InventoryRecord, TableName } from '../model/records';
 import {
   BACKGROUND_TIME_SLICE_MS,
   forEachInBatches,
@@ -13,16 +13,16 @@ import {
 import { parseRowBatch, type RowBatch } from './recordTables';
 import type { Repository } from './Repository';
 
+/** A labelled port replaces the unlabelled one that its panel gave it. */
+function createChange(inventory: Inventory, after: InventoryRecord): RecordChange<InventoryRecord> {
+  const entry =
+    'panelId' in after ? listPortEntries(inventory, after.panelId)[after.number - 1] : undefined;
+  return { id: after.id, before: entry?.port, after };
+}
+
 /** No loaded record depends on a later batch, so each is indexed as a change to an empty base. */
 function* indexBatch(inventory: Inventory, table: TableName, batch: RowBatch): Task {
-  const changes = parseRowBatch(table, batch).map((after) => ({
-    id: after.id,
-    before:
-      'number' in after
-        ? listPortEntries(inventory, after.panelId)[after.number - 1]?.port
-        : undefined,
-    after,
-  }));
+  const changes = parseRowBatch(table, batch).map((record) => createChange(inventory, record));
   const changeSet = { ...EMPTY_CHANGE_SET, [table]: changes };
   yield* applyChangeSet(createInventory(), changeSet, inventory);
   yield* forEachInBatches(changeSet.panels, ({ after }) => {

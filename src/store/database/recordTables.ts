@@ -108,16 +108,13 @@ export async function readRowBatch(
   return batch;
 }
 
-export function parseRowBatch<Table extends TableName>(
-  table: Table,
-  { rowsJson }: RowBatch,
-): RecordTypes[Table][] {
+export function parseRowBatch(table: TableName, { rowsJson }: RowBatch): InventoryRecord[] {
   const columns: readonly string[] = TABLE_COLUMNS[table];
   return (JSON.parse(rowsJson) as unknown[][]).map((row) => {
     const record: Record<string, unknown> = {};
-    columns.forEach((column, index) => {
-      if (row[index] !== null) record[column] = row[index];
-    });
-    return record as unknown as RecordTypes[Table];
+    for (let index = 0; index < row.length; index++) {
+      if (row[index] !== null) record[columns[index] as string] = row[index];
+    }
+    return record as unknown as InventoryRecord;
   });
 }

@@ -75,7 +75,9 @@ export function addToCount(counts: LayeredMap<number>, key: string, amount: numb
 export type GroupIndex = LayeredMap<Set<string>>;
 
 export function addToGroup(index: GroupIndex, key: string, id: string): void {
-  index.set(key, (index.getOwn(key) ?? new Set(index.get(key))).add(id));
+  const group = index.getOwn(key);
+  if (group) group.add(id);
+  else index.set(key, new Set(index.get(key)).add(id));
 }
 
 export function removeFromGroup(index: GroupIndex, key: string, id: string): void {

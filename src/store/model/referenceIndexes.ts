@@ -1,15 +1,15 @@
 import type { ChangeSet, RecordChange } from './changeSet';
-import type { Inventory } from './inventory';
+import { countRecords, type Inventory } from './inventory';
 import { addToGroup, removeFromGroup } from './LayeredMap';
-import { listPanelsWithin, listPorts, listTerminations } from './lookups';
+import { listPanelsWithin } from './lookups';
 import { getPanelPath } from './paths';
-import { indexInboundTermination } from './portIndex';
+import { indexInboundTermination, listEntryTerminations, listPortEntries } from './portIndex';
 import { getParentId, HIERARCHY_TABLES, type HierarchyRecord } from './records';
 import { getReferenceKey, listMatchingPortIds, listPanelReferenceKeys } from './resolveTermination';
 import { forEachInBatches, type Task } from './task';
 
-/** Returns the panels whose path or ports differ after `changeSet`. */
-function* findAffectedPanelIds(draft: Inventory, changeSet: ChangeSet): Task<Set<string>> {
+/** Returns the panels that `changeSet` adds or removes, or whose path it changes. */
+function* findRelocatedPanelIds(draft: Inventory, changeSet: ChangeSet): Task<Set<string>> {
   const panelIds = new Set<string>();
   for (const table of HIERARCHY_TABLES) {
     yield* forEachInBatches<RecordChange<HierarchyRecord>>(changeSet[table], (change) => {
@@ -21,16 +21,13 @@ function* findAffectedPanelIds(draft: Inventory, changeSet: ChangeSet): Task<Set
       }
     });
   }
-  yield* forEachInBatches(changeSet.ports, ({ before, after = before }) => {
-    if (after) panelIds.add(after.panelId);
-  });
   return panelIds;
 }
 
 function hasBuildingNameChanged(base: Inventory, draft: Inventory, panelId: string): boolean {
   const before = getPanelPath(base, panelId);
-  const after = getPanelPath(draft, panelId);
-  return !!before && !!after && before.building.name !== after.building.name;
+  const after = before && getPanelPath(draft, panelId);
+  return !!after && before.building.name !== after.building.name;
 }
 
 function reindexTermination(base: Inventory, draft: Inventory, id: string): void {
@@ -52,6 +49,41 @@ function reindexTermination(base: Inventory, draft: Inventory, id: string): void
   if (after && newPortId) indexInboundTermination(draft, newPortId, after, true);
 }
 
+function reindexPanel(base: Inventory, draft: Inventory, panelId: string): void {
+  for (const key of listPanelReferenceKeys(base, panelId)) {
+    removeFromGroup(draft.panelIdsByReferenceKey, key, panelId);
+  }
+  for (const key of listPanelReferenceKeys(draft, panelId)) {
+    addToGroup(draft.panelIdsByReferenceKey, key, panelId);
+  }
+}
+
+/** Returns the terminations of `base` whose match can depend on the path or ports of `panelIds`. */
+function* findDependentTerminationIds(
+  base: Inventory,
+  draft: Inventory,
+  panelIds: Iterable<string>,
+): Task<Set<string>> {
+  const terminationIds = new Set<string>();
+  if (countRecords(base, 'terminations') === 0) return terminationIds;
+  const keys = new Set<string>();
+  for (const panelId of panelIds) {
+    for (const inventory of [base, draft]) {
+      for (const key of listPanelReferenceKeys(inventory, panelId)) keys.add(key);
+    }
+    // Text without a building searches the building of the port that records it.
+    if (hasBuildingNameChanged(base, draft, panelId)) {
+      const terminations = listPortEntries(base, panelId).flatMap(listEntryTerminations);
+      for (const { id } of terminations) terminationIds.add(id);
+    }
+    yield;
+  }
+  yield* forEachInBatches(keys, (key) =>
+    base.terminationIdsByReferenceKey.get(key)?.forEach((id) => terminationIds.add(id)),
+  );
+  return terminationIds;
+}
+
 /**
  * Resolves again each termination whose match can differ after `changeSet`. The tables and the
  * other indexes of `draft` must already be up to date.
@@ -61,32 +93,15 @@ export function* updateReferenceIndexes(
   draft: Inventory,
   changeSet: ChangeSet,
 ): Task {
-  const terminationIds = new Set<string>();
-  const affectedKeys = new Set<string>();
+  const panelIds = yield* findRelocatedPanelIds(draft, changeSet);
+  yield* forEachInBatches(panelIds, (panelId) => reindexPanel(base, draft, panelId));
+  yield* forEachInBatches(changeSet.ports, ({ before, after = before }) => {
+    if (after) panelIds.add(after.panelId);
+  });
+
+  const terminationIds = yield* findDependentTerminationIds(base, draft, panelIds);
   yield* forEachInBatches(changeSet.terminations, ({ id, before, after }) => {
     if (before?.panel || after?.panel) terminationIds.add(id);
   });
-
-  for (const panelId of yield* findAffectedPanelIds(draft, changeSet)) {
-    for (const key of listPanelReferenceKeys(base, panelId)) {
-      removeFromGroup(draft.panelIdsByReferenceKey, key, panelId);
-      affectedKeys.add(key);
-    }
-    for (const key of listPanelReferenceKeys(draft, panelId)) {
-      addToGroup(draft.panelIdsByReferenceKey, key, panelId);
-      affectedKeys.add(key);
-    }
-    // Text without a building searches the building of the port that records it.
-    if (hasBuildingNameChanged(base, draft, panelId)) {
-      for (const port of listPorts(draft, panelId)) {
-        for (const { id } of listTerminations(draft, port.id)) terminationIds.add(id);
-      }
-    }
-    yield;
-  }
-
-  yield* forEachInBatches(affectedKeys, (key) =>
-    base.terminationIdsByReferenceKey.get(key)?.forEach((id) => terminationIds.add(id)),
-  );
   yield* forEachInBatches(terminationIds, (id) => reindexTermination(base, draft, id));
 }

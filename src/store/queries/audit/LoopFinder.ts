@@ -53,6 +53,7 @@ function joinComponents(node: ComponentNode, farNode: ComponentNode, portId: str
  */
 export class LoopFinder {
   private readonly nodesByPortId = new Map<string, ComponentNode>();
+  private hasCycle = false;
 
   constructor(private readonly inventory: Inventory) {}
 
@@ -65,10 +66,12 @@ export class LoopFinder {
       if (farNode) joinComponents(node, farNode, portId);
     }
     this.nodesByPortId.set(portId, node);
+    if (findRoot(node).cyclePortId) this.hasCycle = true;
   }
 
   /** Reports each loop once. Loops that share a port count as one. */
   *listFindings(): Task<Finding[]> {
+    if (!this.hasCycle) return [];
     const findings: Finding[] = [];
     const reportedPortIds = new Set<string>();
     for (const startPortId of yield* this.listStartPortIds()) {
