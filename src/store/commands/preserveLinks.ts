@@ -1,7 +1,8 @@
 import type { ChangeSetBuilder } from '../model/ChangeSetBuilder';
 import type { Inventory } from '../model/inventory';
+import { listRedirections } from '../model/listRedirections';
 import { getFullFarEndText, getPortPath } from '../model/paths';
-import { FAR_END_FIELDS, type Termination } from '../model/records';
+import type { Termination } from '../model/records';
 import { forEachInBatches, type Task } from '../model/task';
 
 /** Returns false for a termination whose far-end text was stated for the final state `draft`. */
@@ -20,18 +21,12 @@ export function* preserveLinks(
 ): Task<number> {
   const base = builder.inventory;
   let rewriteCount = 0;
-  yield* forEachInBatches(draft.farPortIdByTerminationId.listOwnKeys(), (id) => {
-    const before = base.terminations.get(id);
-    const after = draft.terminations.get(id);
-    if (!before || !after) return;
-    if (FAR_END_FIELDS.some((field) => before[field] !== after[field])) return;
-
-    const oldPortId = base.farPortIdByTerminationId.get(id);
-    const isRedirected = draft.farPortIdByTerminationId.get(id) !== undefined;
+  yield* forEachInBatches(yield* listRedirections(base, draft), (redirection) => {
+    const { termination, oldPortId, newPortId } = redirection;
     const path =
-      getPortPath(draft, oldPortId) ?? (isRedirected ? getPortPath(base, oldPortId) : undefined);
-    if (!path || shouldPreserveLink?.(draft, after) === false) return;
-    builder.put('terminations', { ...after, ...getFullFarEndText(path) });
+      getPortPath(draft, oldPortId) ?? (newPortId ? getPortPath(base, oldPortId) : undefined);
+    if (!path || shouldPreserveLink?.(draft, termination) === false) return;
+    builder.put('terminations', { ...termination, ...getFullFarEndText(path) });
     rewriteCount++;
   });
   return rewriteCount;

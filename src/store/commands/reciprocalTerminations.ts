@@ -4,7 +4,8 @@ import type { Inventory } from '../model/inventory';
 import { getTermination, listTerminations } from '../model/lookups';
 import { normalizeRecord } from '../model/normalizeRecord';
 import { getFullFarEndText, getPortPath } from '../model/paths';
-import { getTerminationId, type Termination, type TerminationSide } from '../model/records';
+import { getResolvedPortId } from '../model/portIndex';
+import type { Termination, TerminationSide } from '../model/records';
 import { resolveTermination } from '../model/resolveTermination';
 import {
   deleteTermination,
@@ -29,7 +30,7 @@ function listTerminationsTo(
   farPortId: string,
 ): Termination[] {
   return listTerminations(inventory, portId).filter(
-    ({ id }) => inventory.farPortIdByTerminationId.get(id) === farPortId,
+    (termination) => getResolvedPortId(inventory, termination) === farPortId,
   );
 }
 
@@ -39,7 +40,7 @@ export function findReciprocalTermination(
   portId: string,
   side: TerminationSide,
 ): Termination | undefined {
-  const farPortId = inventory.farPortIdByTerminationId.get(getTerminationId(portId, side));
+  const farPortId = getResolvedPortId(inventory, { portId, side });
   if (farPortId === undefined || farPortId === portId) return undefined;
   const candidates = listTerminationsTo(inventory, farPortId, portId);
   return candidates.find((candidate) => candidate.side !== side) ?? candidates[0];

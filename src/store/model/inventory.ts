@@ -24,7 +24,6 @@ interface InventoryMaps extends MappedTables, PortIndex {
   /** A reference key is one way in which far-end text can name a panel. */
   readonly panelIdsByReferenceKey: GroupIndex;
   readonly terminationIdsByReferenceKey: GroupIndex;
-  readonly farPortIdByTerminationId: LayeredMap<string>;
   /** The hierarchy's `Revision` under `ROOT_ID`, once it has been edited since the load. */
   readonly revisionById: LayeredMap<object>;
 }
@@ -46,7 +45,6 @@ export const MAP_NAMES = [
   'patchedCountByPanelId',
   'panelIdsByReferenceKey',
   'terminationIdsByReferenceKey',
-  'farPortIdByTerminationId',
   'revisionById',
 ] as const satisfies readonly (keyof InventoryMaps)[];
 

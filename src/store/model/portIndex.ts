@@ -13,6 +13,9 @@ interface MutablePortEntry {
   port: Port;
   source: Termination | undefined;
   destination: Termination | undefined;
+  /** The one port that the far-end text on each side matches. It can be this port. */
+  sourceFarPortId: string | undefined;
+  destinationFarPortId: string | undefined;
   /** The cable that is physically plugged into the port. */
   presentCable: PatchCable | undefined;
   /** The `planned` cable that reserves the port. */
@@ -29,6 +32,11 @@ export interface PortIndex {
   /** Port N is at index N - 1, so that reading a whole panel takes one lookup. */
   readonly portEntriesByPanelId: LayeredMap<MutablePortEntry[]>;
 }
+
+export const FAR_PORT_FIELDS = {
+  source: 'sourceFarPortId',
+  destination: 'destinationFarPortId',
+} as const;
 
 const NO_ENTRIES: readonly PortEntry[] = [];
 
@@ -47,6 +55,14 @@ export function listEntryTerminations(entry: PortEntry | undefined): Termination
   return [entry?.source, entry?.destination].filter((termination) => termination !== undefined);
 }
 
+/** Returns the port to which the stored termination on `side` of `portId` resolves. */
+export function getResolvedPortId(
+  inventory: PortIndex,
+  { portId, side }: Pick<Termination, 'portId' | 'side'>,
+): string | undefined {
+  return getPortEntry(inventory, portId)?.[FAR_PORT_FIELDS[side]];
+}
+
 export function getCableField({ status }: PatchCable): 'presentCable' | 'plannedCable' {
   return status === 'planned' ? 'plannedCable' : 'presentCable';
 }
@@ -56,6 +72,8 @@ function createEntry(port: Port): MutablePortEntry {
     port,
     source: undefined,
     destination: undefined,
+    sourceFarPortId: undefined,
+    destinationFarPortId: undefined,
     presentCable: undefined,
     plannedCable: undefined,
     inboundTerminations: undefined,
@@ -111,16 +129,21 @@ export function removePortEntry(draft: PortIndex, { panelId, number }: Port): vo
   }
 }
 
-export function indexInboundTermination(
+/** Records at both ends that `termination` resolves, or no longer resolves, to `farPortId`. */
+export function indexResolution(
   draft: PortIndex,
-  farPortId: string,
   termination: Termination,
+  farPortId: string,
   isAdded: boolean,
 ): void {
-  const entry = farPortId === termination.portId ? undefined : getWritableEntry(draft, farPortId);
-  if (!entry) return;
-  const terminations = entry.inboundTerminations ?? new Set();
+  const { portId, side } = termination;
+  const entry = getWritableEntry(draft, portId);
+  if (entry) entry[FAR_PORT_FIELDS[side]] = isAdded ? farPortId : undefined;
+
+  const farEntry = farPortId === portId ? undefined : getWritableEntry(draft, farPortId);
+  if (!farEntry) return;
+  const terminations = farEntry.inboundTerminations ?? new Set();
   if (isAdded) terminations.add(termination);
   else terminations.delete(termination);
-  entry.inboundTerminations = terminations.size > 0 ? terminations : undefined;
+  farEntry.inboundTerminations = terminations.size > 0 ? terminations : undefined;
 }

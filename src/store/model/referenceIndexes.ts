@@ -3,8 +3,13 @@ import { countRecords, type Inventory } from './inventory';
 import { addToGroup, removeFromGroup } from './LayeredMap';
 import { listPanelsWithin } from './lookups';
 import { getPanelPath } from './paths';
-import { indexInboundTermination, listEntryTerminations, listPortEntries } from './portIndex';
-import { getParentId, HIERARCHY_TABLES, type HierarchyRecord } from './records';
+import {
+  getResolvedPortId,
+  indexResolution,
+  listEntryTerminations,
+  listPortEntries,
+} from './portIndex';
+import { getParentId, HIERARCHY_TABLES, type HierarchyRecord, type Termination } from './records';
 import { getReferenceKey, listMatchingPortIds, listPanelReferenceKeys } from './resolveTermination';
 import { forEachInBatches, type Task } from './task';
 
@@ -30,9 +35,11 @@ function hasBuildingNameChanged(base: Inventory, draft: Inventory, panelId: stri
   return !!after && before.building.name !== after.building.name;
 }
 
-function reindexTermination(base: Inventory, draft: Inventory, id: string): void {
-  const before = base.terminations.get(id);
-  const after = draft.terminations.get(id);
+function reindexTermination(
+  base: Inventory,
+  draft: Inventory,
+  { id, before, after }: RecordChange<Termination>,
+): void {
   const oldKey = before && getReferenceKey(base, before);
   const newKey = after && getReferenceKey(draft, after);
   if (oldKey !== newKey) {
@@ -41,12 +48,11 @@ function reindexTermination(base: Inventory, draft: Inventory, id: string): void
   }
 
   const matches = after && newKey ? listMatchingPortIds(draft, after, 2, newKey) : [];
-  const oldPortId = base.farPortIdByTerminationId.get(id);
+  const oldPortId = before && getResolvedPortId(base, before);
   const newPortId = matches.length === 1 ? matches[0] : undefined;
-  if (oldPortId !== newPortId) draft.farPortIdByTerminationId.set(id, newPortId);
-  else if (before === after) return;
-  if (before && oldPortId) indexInboundTermination(draft, oldPortId, before, false);
-  if (after && newPortId) indexInboundTermination(draft, newPortId, after, true);
+  if (before === after && oldPortId === newPortId) return;
+  if (before && oldPortId) indexResolution(draft, before, oldPortId, false);
+  if (after && newPortId) indexResolution(draft, after, newPortId, true);
 }
 
 function reindexPanel(base: Inventory, draft: Inventory, panelId: string): void {
@@ -99,9 +105,12 @@ export function* updateReferenceIndexes(
     if (after) panelIds.add(after.panelId);
   });
 
-  const terminationIds = yield* findDependentTerminationIds(base, draft, panelIds);
-  yield* forEachInBatches(changeSet.terminations, ({ id, before, after }) => {
-    if (before?.panel || after?.panel) terminationIds.add(id);
+  yield* forEachInBatches(changeSet.terminations, (change) => {
+    if (change.before?.panel || change.after?.panel) reindexTermination(base, draft, change);
   });
-  yield* forEachInBatches(terminationIds, (id) => reindexTermination(base, draft, id));
+  yield* forEachInBatches(yield* findDependentTerminationIds(base, draft, panelIds), (id) => {
+    const before = base.terminations.get(id);
+    const after = draft.terminations.get(id);
+    if (before === after) reindexTermination(base, draft, { id, before, after });
+  });
 }

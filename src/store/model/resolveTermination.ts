@@ -76,7 +76,7 @@ export function listMatchingPortIds(
 /**
  * Matches far-end text against the inventory. Without `building` it searches the building of
  * `reference.portId`. Digits alone in `port` are a port number; other text is a port label.
- * For a stored termination, `inventory.farPortIdByTerminationId` holds the resolved port.
+ * For a stored termination, `getResolvedPortId` returns the port without matching again.
  */
 export function resolveTermination(inventory: Inventory, reference: FarEndReference): Resolution {
   if (!reference.panel || !reference.port) return { status: 'incomplete' };

@@ -1,6 +1,7 @@
 import type { Inventory } from '../model/inventory';
 import { getTermination } from '../model/lookups';
 import { getPortPath, type PortPath } from '../model/paths';
+import { getResolvedPortId } from '../model/portIndex';
 import type { Termination, TerminationSide } from '../model/records';
 import { type Resolution, resolveTermination } from '../model/resolveTermination';
 import { filterPortLinksBySide, listPortLinks, type PortLink } from './trace/listPortLinks';
@@ -17,7 +18,7 @@ interface PortSide {
 
 export function getPortSide(inventory: Inventory, portId: string, side: TerminationSide): PortSide {
   const termination = getTermination(inventory, portId, side);
-  const farPortId = termination && inventory.farPortIdByTerminationId.get(termination.id);
+  const farPortId = getResolvedPortId(inventory, { portId, side });
   const links = filterPortLinksBySide(listPortLinks(inventory, portId), side);
   return {
     termination,

@@ -1,5 +1,5 @@
 import type { ImportCells } from '../../../src/store/csv/importSource';
-import { getTerminationId } from '../../../src/store/model/records';
+import { getResolvedPortId } from '../../../src/store/model/portIndex';
 import {
   createCsv,
   createPanelRow,
@@ -25,9 +25,7 @@ function createSite() {
 }
 
 function getFarPortId(site: CsvSite) {
-  return site.inventory.farPortIdByTerminationId.get(
-    getTerminationId(site.getPortId('A-1'), 'destination'),
-  );
+  return getResolvedPortId(site.inventory, { portId: site.getPortId('A-1'), side: 'destination' });
 }
 
 describe('matching', () => {

@@ -5,6 +5,7 @@ import {
 } from '../../../src/store/commands/reciprocalTerminations';
 import type { TerminationInput } from '../../../src/store/commands/terminations';
 import { listTerminations } from '../../../src/store/model/lookups';
+import { getResolvedPortId } from '../../../src/store/model/portIndex';
 import type { TerminationSide } from '../../../src/store/model/records';
 import { TestSite } from '../../support/TestSite';
 
@@ -54,7 +55,7 @@ test('a reciprocal record that moves to another building still resolves to the e
   for (const name of ['A', 'C']) site.addPanel(name, { building: 'Annex' });
   saveEdit({ building: 'Annex', panel: 'C' });
   const [moved] = listRecords('C-1');
-  expect(site.inventory.farPortIdByTerminationId.get(moved!.id)).toBe(input.portId);
+  expect(getResolvedPortId(site.inventory, moved!)).toBe(input.portId);
 });
 
 test('never replaces a termination at the new far end', () => {

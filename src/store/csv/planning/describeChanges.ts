@@ -1,6 +1,7 @@
 import type { ValidPlan } from '../../commands/planCommand';
 import type { RecordChange } from '../../model/changeSet';
 import type { Inventory } from '../../model/inventory';
+import { listRedirections, type Redirection } from '../../model/listRedirections';
 import { formatPortTitle, formatRecordPath, getPortPath, PATH_SEPARATOR } from '../../model/paths';
 import {
   FAR_END_FIELDS,
@@ -153,14 +154,11 @@ function describeRestoredPlan(draft: Inventory, cable: PatchCable): ImportChange
   };
 }
 
-/** Describes the termination `id` if it keeps its text, but new labels redirect or end its link. */
-function describeRedirection({ base, draft }: ValidPlan, id: string): ImportChange | undefined {
-  const termination = base.terminations.get(id);
-  const oldPortId = base.farPortIdByTerminationId.get(id);
-  const newPortId = draft.farPortIdByTerminationId.get(id);
-  if (!termination || !oldPortId || oldPortId === newPortId) return undefined;
-  const after = draft.terminations.get(id);
-  if (FAR_END_FIELDS.some((field) => termination[field] !== after?.[field])) return undefined;
+/** Describes a link that new port labels redirect or end. */
+function describeRedirection(
+  { base, draft }: ValidPlan,
+  { termination, oldPortId, newPortId }: Redirection,
+): ImportChange {
   const { portId } = termination;
   const oldValue = formatFarPort(base, oldPortId, portId);
   return {
@@ -203,9 +201,8 @@ export function* describeChanges(
       },
     );
   }
-  yield* forEachInBatches(plan.draft.farPortIdByTerminationId.listOwnKeys(), (id) => {
-    const change = describeRedirection(plan, id);
-    if (change) otherChanges.push(change);
-  });
+  yield* forEachInBatches(yield* listRedirections(plan.base, plan.draft), (redirection) =>
+    otherChanges.push(describeRedirection(plan, redirection)),
+  );
   return newerChanges.concat(otherChanges);
 }

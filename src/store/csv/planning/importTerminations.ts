@@ -3,6 +3,7 @@ import { applyChangeSet } from '../../model/applyChangeSet';
 import type { Inventory } from '../../model/inventory';
 import { normalizeName } from '../../model/names';
 import { getPortPath } from '../../model/paths';
+import { getResolvedPortId } from '../../model/portIndex';
 import { forEachWithProgress } from '../../model/progress';
 import {
   FAR_END_FIELDS,
@@ -86,7 +87,7 @@ export function keepsStoredLink(
   termination: Termination,
 ): boolean {
   const row = writer.getAppliedRow(termination.id);
-  const storedPortId = builder.inventory.farPortIdByTerminationId.get(termination.id);
+  const storedPortId = getResolvedPortId(builder.inventory, termination);
   return !row || !hasFarEndCells(row) || isAmbiguousMatch(draft, termination, storedPortId);
 }
 
@@ -143,7 +144,7 @@ export function* importTerminations(context: ImportContext, rows: readonly Impor
     const ends = locateTermination(context, row);
     const stored = inventory.terminations.get(ends.id);
     Object.assign(ends, readFarEnd(context, row, stored));
-    const farPortId = stored && inventory.farPortIdByTerminationId.get(stored.id);
+    const farPortId = stored && getResolvedPortId(inventory, stored);
     const isRelinked = farPortId && FAR_END_FIELDS.some((field) => ends[field] !== stored[field]);
     if (!isRelinked) return writeTermination(context, row, stored, ends);
     writer.rowsByRecordId.set(ends.id, row);

@@ -1,7 +1,9 @@
 import type { ImportCells, ImportRow } from '../../csv/importSource';
 import type { Inventory } from '../../model/inventory';
+import { getResolvedPortId } from '../../model/portIndex';
 import {
   getOppositeSide,
+  type PatchCable,
   type PatchStatus,
   type Termination,
   type TerminationSide,
@@ -38,9 +40,9 @@ import {
 const findStatusByWord = createWordLookup({ ...STATUS_WORDS, absent: ABSENT_CABLE_WORDS });
 
 /** A termination or patch cable while its cells are collected. */
-interface LinkRecord {
+interface LinkRecord<Stored = Termination | PatchCable> {
   readonly cells: ImportCells;
-  readonly stored?: Pick<Termination, 'id' | 'comment' | 'device' | 'panel'>;
+  readonly stored?: Stored;
 }
 
 function getPortNumberText({ number, text }: SchedulePort): string {
@@ -151,7 +153,11 @@ export class LinkRowWriter {
     return lines.filter(Boolean).join('\n');
   }
 
-  private writeTermination(line: number, port: SchedulePort, side: TerminationSide): LinkRecord {
+  private writeTermination(
+    line: number,
+    port: SchedulePort,
+    side: TerminationSide,
+  ): LinkRecord<Termination> {
     const cells = createPortCells('termination', port);
     cells.side = side;
     this.rows.push({ line, cells });
@@ -197,7 +203,7 @@ export class LinkRowWriter {
       opposite?.device === device ? opposite.side : side,
     );
     const { stored } = record;
-    if (stored && !stored.device && this.inventory.farPortIdByTerminationId.get(stored.id)) {
+    if (stored && !stored.device && getResolvedPortId(this.inventory, stored)) {
       throw new RejectedRowError({ code: 'storedCable', value: stored.panel });
     }
     record.cells.device = device;

@@ -1,4 +1,5 @@
 import type { Inventory } from '../../model/inventory';
+import { parsePortId, type Port } from '../../model/records';
 import { forEachInBatches, type Task } from '../../model/task';
 import { listFarPortIds, listPortLinks, type PortLink } from '../trace/listPortLinks';
 import { type Trace, traceCircuit } from '../trace/traceCircuit';
@@ -24,6 +25,7 @@ function listLoops(inventory: Inventory, trace: Trace): string[][] {
 }
 
 interface ComponentNode {
+  readonly portId: string;
   parent: ComponentNode | undefined;
   /** A port on a cycle of the component, if it has one. Valid on a root node only. */
   cyclePortId: string | undefined;
@@ -39,10 +41,10 @@ function findRoot(startNode: ComponentNode): ComponentNode {
   return node;
 }
 
-function joinComponents(node: ComponentNode, farNode: ComponentNode, portId: string): void {
+function joinComponents(node: ComponentNode, farNode: ComponentNode): void {
   const root = findRoot(node);
   const farRoot = findRoot(farNode);
-  farRoot.cyclePortId ??= root === farRoot ? portId : root.cyclePortId;
+  farRoot.cyclePortId ??= root === farRoot ? node.portId : root.cyclePortId;
   if (root !== farRoot) root.parent = farRoot;
 }
 
@@ -52,20 +54,23 @@ function joinComponents(node: ComponentNode, farNode: ComponentNode, portId: str
  * port outside them has to be traced.
  */
 export class LoopFinder {
-  private readonly nodesByPortId = new Map<string, ComponentNode>();
+  /** Each array is indexed by port number. */
+  private readonly nodesByPanelId = new Map<string, ComponentNode[]>();
   private hasCycle = false;
 
   constructor(private readonly inventory: Inventory) {}
 
-  addPort(portId: string, links: readonly PortLink[]): void {
+  addPort({ id, panelId, number }: Port, links: readonly PortLink[]): void {
     const farPortIds = listFarPortIds(links);
     if (farPortIds.length < 2) return;
-    const node: ComponentNode = { parent: undefined, cyclePortId: undefined };
+    const node: ComponentNode = { portId: id, parent: undefined, cyclePortId: undefined };
     for (const farPortId of farPortIds) {
-      const farNode = this.nodesByPortId.get(farPortId);
-      if (farNode) joinComponents(node, farNode, portId);
+      const farNode = this.getNode(farPortId);
+      if (farNode) joinComponents(node, farNode);
     }
-    this.nodesByPortId.set(portId, node);
+    const nodes = this.nodesByPanelId.get(panelId) ?? [];
+    nodes[number] = node;
+    this.nodesByPanelId.set(panelId, nodes);
     if (findRoot(node).cyclePortId) this.hasCycle = true;
   }
 
@@ -88,9 +93,14 @@ export class LoopFinder {
     return findings;
   }
 
+  private getNode(portId: string): ComponentNode | undefined {
+    const { panelId, number } = parsePortId(portId);
+    return this.nodesByPanelId.get(panelId)?.[number];
+  }
+
   /** One trace in each component has no hop limit, so that a ring of any length is found. */
   private traceFromPort(portId: string): Trace {
-    const node = this.nodesByPortId.get(portId);
+    const node = this.getNode(portId);
     const isUnlimited = node && findRoot(node).cyclePortId === portId;
     return traceCircuit(this.inventory, portId, isUnlimited ? Infinity : undefined);
   }
@@ -98,8 +108,9 @@ export class LoopFinder {
   /** Returns every port of the components that have a cycle, including their leaves. */
   private *listStartPortIds(): Task<Set<string>> {
     const portIds = new Set<string>();
-    yield* forEachInBatches(this.nodesByPortId, ([portId, node]) => {
+    yield* forEachInBatches(Array.from(this.nodesByPanelId.values()).flat(), (node) => {
       if (!findRoot(node).cyclePortId) return;
+      const { portId } = node;
       portIds.add(portId);
       for (const id of listFarPortIds(listPortLinks(this.inventory, portId))) portIds.add(id);
     });

@@ -21,7 +21,7 @@ export function* auditInventory(inventory: Inventory): Task<Finding[]> {
       if (links.length === 0) continue;
       const portId = entry.port.id;
       portFindings.push(...checkPort(inventory, panel, portId, links));
-      loopFinder.addPort(portId, links);
+      loopFinder.addPort(entry.port, links);
       duplicateFinder.addPort(panel, portId, links);
     }
     yield panelIndex / panels.length;
