@@ -1,14 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { SqlDriver } from '../src/store/database/SqlDriver';
+import { forEachInBatches, runTaskInSlices } from '../src/store/model/task';
 import { openSqliteDatabase } from '../src/store/services/openSqliteDatabase';
 import type { PickedFile, Services } from '../src/store/services/Services';
 import { acquireTabLock } from './acquireTabLock';
 import { loadSampleSite } from './sample/loadSampleSite';
 
-function downloadFile(name: string, parts: readonly string[], type: string): void {
+/** Encodes in time slices, as the device's `shareFile` does. */
+async function downloadFile(name: string, chunks: readonly string[], type: string): Promise<void> {
+  const blobs: Blob[] = [];
+  await runTaskInSlices(forEachInBatches(chunks, (text) => blobs.push(new Blob([text])), 1));
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([...parts], { type }));
+  link.href = URL.createObjectURL(new Blob(blobs, { type }));
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);
@@ -37,10 +41,10 @@ async function pickFile(): Promise<PickedFile | undefined> {
 export const browserServices: Services = {
   openDatabase,
   pickFile,
-  shareFile: async ({ name, chunks }) => downloadFile(name, chunks, 'text/csv'),
+  shareFile: ({ name, chunks }) => downloadFile(name, chunks, 'text/csv'),
   // A page cannot create a PDF file; printing the downloaded HTML gives the same pages.
-  sharePdf: async ({ name, html }) => downloadFile(`${name}.html`, [html], 'text/html'),
-  shareText: async (text) => downloadFile('patchline.txt', [text], 'text/plain'),
+  sharePdf: ({ name, html }) => downloadFile(`${name}.html`, [html], 'text/html'),
+  shareText: (text) => downloadFile('patchline.txt', [text], 'text/plain'),
   triggerHaptic: () => void navigator.vibrate?.(10),
   restartApp: async () => location.assign('/'),
   generateId: randomUUID,
