@@ -156,3 +156,10 @@ test('a link to a port that does not exist offers "Go to Sites"', async ({ app, 
   await app.tapButton('Go to Sites');
   await expect(app.getHeading('Sites')).toBeVisible();
 });
+
+test('a port form without its portId parameter shows Not found', async ({ app, page }) => {
+  for (const formName of ['patch', 'port-label', 'swap', 'termination']) {
+    await page.goto(`/edit/${formName}`);
+    await expect(app.getHeading('Not found'), formName).toBeVisible();
+  }
+});

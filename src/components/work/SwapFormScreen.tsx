@@ -79,6 +79,6 @@ function SwapForm({ path, cable }: SwapFormProps): ReactElement {
 
 export function SwapFormScreen({ portId }: { readonly portId: string }): ReactElement {
   const path = useInventorySnapshot((inventory) => getPortPath(inventory, portId));
-  const cable = useInventorySnapshot((inventory) => getPresentCable(inventory, portId));
+  const cable = useInventorySnapshot((inventory) => path && getPresentCable(inventory, portId));
   return path && cable ? <SwapForm path={path} cable={cable} /> : <NotFoundScreen />;
 }
