@@ -25,7 +25,7 @@ import {
 import { createInventory, type Inventory, preparePublication } from '../model/inventory';
 import { LOCATION_TABLES, RACK_CONTENT_TABLES } from '../model/records';
 import type { Settings } from '../model/settings';
-import { runTaskInSlices, type Task, type TaskOptions } from '../model/task';
+import { runTaskInSlices, type Task, type TaskOptions, yieldToEventLoop } from '../model/task';
 
 export interface InventoryState {
   readonly inventory: Inventory;
@@ -72,7 +72,11 @@ export class InventoryStore {
     readonly state: StoreApi<InventoryState>,
   ) {
     this.loadCompletion = loadTables(repository, this.inventory, RACK_CONTENT_TABLES).then(
-      (inventory) => state.setState({ inventory, isLoaded: true }),
+      async (inventory) => {
+        // The render that this causes would otherwise extend the load's last time slice.
+        await yieldToEventLoop();
+        state.setState({ inventory, isLoaded: true });
+      },
       (error: unknown) => closeAndRethrow(repository, error),
     );
     this.queueTail = waitUntilSettled(this.loadCompletion);
