@@ -14,6 +14,20 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { getContentsHref, LOCATION_ICONS, type LocationTable } from './locations';
 import { useRecordMenuItems } from './useRecordMenuItems';
 
+/** Apart from its row, so that the end of the load or a new cable renders only this part. */
+function UsageBar({ recordId }: { readonly recordId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const isLoaded = useInventoryState((state) => state.isLoaded);
+  const usage = useInventoryQuery(getPortUsage, recordId);
+  if (isLoaded && usage.portCount === 0) return null;
+  return (
+    <>
+      <Caption>{isLoaded ? formatPortUsage(t, usage) : t('common.loading')}</Caption>
+      <ProgressBar fraction={isLoaded ? usage.patchedCount / usage.portCount : 0} />
+    </>
+  );
+}
+
 interface LocationRowProps {
   readonly table: LocationTable;
   readonly record: RecordTypes[LocationTable];
@@ -21,8 +35,7 @@ interface LocationRowProps {
 
 export function LocationRow({ table, record }: LocationRowProps): ReactElement {
   const { t } = useTranslation();
-  const isLoaded = useInventoryState((state) => state.isLoaded);
-  const usage = useInventoryQuery(getPortUsage, record.id);
+  const areChildrenLoaded = useInventoryState(({ isLoaded }) => isLoaded || table !== 'racks');
   const childCount = useInventoryQuery(countChildren, record.id);
   const grandchildCount = useInventoryQuery(countGrandchildren, record.id);
   const menuItems = useRecordMenuItems(table, record);
@@ -31,20 +44,14 @@ export function LocationRow({ table, record }: LocationRowProps): ReactElement {
       title={record.name}
       subtitle={joinDetails(
         'heightRU' in record && t('common.ruCount', { value: record.heightRU }),
-        (isLoaded || table !== 'racks') &&
-          t(`common.counts.${CHILD_TABLES[table]}`, { count: childCount }),
+        areChildrenLoaded && t(`common.counts.${CHILD_TABLES[table]}`, { count: childCount }),
         table === 'buildings' && t('common.counts.racks', { count: grandchildCount }),
       )}
       leading={<IconTile icon={LOCATION_ICONS[table]} />}
       action={<MenuButton title={record.name} items={menuItems} color="secondaryText" />}
       onPress={() => openScreen(getContentsHref(table, record))}
     >
-      {(usage.portCount > 0 || !isLoaded) && (
-        <>
-          <Caption>{isLoaded ? formatPortUsage(t, usage) : t('common.loading')}</Caption>
-          <ProgressBar fraction={isLoaded ? usage.patchedCount / usage.portCount : 0} />
-        </>
-      )}
+      <UsageBar recordId={record.id} />
     </ListRow>
   );
 }

@@ -90,6 +90,9 @@ export function CardList<Item>({
       {...listProps}
       data={items}
       windowSize={5}
+      // The default fill rate of 10 rows every 50 ms, in shorter tasks.
+      maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={20}
       renderItem={({ item, index }) => (
         <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
           {renderRow(item, index)}
