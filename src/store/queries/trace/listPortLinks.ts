@@ -10,6 +10,7 @@ import {
   type TerminationSide,
 } from '../../model/records';
 import { listEntryInboundTerminations } from './inboundTerminations';
+import { memoizeForHighFanIn } from './memoizeForHighFanIn';
 
 /** `text` is far-end text that resolves to no single port. */
 export type LinkKind = 'port' | 'device' | 'external' | 'text';
@@ -135,7 +136,7 @@ function markConflicts(links: MutableLink[]): void {
   }
 }
 
-function buildPortLinks(inventory: Inventory, entry: PortEntry): PortLink[] {
+function buildPortLinks(inventory: Inventory, entry: PortEntry): readonly PortLink[] {
   const { port, presentCable, source, destination } = entry;
   const links: MutableLink[] = [];
   if (presentCable) {
@@ -151,24 +152,10 @@ function buildPortLinks(inventory: Inventory, entry: PortEntry): PortLink[] {
 }
 
 /**
- * A value filled down a spreadsheet column can make thousands of terminations name one port. Each
- * of their traces reaches that port, so its links are built once for each `Inventory`.
- */
-const MIN_CACHED_INBOUND_COUNT = 16;
-const linkCachesByInventory = new WeakMap<Inventory, Map<PortEntry, readonly PortLink[]>>();
-
-/**
  * Returns the links of a port in the order in which a trace tries them: the physically present
  * patch cable, own destination, own source, then inbound links by the path of their far port.
  */
-export function listEntryLinks(inventory: Inventory, entry: PortEntry): readonly PortLink[] {
-  const inboundCount = entry.inboundTerminations?.size ?? 0;
-  if (inboundCount < MIN_CACHED_INBOUND_COUNT) return buildPortLinks(inventory, entry);
-  const cache = linkCachesByInventory.get(inventory) ?? new Map<PortEntry, readonly PortLink[]>();
-  const links = cache.get(entry) ?? buildPortLinks(inventory, entry);
-  linkCachesByInventory.set(inventory, cache.set(entry, links));
-  return links;
-}
+export const listEntryLinks = memoizeForHighFanIn(buildPortLinks);
 
 /** Returns `listEntryLinks` for `portId`, or no links if there is no such port. */
 export function listPortLinks(inventory: Inventory, portId: string): readonly PortLink[] {
