@@ -6,13 +6,16 @@ export function getPortCell(app: AppDriver, number: number) {
   return app.getButton(new RegExp(`^Port ${number},`));
 }
 
-/** From Panel Detail, opens a port. The grid is virtualised, so this scrolls until it exists. */
+/**
+ * From Panel Detail, opens a port. The grid is virtualised and can unmount a rendered cell outside
+ * the viewport, so this scrolls until the cell is inside it.
+ */
 export async function openPort(app: AppDriver, number: number) {
   const cell = getPortCell(app, number);
   const lastRenderedCell = app.getButton(/^Port \d+,/).last();
   await expect(async () => {
-    if ((await cell.count()) === 0) await lastRenderedCell.scrollIntoViewIfNeeded();
-    expect(await cell.count()).toBe(1);
+    await cell.or(lastRenderedCell).first().scrollIntoViewIfNeeded();
+    await expect(cell).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100], timeout: 30_000 });
   await app.tapElement(cell);
   await expect(app.getHeading(new RegExp(` · Port ${number}$`))).toBeVisible();
