@@ -24,5 +24,14 @@ export function createRoomView(
       ? alignViewport(geometry.bounds, { x: 12, y: 46 }, scale)
       : alignViewport(getCentre(middleRack.rect), getViewCentre(size), scale);
   const margin = getDrawingMargin(size, 3);
-  return { inventory, geometry, viewport, size, margin, colors: THEME_COLORS.light, t: i18n.t };
+  return {
+    inventory,
+    geometry,
+    viewport,
+    size,
+    margin,
+    colors: THEME_COLORS.light,
+    typeface: 'plex',
+    t: i18n.t,
+  };
 }

@@ -2,6 +2,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { useHasCjkFonts } from '../ui/fonts';
 import { useThemeColors } from '../ui/theme';
 import { LocationTags } from './LocationTags';
 import { buildScene } from './scene/buildScene';
@@ -10,7 +11,7 @@ import { SceneSvg } from './SceneSvg';
 import { STAGE_UNIT } from './viewport/drawingArea';
 import type { Viewport } from './viewport/viewport';
 
-interface CanvasDrawingProps extends Omit<SceneInput, 'colors' | 't'> {
+interface CanvasDrawingProps extends Omit<SceneInput, 'colors' | 'typeface' | 't'> {
   readonly liveViewport: SharedValue<Viewport>;
   readonly isCovered: boolean;
 }
@@ -23,9 +24,11 @@ function TransformedScene(props: CanvasDrawingProps): ReactElement {
   const { inventory, geometry, viewport, size, margin, selection, liveViewport } = props;
   const { t } = useTranslation();
   const colors = useThemeColors();
+  const typeface = useHasCjkFonts() ? 'noto' : 'plex';
   const scene = useMemo(
-    () => buildScene({ inventory, geometry, viewport, size, margin, selection, colors, t }),
-    [inventory, geometry, viewport, size, margin, selection, colors, t],
+    () =>
+      buildScene({ inventory, geometry, viewport, size, margin, selection, colors, typeface, t }),
+    [inventory, geometry, viewport, size, margin, selection, colors, typeface, t],
   );
   const stageStyle = useAnimatedStyle(() => {
     const { x, y, scale } = liveViewport.get();

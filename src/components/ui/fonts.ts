@@ -59,6 +59,10 @@ export function useFontFamilies(): FontFamilies {
   return useContext(FontFamiliesContext);
 }
 
+export function useHasCjkFonts(): boolean {
+  return useFontFamilies() !== LATIN_FAMILIES;
+}
+
 const familyStyles = StyleSheet.create(
   Object.fromEntries(Object.keys(FONT_ASSETS).map((fontFamily) => [fontFamily, { fontFamily }])),
 );

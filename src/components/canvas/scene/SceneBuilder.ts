@@ -1,10 +1,10 @@
 import type { Point, Rect } from '../geometry/rect';
+import type { SceneFont, Typeface } from './glyphWidths';
 import {
   BASELINE_OFFSET_EM,
   canPositionGlyphs,
   measureCharacter,
   measureText,
-  type SceneFont,
 } from './textMetrics';
 
 /** From back to front. All text is in front of all paths. */
@@ -84,6 +84,7 @@ export class SceneBuilder {
   constructor(
     private readonly origin: Point,
     private readonly scale: number,
+    private readonly typeface: Typeface,
   ) {}
 
   toScenePoint({ x, y }: Point): Point {
@@ -129,18 +130,18 @@ export class SceneBuilder {
 
   /** Adds `word` centred on `centre`. Words with one `runKey` share one element and one style. */
   addWord(runKey: string, style: TextStyle, word: string, centre: Point): void {
-    if (!word || !canPositionGlyphs(word, style.font)) {
+    if (!word || !canPositionGlyphs(word, style.font, this.typeface)) {
       return this.addText(`${runKey}:${centre.x}`, style, word, centre, true);
     }
     const run = this.glyphRuns.get(runKey) ?? { style, words: [], xValues: [], yValues: [] };
     this.glyphRuns.set(runKey, run);
     const { x, y } = this.getBaselinePoint(style, centre);
-    let glyphX = x - (measureText(word, style.font) * style.fontSize) / 2;
+    let glyphX = x - (measureText(word, style.font, this.typeface) * style.fontSize) / 2;
     // The space after each word prevents a ligature with the next one, and takes a coordinate.
     for (const character of `${word} `) {
       run.xValues.push(roundCoordinate(glyphX));
       run.yValues.push(y);
-      glyphX += measureCharacter(character, style.font) * style.fontSize;
+      glyphX += measureCharacter(character, style.font, this.typeface) * style.fontSize;
     }
     run.words.push(word);
   }

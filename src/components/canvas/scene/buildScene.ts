@@ -30,13 +30,13 @@ function listDrawnPanels(context: SceneContext, { rack, rect }: PlacedRack): Pla
 
 /** Returns the SVG elements for the view and its margin. The cost depends on that area only. */
 export function buildScene(input: SceneInput): Scene {
-  const { geometry, viewport, size, margin } = input;
+  const { geometry, viewport, size, margin, typeface } = input;
   const { scale } = viewport;
   const visibleRect = getVisibleRect(viewport, size);
   const drawnRect = inflateRect(visibleRect, margin.x / scale, margin.y / scale);
   const racks = listRacksAcross(geometry, drawnRect);
   // An origin near the view keeps coordinates within the precision of native 32-bit floats.
-  const builder = new SceneBuilder({ x: racks[0]?.rect.x ?? 0, y: 0 }, scale);
+  const builder = new SceneBuilder({ x: racks[0]?.rect.x ?? 0, y: 0 }, scale, typeface);
   const detailLevel = getDetailLevel(scale);
   const context: SceneContext = { ...input, builder, scale, detailLevel, visibleRect, drawnRect };
 

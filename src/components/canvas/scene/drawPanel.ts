@@ -30,7 +30,7 @@ function getNameFontSize({ scale, detailLevel }: SceneContext, { rect }: PlacedP
 
 /** Once the rack's RU numbers leave the view, the name stays at its edge and states the RU. */
 function drawName(context: SceneContext, placedPanel: PlacedPanel, fontSize: number): void {
-  const { builder, scale, visibleRect, detailLevel, t } = context;
+  const { builder, scale, visibleRect, detailLevel, typeface, t } = context;
   const { panel, rect } = placedPanel;
   const textRect = inflateRect(rect, -PANEL_PADDING, 0);
   const right = getRight(textRect);
@@ -38,15 +38,16 @@ function drawName(context: SceneContext, placedPanel: PlacedPanel, fontSize: num
   const isPinned = visibleRect.x > rect.x - RAIL_WIDTH / 2 && x > visibleRect.x;
   const y = getPanelNameY(placedPanel, detailLevel);
   const placement = isPinned ? formatPlacement(t, panel) : '';
-  const placementWidth = measureText(placement, 'regular') * fontSize + 2 * PLACEMENT_GAP;
+  const placementWidth = measureText(placement, 'regular', typeface) * fontSize + 2 * PLACEMENT_GAP;
   const maxWidth = isPinned
     ? (Math.min(right, getRight(visibleRect)) - x) * scale - placementWidth
     : (right - x) * scale;
 
-  const name = truncateText(panel.name, 'semibold', maxWidth / fontSize);
+  const name = truncateText(panel.name, 'semibold', maxWidth / fontSize, typeface);
   const nameStyle: TextStyle = { font: 'semibold', fontSize, fill: RACK_COLORS.text };
   builder.addText(`${panel.id}:name`, nameStyle, name, { x, y });
-  const placementX = x + (measureText(name, 'semibold') * fontSize + PLACEMENT_GAP) / scale;
+  const placementX =
+    x + (measureText(name, 'semibold', typeface) * fontSize + PLACEMENT_GAP) / scale;
   const placementStyle: TextStyle = { font: 'regular', fontSize, fill: RACK_COLORS.secondaryText };
   builder.addText(`${panel.id}:placement`, placementStyle, placement, { x: placementX, y });
 }

@@ -102,7 +102,7 @@ function getLabelFontSize({ labelHeight }: PortGrid, scale: number): number {
 }
 
 function drawPortText(context: SceneContext, panel: Panel, grid: PortGrid, port: DrawnPort): void {
-  const { builder, inventory, scale } = context;
+  const { builder, inventory, scale, typeface } = context;
   const rowKey = `${panel.id}:${getPortRowIndex(grid, port.number)}`;
   const centre = getCentre(port.rect);
   const fill = port.style.stroke ? RACK_COLORS.text : RACK_COLORS.textOnCable;
@@ -119,7 +119,7 @@ function drawPortText(context: SceneContext, panel: Panel, grid: PortGrid, port:
   builder.addWord(
     `${rowKey}:labels`,
     { font: 'regular', fontSize, fill: RACK_COLORS.text },
-    truncateText(label, 'regular', (0.94 * grid.columnPitch * scale) / fontSize),
+    truncateText(label, 'regular', (0.94 * grid.columnPitch * scale) / fontSize, typeface),
     { x: centre.x, y: getBottom(port.rect) + grid.labelHeight / 2 },
   );
 }

@@ -29,7 +29,7 @@ const MIN_RU_NUMBER_FONT_SIZE = 4;
 
 /** Draws the name and, if it fits, the height. Very narrow racks share the space of one caption. */
 function drawCaption(context: SceneContext, { rack, rect }: PlacedRack): void {
-  const { builder, scale, colors, drawnRect, t } = context;
+  const { builder, scale, colors, drawnRect, typeface, t } = context;
   const rackStep = Math.ceil(MIN_CAPTION_WIDTH / (RACK_PITCH * scale));
   const y = rect.y - CAPTION_OFFSET / scale;
   if ((rect.x / RACK_PITCH) % rackStep !== 0 || rect.y < drawnRect.y || y > getBottom(drawnRect))
@@ -38,14 +38,14 @@ function drawCaption(context: SceneContext, { rack, rect }: PlacedRack): void {
   const x = getPinnedTextX(context, rect);
   const maxWidth = ((rackStep - 1) * RACK_PITCH + getRight(rect) - x) * scale;
   const fontSize = maxWidth < MIN_FULL_CAPTION_WIDTH ? 11 : 15;
-  const name = truncateText(rack.name, 'semibold', maxWidth / fontSize);
+  const name = truncateText(rack.name, 'semibold', maxWidth / fontSize, typeface);
   const nameStyle: TextStyle = { font: 'semibold', fontSize, fill: colors.text };
   builder.addText(`${rack.id}:name`, nameStyle, name, { x, y });
 
   const height = `· ${t('common.ruCount', { value: rack.heightRU })}`;
   const heightStyle: TextStyle = { font: 'regular', fontSize: 13, fill: colors.secondaryText };
-  const offset = measureText(name, 'semibold') * fontSize + CAPTION_GAP;
-  if (offset + measureText(height, 'regular') * heightStyle.fontSize > maxWidth) return;
+  const offset = measureText(name, 'semibold', typeface) * fontSize + CAPTION_GAP;
+  if (offset + measureText(height, 'regular', typeface) * heightStyle.fontSize > maxWidth) return;
   builder.addText(`${rack.id}:height`, heightStyle, height, { x: x + offset / scale, y });
 }
 

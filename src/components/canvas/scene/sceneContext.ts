@@ -5,6 +5,7 @@ import type { ThemeColors } from '../../ui/palette';
 import { getRight, type Point, type Rect, type Size } from '../geometry/rect';
 import type { RoomGeometry } from '../geometry/roomGeometry';
 import type { DetailLevel, Viewport } from '../viewport/viewport';
+import type { Typeface } from './glyphWidths';
 import type { SceneBuilder } from './SceneBuilder';
 
 /** A room as seen through a viewport. */
@@ -19,6 +20,7 @@ export interface SceneInput extends RoomView {
   readonly margin: Point;
   readonly selection?: CanvasSelection;
   readonly colors: ThemeColors;
+  readonly typeface: Typeface;
   readonly t: TFunction;
 }
 

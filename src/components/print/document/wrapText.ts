@@ -1,4 +1,5 @@
-import { measureText, type SceneFont } from '../../canvas/scene/textMetrics';
+import type { SceneFont } from '../../canvas/scene/glyphWidths';
+import { measureText } from '../../canvas/scene/textMetrics';
 
 /** Documents use the system font, which can be this much wider than the measured one. */
 export const FONT_WIDTH_TOLERANCE = 1.06;
