@@ -107,6 +107,7 @@ for (const viewport of [PHONE, TABLET]) {
       await app.selectMenuItem('Closet 2F', 'Delete room');
       await app.tapDialogButton('Delete');
       await expect(app.getHeading('Head Office')).toBeVisible();
+      await app.waitForRouteExit('/canvas');
       for (const url of [canvasUrl, portUrl]) {
         await app.page.goto(url);
         await app.tapButton('Go to Sites');
