@@ -18,10 +18,10 @@ declare module 'i18next' {
 
 export const LOCALES = { en, fr, de, it, es, zh, ja };
 
-/**
- * French, Italian and Spanish have the plural category `many` for exact millions. For a missing
- * form i18next falls back to English, so this copies each `other` form to `many`.
- */
+/** These languages have the plural category `many` for exact millions. */
+const LANGUAGES_WITH_MANY_FORM = ['fr', 'it', 'es'];
+
+/** For a missing form i18next falls back to English, so this copies each `other` form to `many`. */
 function addManyForms(messages: object): object {
   const result: Record<string, unknown> = {};
   for (const [key, value] of Object.entries(messages)) {
@@ -38,7 +38,11 @@ void i18n.init({
   resources: Object.fromEntries(
     Object.entries(LOCALES).map(([language, messages]) => [
       language,
-      { translation: addManyForms(messages) },
+      {
+        translation: LANGUAGES_WITH_MANY_FORM.includes(language)
+          ? addManyForms(messages)
+          : messages,
+      },
     ]),
   ),
   lng: 'en',
