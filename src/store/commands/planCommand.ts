@@ -3,7 +3,7 @@ import type { ChangeSet, TablePatch } from '../model/changeSet';
 import { ChangeSetBuilder, type CommandContext } from '../model/ChangeSetBuilder';
 import type { ChangeDescription } from '../model/history';
 import type { Inventory } from '../model/inventory';
-import { updateHierarchyRevision } from '../model/revisions';
+import { HIERARCHY_TABLES } from '../model/records';
 import { forEachInBatches, type Task } from '../model/task';
 import { validateChangeSet } from '../model/validateChangeSet';
 import { RejectedCommandError, type RuleViolation } from '../model/validationErrors';
@@ -34,8 +34,9 @@ function* applyEdits(builder: ChangeSetBuilder): Task<ValidPlan> {
   const base = builder.inventory;
   const changeSet = builder.build();
   const draft = yield* applyChangeSet(base, changeSet);
-  updateHierarchyRevision(draft, changeSet);
-  return { status: 'valid', base, changeSet, draft };
+  const hasHierarchyChange = HIERARCHY_TABLES.some((table) => changeSet[table].length > 0);
+  const hierarchyRevision = hasHierarchyChange ? {} : base.hierarchyRevision;
+  return { status: 'valid', base, changeSet, draft: { ...draft, hierarchyRevision } };
 }
 
 /** Completes the edits in `builder` and validates their final state. It writes nothing. */

@@ -24,15 +24,19 @@ interface InventoryMaps extends MappedTables, PortIndex {
   /** A reference key is one way in which far-end text can name a panel. */
   readonly panelIdsByReferenceKey: GroupIndex;
   readonly terminationIdsByReferenceKey: GroupIndex;
-  /** The hierarchy's `Revision` under `ROOT_ID`, once it has been edited since the load. */
-  readonly revisionById: LayeredMap<object>;
 }
+
+/** An object whose identity is a cache key: it is replaced when the records it covers change. */
+export type Revision = object;
 
 /**
  * All records, in memory, with their indexes. Each commit publishes a new `Inventory` object,
  * usually over the same maps, so an older object must not be read after a commit.
  */
-export type Inventory = InventoryMaps & PortTables;
+export interface Inventory extends InventoryMaps, PortTables {
+  /** Covers all buildings, rooms, racks and panels, once they are loaded. */
+  readonly hierarchyRevision: Revision;
+}
 
 export const MAP_NAMES = [
   ...MAPPED_TABLES,
@@ -45,30 +49,35 @@ export const MAP_NAMES = [
   'patchedCountByPanelId',
   'panelIdsByReferenceKey',
   'terminationIdsByReferenceKey',
-  'revisionById',
 ] as const satisfies readonly (keyof InventoryMaps)[];
 
 /** Above this many written keys, a draft is published as new maps instead of merged in place. */
 const MAX_IN_PLACE_KEY_COUNT = 20_000;
 
-function buildInventory(createMap: (mapName: keyof InventoryMaps) => unknown): Inventory {
+function buildInventory(
+  hierarchyRevision: Revision,
+  createMap: (mapName: keyof InventoryMaps) => unknown,
+): Inventory {
   const entries = MAP_NAMES.map((mapName) => [mapName, createMap(mapName)]);
   const maps = Object.fromEntries(entries) as InventoryMaps;
-  return { ...maps, ...createPortTables(maps) };
+  return { ...maps, ...createPortTables(maps), hierarchyRevision };
 }
 
 export function createInventory(): Inventory {
-  return buildInventory(() => new LayeredMap());
+  return buildInventory({}, () => new LayeredMap());
 }
 
 /** Returns an inventory that equals `base` and can be changed without affecting it. */
 export function createDraft(base: Inventory): Inventory {
-  return buildInventory((mapName) => new LayeredMap<unknown>(base[mapName]));
+  return buildInventory(
+    base.hierarchyRevision,
+    (mapName) => new LayeredMap<unknown>(base[mapName]),
+  );
 }
 
 /** Writes `draft` into the maps of its base, and returns a new `Inventory` over those maps. */
 export function mergeDraft(draft: Inventory): Inventory {
-  return buildInventory((mapName) => draft[mapName].mergeIntoBase());
+  return buildInventory(draft.hierarchyRevision, (mapName) => draft[mapName].mergeIntoBase());
 }
 
 /**
@@ -80,7 +89,7 @@ export function* preparePublication(draft: Inventory): Task<() => Inventory> {
   if (keyCount <= MAX_IN_PLACE_KEY_COUNT) return () => mergeDraft(draft);
   const copies = new Map<string, unknown>();
   for (const mapName of MAP_NAMES) copies.set(mapName, yield* draft[mapName].copyFlattened());
-  return () => buildInventory((mapName) => copies.get(mapName));
+  return () => buildInventory(draft.hierarchyRevision, (mapName) => copies.get(mapName));
 }
 
 export function getRecord<Table extends TableName>(

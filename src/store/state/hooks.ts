@@ -1,8 +1,7 @@
 import { createContext, useContext, useMemo, useState, useSyncExternalStore } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import type { Inventory } from '../model/inventory';
-import { getHierarchyRevision, type Revision } from '../model/revisions';
+import type { Inventory, Revision } from '../model/inventory';
 import type { InventoryState, InventoryStore } from './InventoryStore';
 
 export const InventoryStoreContext = createContext<InventoryStore | undefined>(undefined);
@@ -44,7 +43,7 @@ function createQueryObserver<Result>(
     getResult() {
       const { inventory } = store;
       if (inventory === latest?.inventory) return latest.result;
-      const revision = getHierarchyRevision(inventory);
+      const revision = inventory.hierarchyRevision;
       if (revision === latest?.revision && pauseState.getState()) return latest.result;
       const result = query(inventory);
       latest = {

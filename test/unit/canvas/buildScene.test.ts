@@ -9,6 +9,7 @@ import {
 } from '../../../src/components/canvas/scene/viewLocation';
 import { getFitViewport } from '../../../src/components/canvas/viewport/targetViewports';
 import { getVisibleRect, panViewport } from '../../../src/components/canvas/viewport/viewport';
+import { MAP_NAMES } from '../../../src/store/model/inventory';
 import { parsePortId } from '../../../src/store/model/records';
 import { createFullRoom, DENSE_RACK, TEN_RACKS } from '../../support/fullRooms';
 import { createRoomView, PHONE_CANVAS_SIZE } from '../../support/roomViews';
@@ -234,7 +235,7 @@ test.each([0.56, 1.6])('at scale %d, 40 racks take as many record reads as 4', (
       buildInventory(createFullRoom({ rackCount, heightRU: 4, portCount: 24 })),
       scale,
     );
-    const spies = Object.values(view.inventory).map((map) => jest.spyOn(map, 'get'));
+    const spies = MAP_NAMES.map((mapName) => jest.spyOn(view.inventory[mapName], 'get'));
     buildScene(view);
     return spies.reduce((sum, spy) => sum + spy.mock.calls.length, 0);
   });

@@ -65,8 +65,7 @@ function listSortedEntries(map: LayeredMap<unknown>) {
 function describeInventory(inventory: Inventory) {
   const maps = MAP_NAMES.map((mapName) => [mapName, listSortedEntries(inventory[mapName])]);
   const searchResults = RANDOM_NAMES.map((name) => searchInventory(inventory, name));
-  // Revisions are cache keys that exist only after an edit; `searchResults` depends on them.
-  return { ...Object.fromEntries(maps), revisionById: undefined, searchResults };
+  return { ...Object.fromEntries(maps), searchResults };
 }
 
 async function expectDatabaseToEqualStore(database: FakeDatabase, store: InventoryStore) {

@@ -1,7 +1,7 @@
-import type { Inventory } from '../../model/inventory';
+import type { Inventory, Revision } from '../../model/inventory';
 import { listChildren, listPorts } from '../../model/lookups';
+import { listPortEntries } from '../../model/portIndex';
 import { HIERARCHY_TABLES, type HierarchyTable, ROOT_ID } from '../../model/records';
-import { getHierarchyRevision, getPanelRevision, type Revision } from '../../model/revisions';
 import { splitIntoChunks } from '../../model/splitIntoChunks';
 import { forEachInBatches, type Task } from '../../model/task';
 import { listPortFields } from './portFields';
@@ -129,7 +129,8 @@ function buildPanelWords(inventory: Inventory, panelId: string, pathText: string
 }
 
 function getPanelWords(inventory: Inventory, panel: HierarchyEntry): PanelWords {
-  const revision = getPanelRevision(inventory, panel.id);
+  // The array is replaced when a port of the panel, or its termination or patch cable, changes.
+  const revision: Revision = listPortEntries(inventory, panel.id);
   const cachedWords = panelWordsCache.get(revision);
   if (cachedWords?.pathText === panel.childPathText) return cachedWords;
   const words = buildPanelWords(inventory, panel.id, panel.childPathText);
@@ -146,7 +147,7 @@ export function* buildSearchIndex(inventory: Inventory): Task<SearchIndex> {
   const cachedIndex = indexCache.get(inventory);
   if (cachedIndex) return cachedIndex;
 
-  const revision = getHierarchyRevision(inventory);
+  const revision = inventory.hierarchyRevision;
   const hierarchyIndex =
     hierarchyIndexCache.get(revision) ?? (yield* buildHierarchyIndex(inventory));
   hierarchyIndexCache.set(revision, hierarchyIndex);
