@@ -107,7 +107,6 @@ for (const viewport of [PHONE, TABLET]) {
       await app.selectMenuItem('Closet 2F', 'Delete room');
       await app.tapDialogButton('Delete');
       await expect(app.getHeading('Head Office')).toBeVisible();
-      await app.waitForRouteExit('/canvas');
       for (const url of [canvasUrl, portUrl]) {
         await app.page.goto(url);
         await app.tapButton('Go to Sites');
@@ -185,7 +184,7 @@ test.describe('on a tablet', () => {
     await expect(
       app.page.getByRole('heading', { name: /^(Trace|PP-A · Port)/, includeHidden: true }),
     ).toHaveCount(1);
-    await app.page.goBack();
+    await app.page.evaluate(() => history.go(-1));
     await expect(app.getButton('Close')).toBeHidden();
     await expect(app.getHeading('R1')).toBeVisible();
   });

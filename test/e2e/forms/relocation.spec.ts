@@ -46,7 +46,6 @@ test('a rack is duplicated without cabling, and moved to another room', async ({
   await app.tapButton('Move');
   await expect(app.getRow('R1')).toBeVisible();
   await expect(app.getRow('R2')).toBeHidden();
-  await app.waitForRouteExit('/edit');
   await app.page.goto('/');
   await app.tapRows('Laboratory');
   await expect(app.getRow('Test hall')).toContainText('2 racks');

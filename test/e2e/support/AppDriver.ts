@@ -90,14 +90,5 @@ export class AppDriver {
     await this.fillFields(valuesByLabel);
     await this.tapButton('Save');
     await expect(this.getButton('Save')).toBeHidden();
-    await this.waitForRouteExit('/edit');
-  }
-
-  /**
-   * The URL leaves `pathPrefix` after its screen closes, since `history.go` is asynchronous. Until
-   * then a reload opens that screen again, and a navigation can be aborted.
-   */
-  async waitForRouteExit(pathPrefix: string) {
-    await expect(this.page).toHaveURL(({ pathname }) => !pathname.startsWith(pathPrefix));
   }
 }

@@ -38,7 +38,6 @@ export async function finishImport(app: AppDriver) {
   if (await confirmButton.isVisible()) await app.tapElement(confirmButton);
   await app.tapButton('Done');
   await expect(app.getHeading('Sites')).toBeVisible();
-  await app.waitForRouteExit('/import');
 }
 
 /** From Sites, imports a file with `contents` and returns to Sites. The default mode is Merge. */
@@ -68,6 +67,5 @@ export async function exportCsv(app: AppDriver) {
   const { text } = await readSharedFile(app, 'Export');
   await app.tapButton('Done');
   await expect(app.getHeading('Sites')).toBeVisible();
-  await app.waitForRouteExit('/export');
   return text;
 }

@@ -20,7 +20,6 @@ export async function saveFill(app: AppDriver, portCount: number) {
 
 /** Restarts the app and returns the cells of each exported row. */
 export async function readStoredRows(app: AppDriver) {
-  await app.waitForRouteExit('/fill');
   await app.page.goto('/');
   await expect(app.getButton('Search')).toBeVisible();
   return runTask(readImportText(await exportCsv(app)))!.rows.map(({ cells }) => cells);
